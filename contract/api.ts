@@ -1,0 +1,69 @@
+import { z } from "zod";
+import { MAX_EMAIL_LENGTH, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from "./limits";
+import { countCharacters } from "./primitives";
+import { type Hobby, type Media, type Session, type User, userSchema } from "./records";
+
+export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
+
+export const newPasswordSchema = z.string().refine((password) => {
+	const length = countCharacters(password);
+	return length >= MIN_PASSWORD_LENGTH && length <= MAX_PASSWORD_LENGTH;
+}, `must have ${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters`);
+
+/** A password that is too short is reported as wrong, like any other mistyped one. */
+export const currentPasswordSchema = z
+	.string()
+	.min(1)
+	.refine(
+		(password) => countCharacters(password) <= MAX_PASSWORD_LENGTH,
+		`must have at most ${MAX_PASSWORD_LENGTH} characters`,
+	);
+
+export const signUpRequestSchema = z.object({ email: emailSchema, password: newPasswordSchema });
+export const loginRequestSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
+export const forgotRequestSchema = z.object({ email: emailSchema });
+export const resetRequestSchema = z.object({ token: z.string(), password: newPasswordSchema });
+export const updateAccountRequestSchema = userSchema.pick({
+	dailyReminderTime: true,
+	updatedAt: true,
+});
+export const deleteAccountRequestSchema = z.object({ password: currentPasswordSchema });
+
+export type LoginRequest = z.infer<typeof loginRequestSchema>;
+export type ResetRequest = z.infer<typeof resetRequestSchema>;
+export type UpdateAccountRequest = z.infer<typeof updateAccountRequestSchema>;
+
+export type AuthResponse = { token: string; user: User };
+export type UploadResponse = { remoteKey: string };
+
+export type ChangesResponse = {
+	user: User;
+	hobbies: Hobby[];
+	sessions: Session[];
+	media: Media[];
+	cursor: number;
+	hasMore: boolean;
+};
+
+export const ERROR_STATUS_CODES = {
+	invalid_request: 400,
+	invalid_credentials: 401,
+	unauthorized: 401,
+	wrong_password: 403,
+	not_found: 404,
+	email_taken: 409,
+	parent_not_found: 409,
+	cursor_ahead: 409,
+	reset_token_invalid: 410,
+	account_deleted: 410,
+	media_deleted: 410,
+	payload_too_large: 413,
+	quota_exceeded: 413,
+	unsupported_media_type: 415,
+	rate_limited: 429,
+	internal_error: 500,
+	unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS_CODES;
+export type ErrorResponse = { code: ErrorCode; message: string };

@@ -1,0 +1,12 @@
+export const MAX_ACTIVE_HOBBY_COUNT = 50;
+export const MAX_HOBBY_NAME_LENGTH = 40;
+export const MAX_NOTE_LENGTH = 10_000;
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 256;
+export const MAX_EMAIL_LENGTH = 254;
+export const MIN_TYPED_DURATION_SEC = 60;
+export const MAX_DURATION_SEC = 12 * 60 * 60;
+export const MAX_VIDEO_DURATION_SEC = 10 * 60;
+export const MAX_VOICE_MEMO_DURATION_SEC = 60 * 60;
+export const MAX_MEDIA_FILE_BYTES = 1024 ** 3;
+export const MAX_CHANGES_PAGE_SIZE = 1000;

@@ -1,0 +1,15 @@
+import type { Lifecycle } from "@/services/system";
+import { createEmitter } from "./createEmitter";
+
+export type FakeLifecycle = Lifecycle & { enterForeground: () => void };
+
+export function createFakeLifecycle(): FakeLifecycle {
+	const foreground = createEmitter();
+	return {
+		subscribeToForeground: foreground.subscribe,
+		enterForeground: foreground.emit,
+		getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+		reloadApp: async () => {},
+		openSystemSettings: async () => {},
+	};
+}

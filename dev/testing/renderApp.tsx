@@ -1,0 +1,58 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { createRuntime, LOCAL_USER } from "@/runtime/createRuntime";
+import { commitChanges, type LocalChanges } from "@/store/actions/recordChanges";
+import { openUserStore } from "@/store/openUserStore";
+import { createFakeStorage } from "@dev/fakes/createFakeStorage";
+import App from "../../App";
+import { createTestServices, type TestServices } from "./createTestServices";
+
+type Options = LocalChanges & { now?: string; services?: TestServices };
+
+/** Launches the whole app on stored `records` at the local time `now`, with fake timers. */
+export async function renderApp({
+	now = "2027-03-01T10:00",
+	services = createTestServices(),
+	...records
+}: Options = {}) {
+	jest.useFakeTimers({ now: new Date(now) });
+	const store = await openUserStore(LOCAL_USER, services);
+	commitChanges(store, records);
+	await store.closeStore();
+	return launchApp(services);
+}
+
+export async function launchApp(services: TestServices) {
+	const runtime = createRuntime(services);
+	render(<App runtime={runtime} />);
+	await advanceTime(0);
+
+	/** Kills the app, keeps only what it stored, and launches it again at `now`. */
+	function restartApp(now: string | number = Date.now()) {
+		screen.unmount();
+		jest.useFakeTimers({ now: new Date(now) });
+		return launchApp({
+			...createTestServices(),
+			storage: createFakeStorage(services.storage.values),
+		});
+	}
+
+	return { runtime, services, store: runtime.account.getState().userRuntime?.store, restartApp };
+}
+
+export async function advanceTime(durationMs: number) {
+	await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function pressControl(role: string, name: string | RegExp) {
+	fireEvent.press(screen.getByRole(role, { name }));
+	await advanceTime(0);
+}
+
+export function pressButton(name: string | RegExp) {
+	return pressControl("button", name);
+}
+
+export async function typeText(label: string, text: string) {
+	fireEvent.changeText(screen.getByLabelText(label), text);
+	await advanceTime(0);
+}

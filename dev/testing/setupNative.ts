@@ -1,0 +1,15 @@
+import { setUpTests } from "react-native-reanimated";
+
+setUpTests();
+
+jest.mock("react-native-keyboard-controller", () =>
+	jest.requireActual("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+	"react-native-safe-area-context",
+	() => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("expo-localization", () => ({
+	getLocales: () => [{ languageTag: "en-US" }],
+	getCalendars: jest.fn(() => [{ uses24hourClock: true, timeZone: "Europe/Berlin" }]),
+}));

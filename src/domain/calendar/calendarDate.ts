@@ -1,0 +1,54 @@
+import type { CalendarDate, Weekday } from "@whittle/contract/primitives";
+import { millisecondsInDay } from "date-fns/constants";
+import { formatISO } from "date-fns/formatISO";
+
+export const DAYS_PER_WEEK = 7;
+export const WEEKDAYS: readonly Weekday[] = [1, 2, 3, 4, 5, 6, 7];
+
+/** `YYYY-MM`. */
+export type CalendarMonth = string;
+
+/** Returns the date of `instant` in the phone's current time zone. */
+export function toCalendarDate(instant: Date): CalendarDate {
+	return formatISO(instant, { representation: "date" });
+}
+
+// A date-only string parses as UTC midnight, so this arithmetic is independent of the time zone.
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+	return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
+}
+
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+	return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
+}
+
+export function getWeekday(date: CalendarDate): Weekday {
+	return (new Date(date).getUTCDay() || 7) as Weekday;
+}
+
+export function addWeeks(date: CalendarDate, weekCount: number): CalendarDate {
+	return addDays(date, weekCount * DAYS_PER_WEEK);
+}
+
+export function getWeekStartDate(date: CalendarDate): CalendarDate {
+	return addDays(date, 1 - getWeekday(date));
+}
+
+export function getWeekEndDate(date: CalendarDate): CalendarDate {
+	return addDays(date, DAYS_PER_WEEK - getWeekday(date));
+}
+
+export function getMonth(date: CalendarDate): CalendarMonth {
+	return date.slice(0, 7);
+}
+
+/** Lists the dates from `startDate` to `endDate`, both included. */
+export function listDates(startDate: CalendarDate, endDate: CalendarDate): CalendarDate[] {
+	const length = countDaysBetween(startDate, endDate) + 1;
+	return Array.from({ length }, (_, index) => addDays(startDate, index));
+}
+
+export function listWeekDates(weekStartDate: CalendarDate): CalendarDate[] {
+	return listDates(weekStartDate, getWeekEndDate(weekStartDate));
+}

@@ -1,0 +1,45 @@
+import type { CalendarDate, Instant } from "@whittle/contract/primitives";
+import type { Hobby, Session, SyncedRecord } from "@whittle/contract/records";
+
+export function isLive(record: SyncedRecord): boolean {
+	return record.deletedAt === null;
+}
+
+export function isActiveHobby(hobby: Hobby): boolean {
+	return isLive(hobby) && !hobby.archived;
+}
+
+/** Returns the date that the plan lists a session on. An unscheduled one has no plannedDate. */
+export function getListedDate(session: Session): CalendarDate | null {
+	return session.plannedDate ?? session.practiceDate;
+}
+
+export function isMissedSession(session: Session, today: CalendarDate): boolean {
+	return (
+		session.status === "planned" && session.plannedDate !== null && session.plannedDate < today
+	);
+}
+
+/** Returns max(now, previous + 1 ms), so an edit supersedes its base version under any clock. */
+export function getNextTimestamp(previous: Instant | null, now: Date): Instant {
+	const minimumMs = previous === null ? -Infinity : Date.parse(previous) + 1;
+	return new Date(Math.max(now.getTime(), minimumMs)).toISOString();
+}
+
+export function updateRecord<T extends { updatedAt: Instant }>(
+	record: T,
+	changes: Partial<NoInfer<T>>,
+	now: Date,
+): T {
+	return { ...record, ...changes, updatedAt: getNextTimestamp(record.updatedAt, now) };
+}
+
+export function createTombstone<T extends SyncedRecord>(record: T, now: Date): T {
+	const deletedAt = getNextTimestamp(record.updatedAt, now);
+	return { ...record, updatedAt: deletedAt, deletedAt };
+}
+
+/** Applies a change by the user, after which the planner leaves the session alone. */
+export function applyUserEdit(session: Session, changes: Partial<Session>, now: Date): Session {
+	return updateRecord(session, { ...changes, isUserEdited: true }, now);
+}
