@@ -1,0 +1,4 @@
+import type { SystemServices } from "./system";
+
+/** The device capabilities that an entry point passes to the app. */
+export type Services = SystemServices;

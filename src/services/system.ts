@@ -1,0 +1,46 @@
+import type { ComponentType } from "react";
+
+/** The part of AsyncStorage that the app uses. */
+export type KeyValueStorage = {
+	getAllKeys: () => Promise<readonly string[]>;
+	getItem: (key: string) => Promise<string | null>;
+	multiGet: (keys: readonly string[]) => Promise<readonly [string, string | null][]>;
+	setItem: (key: string, value: string) => Promise<void>;
+	removeItem: (key: string) => Promise<void>;
+	multiRemove: (keys: readonly string[]) => Promise<void>;
+};
+
+export type Unsubscribe = () => void;
+
+export type Lifecycle = {
+	subscribeToForeground: (listener: () => void) => Unsubscribe;
+	getTimeZone: () => string | null;
+	reloadApp: () => Promise<void>;
+	openSystemSettings: () => Promise<void>;
+};
+
+export type ConfirmationRequest = {
+	title: string;
+	message: string;
+	confirmLabel: string;
+	cancelLabel: string;
+};
+
+export type DateTimeFieldProps = {
+	mode: "date" | "time";
+	label: string;
+	value: Date;
+	maximumDate?: Date;
+	onChange: (value: Date) => void;
+};
+
+export type SystemServices = {
+	storage: KeyValueStorage;
+	lifecycle: Lifecycle;
+	getNow: () => Date;
+	createId: () => string;
+	/** Shows a system dialog for a destructive action. Resolves to true if the user confirms. */
+	requestConfirmation: (request: ConfirmationRequest) => Promise<boolean>;
+	playHaptic: () => void;
+	DateTimeField: ComponentType<DateTimeFieldProps>;
+};

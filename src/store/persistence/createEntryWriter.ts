@@ -1,0 +1,49 @@
+import type { KeyValueStorage } from "@/services/system";
+import type { Entries } from "./entries";
+import { getStorageKey } from "./storageKeys";
+
+type Options = {
+	storage: KeyValueStorage;
+	userId: string;
+	storedEntries: Entries;
+	getEntries: () => Entries;
+};
+
+/**
+ * Returns a function that writes the changed entries one at a time, in order, and resolves to
+ * whether it wrote them all. A failure stops the pass, and the next call resumes it.
+ */
+export function createEntryWriter({
+	storage,
+	userId,
+	storedEntries,
+	getEntries,
+}: Options): () => Promise<boolean> {
+	const writtenEntries = new Map(storedEntries);
+	let lastPass = Promise.resolve(true);
+	let isPassQueued = false;
+
+	async function writeChangedEntries(): Promise<boolean> {
+		isPassQueued = false;
+		try {
+			for (const [name, value] of getEntries()) {
+				// State is immutable, so an unchanged entry is the same object.
+				if (writtenEntries.get(name) !== value) {
+					await storage.setItem(getStorageKey(userId, name), JSON.stringify(value));
+					writtenEntries.set(name, value);
+				}
+			}
+			return true;
+		} catch {
+			return false;
+		}
+	}
+
+	return () => {
+		if (!isPassQueued) {
+			isPassQueued = true;
+			lastPass = lastPass.then(writeChangedEntries);
+		}
+		return lastPass;
+	};
+}

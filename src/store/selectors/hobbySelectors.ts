@@ -1,0 +1,21 @@
+import { MAX_ACTIVE_HOBBY_COUNT } from "@whittle/contract/limits";
+import { isActiveHobby, isLive } from "@/domain/records";
+import type { StoredHobby } from "../storedRecords";
+import type { UserState } from "../userStore";
+
+/** Returns the active and paused hobbies, in order of creation. */
+export function selectHobbies(state: UserState): StoredHobby[] {
+	return state.hobbies.filter(isLive);
+}
+
+export function selectActiveHobbies(state: UserState): StoredHobby[] {
+	return state.hobbies.filter(isActiveHobby);
+}
+
+export function selectHobby(state: UserState, hobbyId: string): StoredHobby | undefined {
+	return state.hobbies.find((hobby) => hobby.id === hobbyId && isLive(hobby));
+}
+
+export function selectHasHobbyCapacity(state: UserState): boolean {
+	return selectActiveHobbies(state).length < MAX_ACTIVE_HOBBY_COUNT;
+}

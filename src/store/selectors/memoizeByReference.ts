@@ -1,0 +1,12 @@
+/** Caches `compute` by the identity of its immutable argument, for as long as that is reachable. */
+export function memoizeByReference<Input extends object, Output>(
+	compute: (input: Input) => Output,
+): (input: Input) => Output {
+	const cache = new WeakMap<Input, Output>();
+	return (input) => {
+		if (!cache.has(input)) {
+			cache.set(input, compute(input));
+		}
+		return cache.get(input) as Output;
+	};
+}

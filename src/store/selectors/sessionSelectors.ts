@@ -1,0 +1,59 @@
+import type { Session } from "@whittle/contract/records";
+import sortBy from "lodash/sortBy";
+import { type DateRange, isInRange } from "@/domain/planning/planWindow";
+import { getListedDate, isLive } from "@/domain/records";
+import { calculateUsualLengthSec } from "@/domain/timing/calculateUsualLengthSec";
+import type { TimerState } from "@/domain/timing/timerState";
+import type { StoredSession } from "../storedRecords";
+import { getGroup, listRecords } from "../tables/recordIndex";
+import { querySessions } from "../tables/sessionTable";
+import { findRecord } from "../tables/shards";
+import type { UserState } from "../userStore";
+import { memoizeByReference } from "./memoizeByReference";
+
+const getUsualLengthSec = memoizeByReference(calculateUsualLengthSec);
+
+/** Returns the live session `sessionId`. */
+export function selectSession(state: UserState, sessionId: string): StoredSession | undefined {
+	const session = findRecord(state.sessions.byShard, sessionId);
+	return session && isLive(session) ? session : undefined;
+}
+
+/** Returns the live sessions listed in `range`, by date and then in the order of their hobbies. */
+export function selectSessionsInRange(
+	state: Pick<UserState, "hobbies" | "sessions">,
+	range: DateRange,
+): StoredSession[] {
+	const hobbyIds = state.hobbies.filter(isLive).map((hobby) => hobby.id);
+	const sessions = querySessions(state.sessions, range).filter(
+		(session) =>
+			isLive(session) &&
+			isInRange(getListedDate(session), range) &&
+			hobbyIds.includes(session.hobbyId),
+	);
+	return sortBy(sessions, getListedDate, (session) => hobbyIds.indexOf(session.hobbyId), "id");
+}
+
+/** Returns a hobby's live sessions, unordered. It scans the whole history. */
+export function selectHobbySessions(state: UserState, hobbyId: string): StoredSession[] {
+	return listRecords(state.sessions.byShard).filter(
+		(session) => session.hobbyId === hobbyId && isLive(session),
+	);
+}
+
+export function selectUsualLengthSec(state: UserState, hobbyId: string): number | null {
+	return getUsualLengthSec(getGroup(state.sessions.measuredByHobbyId, hobbyId));
+}
+
+/** Returns the stored timer of `session`, or else a paused one that holds its duration. */
+export function selectTimer(state: UserState, session: Session): TimerState {
+	return (
+		state.timers[session.id] ?? {
+			sessionId: session.id,
+			startedAt: null,
+			accumulatedSec: session.durationSec ?? 0,
+			running: false,
+			source: session.durationSource === "typed" ? "typed" : "timed",
+		}
+	);
+}

@@ -1,0 +1,29 @@
+import { isLive } from "@/domain/records";
+import type { StoredMedia } from "../storedRecords";
+import { buildIndex, listRecords, type RecordIndex, updateIndex } from "./recordIndex";
+import { buildReplacement, getShardKey } from "./shards";
+
+export type MediaTable = {
+	/** Every media record, tombstones included. */
+	byShard: RecordIndex<StoredMedia>;
+	liveBySessionId: RecordIndex<StoredMedia>;
+};
+
+function getSessionKey(media: StoredMedia): string | null {
+	return isLive(media) ? media.sessionId : null;
+}
+
+export function createMediaTable(byShard: RecordIndex<StoredMedia>): MediaTable {
+	return { byShard, liveBySessionId: buildIndex(listRecords(byShard), getSessionKey) };
+}
+
+export function upsertMedia(table: MediaTable, media: readonly StoredMedia[]): MediaTable {
+	if (media.length === 0) {
+		return table;
+	}
+	const replacement = buildReplacement(table.byShard, media);
+	return {
+		byShard: updateIndex(table.byShard, replacement, getShardKey),
+		liveBySessionId: updateIndex(table.liveBySessionId, replacement, getSessionKey),
+	};
+}
