@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { createThemedStyles } from "@/theme/createThemedStyles";
+import { RADIUS, ROW_GAP, SPACING } from "@/theme/metrics";
+import AppText from "./AppText";
+import Button from "./Button";
+import Icon, { type IconName } from "./Icon";
+
+type Props = { icon: IconName; message: string; action?: { label: string; onPress: () => void } };
+
+export default function Banner({ icon, message, action }: Props): ReactNode {
+	const styles = useStyles();
+	return (
+		<View style={styles.banner}>
+			<Icon name={icon} color="primary" />
+			<AppText role="alert" variant="detail" style={styles.message}>
+				{message}
+			</AppText>
+			{action && <Button variant="plain" isCompact style={styles.action} {...action} />}
+		</View>
+	);
+}
+
+const useStyles = createThemedStyles((colors) => ({
+	banner: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: ROW_GAP,
+		paddingHorizontal: SPACING.md,
+		borderRadius: RADIUS.card,
+		backgroundColor: colors.primaryContainer,
+	},
+	message: { flex: 1, paddingVertical: ROW_GAP },
+	action: { maxWidth: "32%", minWidth: 44, paddingHorizontal: 0 },
+}));

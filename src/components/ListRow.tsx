@@ -1,0 +1,72 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { ROW_GAP, SPACING } from "@/theme/metrics";
+import AppText from "./AppText";
+import Icon, { type IconName } from "./Icon";
+import Touchable from "./Touchable";
+
+type Props = {
+	title: string;
+	caption?: string;
+	icon?: IconName;
+	leading?: ReactNode;
+	/** Rendered outside the pressable area, so it can be a control of its own. */
+	trailing?: ReactNode;
+	hasChevron?: boolean;
+	isDestructive?: boolean;
+	onPress?: () => void;
+};
+
+export default function ListRow({
+	title,
+	caption,
+	icon,
+	leading,
+	trailing,
+	hasChevron,
+	isDestructive,
+	onPress,
+}: Props): ReactNode {
+	const content = (
+		<>
+			{icon && <Icon name={icon} color={isDestructive ? "error" : "textMuted"} />}
+			{leading}
+			<View style={styles.text}>
+				<AppText variant={leading ? "bodyStrong" : "body"} color={isDestructive ? "error" : "text"}>
+					{title}
+				</AppText>
+				{caption ? (
+					<AppText variant="caption" color="textMuted" numberOfLines={3}>
+						{caption}
+					</AppText>
+				) : null}
+			</View>
+			{hasChevron && <Icon name="chevron-forward" size={18} />}
+		</>
+	);
+	return (
+		<View style={styles.row}>
+			{onPress ? (
+				<Touchable onPress={() => onPress()} style={styles.content}>
+					{content}
+				</Touchable>
+			) : (
+				<View style={styles.content}>{content}</View>
+			)}
+			{trailing && <View>{trailing}</View>}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+	content: {
+		flex: 1,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: ROW_GAP,
+		minHeight: 54,
+		paddingVertical: SPACING.sm,
+	},
+	text: { flex: 1 },
+});

@@ -1,0 +1,27 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { SPACING } from "@/theme/metrics";
+
+type Props = { label: string; gap?: number; children: ReactNode };
+
+/** A horizontal radio group that scrolls through the padding of its card or screen. */
+export default function OptionScroller({ label, gap = SPACING.sm, children }: Props): ReactNode {
+	return (
+		<ScrollView
+			horizontal
+			role="radiogroup"
+			aria-label={label}
+			keyboardShouldPersistTaps="handled"
+			showsHorizontalScrollIndicator={false}
+			style={styles.list}
+			contentContainerStyle={[styles.content, { gap }]}
+		>
+			{children}
+		</ScrollView>
+	);
+}
+
+const styles = StyleSheet.create({
+	list: { flexGrow: 0, marginHorizontal: -SPACING.md },
+	content: { paddingHorizontal: SPACING.md },
+});

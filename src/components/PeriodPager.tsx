@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "@/theme/metrics";
+import AppText from "./AppText";
+import IconButton from "./IconButton";
+
+type Props = {
+	title: string;
+	caption: string;
+	previousLabel: string;
+	nextLabel: string;
+	hasNext?: boolean;
+	onPage: (offset: -1 | 1) => void;
+};
+
+export default function PeriodPager({
+	title,
+	caption,
+	previousLabel,
+	nextLabel,
+	hasNext = true,
+	onPage,
+}: Props): ReactNode {
+	return (
+		<View style={styles.row}>
+			<IconButton
+				icon="chevron-back"
+				variant="tonalAccent"
+				label={previousLabel}
+				onPress={() => onPage(-1)}
+			/>
+			<View aria-live="polite" style={styles.text}>
+				<AppText role="heading" variant="bodyStrong" isCentered>
+					{title}
+				</AppText>
+				<AppText variant="caption" color="textMuted" isCentered>
+					{caption}
+				</AppText>
+			</View>
+			<IconButton
+				icon="chevron-forward"
+				variant="tonalAccent"
+				label={nextLabel}
+				isDisabled={!hasNext}
+				onPress={() => onPage(1)}
+			/>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+	text: { flex: 1 },
+});

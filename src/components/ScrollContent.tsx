@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { SPACING } from "@/theme/metrics";
+
+/** Leaves room above the keyboard for the error message under a focused field. */
+const KEYBOARD_OFFSET = 48;
+
+type Props = { style?: StyleProp<ViewStyle>; children: ReactNode };
+
+/** A screen's scrolling body. It keeps the focused field above the keyboard. */
+export default function ScrollContent({ style, children }: Props): ReactNode {
+	return (
+		<KeyboardAwareScrollView
+			bottomOffset={KEYBOARD_OFFSET}
+			keyboardShouldPersistTaps="handled"
+			contentContainerStyle={[styles.content, style]}
+		>
+			{children}
+		</KeyboardAwareScrollView>
+	);
+}
+
+const styles = StyleSheet.create({
+	content: {
+		flexGrow: 1,
+		gap: SPACING.sm,
+		paddingTop: SPACING.xs,
+		paddingHorizontal: SPACING.md,
+		paddingBottom: SPACING.xl,
+	},
+});

@@ -1,0 +1,63 @@
+import { type ReactNode, useEffect } from "react";
+import { AccessibilityInfo, StyleSheet } from "react-native";
+import Animated, { FadeInDown } from "react-native-reanimated";
+import { useStore } from "zustand";
+import { useRuntime } from "@/hooks/useRuntime";
+import { FLOATING_SHADOW, RADIUS, ROW_GAP, SPACING } from "@/theme/metrics";
+import { ThemeContext, THEMES, useTheme } from "@/theme/ThemeContext";
+import AppText from "./AppText";
+import Button from "./Button";
+
+export default function ToastView(): ReactNode {
+	const { toasts } = useRuntime();
+	const { toast } = useStore(toasts);
+	const inverseTheme = useTheme().scheme === "dark" ? THEMES.light : THEMES.dark;
+
+	useEffect(() => {
+		if (toast) {
+			AccessibilityInfo.announceForAccessibility(toast.message);
+		}
+	}, [toast]);
+
+	if (!toast) {
+		return null;
+	}
+
+	function handleActionPress(): void {
+		toasts.dismissToast();
+		toast?.action?.onPress();
+	}
+
+	return (
+		<ThemeContext value={inverseTheme}>
+			<Animated.View
+				entering={FadeInDown.duration(180)}
+				style={[styles.toast, { backgroundColor: inverseTheme.colors.surface }]}
+			>
+				<AppText variant="detail" style={styles.message}>
+					{toast.message}
+				</AppText>
+				{toast.action && (
+					<Button
+						variant="plain"
+						isCompact
+						label={toast.action.label}
+						onPress={handleActionPress}
+					/>
+				)}
+			</Animated.View>
+		</ThemeContext>
+	);
+}
+
+const styles = StyleSheet.create({
+	toast: {
+		flexDirection: "row",
+		alignItems: "center",
+		minHeight: 52,
+		paddingHorizontal: SPACING.xs,
+		borderRadius: RADIUS.card,
+		boxShadow: FLOATING_SHADOW,
+	},
+	message: { flex: 1, padding: ROW_GAP },
+});

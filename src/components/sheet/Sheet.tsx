@@ -1,0 +1,86 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FIXED_COLORS } from "@/theme/colors";
+import { createThemedStyles } from "@/theme/createThemedStyles";
+import { RADIUS, SPACING } from "@/theme/metrics";
+import Notices from "../Notices";
+import SheetHeader, { type SheetHeaderProps } from "./SheetHeader";
+import { useSheetDrag } from "./useSheetDrag";
+
+type Props = Omit<SheetHeaderProps, "onClose"> & { footer?: ReactNode; children?: ReactNode };
+
+/**
+ * The body of a "transparentModal" route. Closing pops the route at once and never waits for an
+ * animation, so an interrupted close cannot leave a backdrop that blocks input.
+ */
+export default function Sheet({ footer, children, ...headerProps }: Props): ReactNode {
+	const styles = useStyles();
+	const navigation = useNavigation();
+	const isFocused = useIsFocused();
+	const insets = useSafeAreaInsets();
+
+	function handleClose(): void {
+		if (navigation.isFocused()) {
+			navigation.goBack();
+		}
+	}
+
+	const { dragGesture, panelStyle } = useSheetDrag(handleClose);
+
+	return (
+		<KeyboardAvoidingView
+			behavior="padding"
+			style={[
+				styles.container,
+				{ paddingTop: insets.top + SPACING.sm },
+				!isFocused && styles.inert,
+			]}
+		>
+			<Pressable
+				aria-hidden
+				testID="sheet-backdrop"
+				onPress={handleClose}
+				style={styles.backdrop}
+			/>
+			<Animated.View
+				onAccessibilityEscape={handleClose}
+				style={[styles.panel, { paddingBottom: Math.max(insets.bottom, SPACING.md) }, panelStyle]}
+			>
+				<GestureDetector gesture={dragGesture}>
+					<View collapsable={false}>
+						<SheetHeader {...headerProps} onClose={handleClose} />
+					</View>
+				</GestureDetector>
+				<ScrollView
+					keyboardShouldPersistTaps="handled"
+					alwaysBounceVertical={false}
+					contentContainerStyle={styles.content}
+				>
+					{children}
+				</ScrollView>
+				<View style={styles.content}>
+					<Notices />
+					{footer}
+				</View>
+			</Animated.View>
+		</KeyboardAvoidingView>
+	);
+}
+
+const useStyles = createThemedStyles((colors) => ({
+	container: { flex: 1, justifyContent: "flex-end" },
+	inert: { pointerEvents: "none" },
+	backdrop: { ...StyleSheet.absoluteFill, backgroundColor: FIXED_COLORS.scrim },
+	panel: {
+		flexShrink: 1,
+		borderTopLeftRadius: RADIUS.sheet,
+		borderTopRightRadius: RADIUS.sheet,
+		backgroundColor: colors.background,
+	},
+	content: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
+}));

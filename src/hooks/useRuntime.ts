@@ -1,0 +1,17 @@
+import { createContext, use } from "react";
+import type { Runtime } from "@/runtime/createRuntime";
+import type { Services } from "@/services/services";
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime(): Runtime {
+	const runtime = use(RuntimeContext);
+	if (!runtime) {
+		throw new Error("useRuntime requires a RuntimeContext provider");
+	}
+	return runtime;
+}
+
+export function useServices(): Services {
+	return useRuntime().services;
+}

@@ -1,0 +1,4 @@
+import { common } from "./common";
+import { planner } from "./planner";
+
+export const en = { ...common, ...planner };

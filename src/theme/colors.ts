@@ -1,0 +1,53 @@
+export const LIGHT_COLORS = {
+	background: "#F3F2F7",
+	surface: "#FFFFFF",
+	fill: "#E9E8F0",
+	separator: "#DDDBE6",
+	text: "#1D1B26",
+	textMuted: "#625F70",
+	primary: "#BC3C0D",
+	primaryContainer: "#FDEBE3",
+	onPrimary: "#FFFFFF",
+	success: "#1B7544",
+	warning: "#8A5A00",
+	error: "#C0262D",
+};
+
+export type Palette = typeof LIGHT_COLORS;
+export type ColorName = keyof Palette;
+
+export const DARK_COLORS: Palette = {
+	background: "#1D1C2C",
+	surface: "#2A283E",
+	fill: "#37344F",
+	separator: "#413E5C",
+	text: "#ECEBF5",
+	textMuted: "#ABA8C4",
+	primary: "#FF9566",
+	primaryContainer: "#46302F",
+	onPrimary: "#1D1C2C",
+	success: "#6FD69A",
+	warning: "#F5C451",
+	error: "#FF8A8A",
+};
+
+/** Colors that are the same in both schemes, for use on photos and on hobby colors. */
+export const FIXED_COLORS = { white: "#FFFFFF", black: "#000000", scrim: "rgba(0, 0, 0, 0.6)" };
+
+export const HOBBY_COLORS = {
+	orange: "#E0592A",
+	ochre: "#B97F0A",
+	olive: "#649331",
+	green: "#1F9A6E",
+	teal: "#1793A8",
+	blue: "#3D82E6",
+	indigo: "#7B78F0",
+	purple: "#A866DE",
+	pink: "#DB5498",
+	brown: "#A67B5B",
+};
+
+/** Returns a `#RRGGBB` color at 13% opacity. */
+export function getTintColor(color: string): string {
+	return `${color}21`;
+}

@@ -1,0 +1,26 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { CalendarDate } from "@whittle/contract/primitives";
+
+export type TabParams = {
+	Home: undefined;
+	Plan: undefined;
+};
+
+export type StackParams = {
+	Tabs: NavigatorScreenParams<TabParams> | undefined;
+	HobbyEditor: { hobbyId: string } | undefined;
+	PlanDay: { hobbyId: string; date: CalendarDate };
+	MoveSession: { sessionId: string; date: CalendarDate };
+	ExtraSession: { initialDate: CalendarDate };
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+// React Navigation reads the type of useNavigation from this global interface.
+/* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type */
+declare global {
+	namespace ReactNavigation {
+		interface RootParamList extends StackParams {}
+	}
+}
