@@ -1,0 +1,16 @@
+body {
+	background: #d9d7e0;
+}
+
+/* The app is laid out for a phone's width. */
+#root {
+	max-width: 430px;
+	margin: 0 auto;
+	overflow: hidden;
+}
+
+/* A phone draws no focus ring. Text fields show their own. */
+input,
+textarea {
+	outline: none;
+}

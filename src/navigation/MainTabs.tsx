@@ -1,0 +1,20 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import HomeScreen from "@/screens/modules/Planner/screens/HomeScreen";
+import PlanScreen from "@/screens/modules/Planner/screens/PlanScreen";
+import type { TabParams } from "@/types/navigation";
+import TabBar from "./TabBar";
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export default function MainTabs(): ReactNode {
+	return (
+		<Tabs.Navigator
+			screenOptions={{ headerShown: false }}
+			tabBar={(props) => <TabBar {...props} />}
+		>
+			<Tabs.Screen name="Home" component={HomeScreen} />
+			<Tabs.Screen name="Plan" component={PlanScreen} />
+		</Tabs.Navigator>
+	);
+}

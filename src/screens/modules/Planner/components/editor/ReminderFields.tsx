@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+import { useController } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import AppText from "@/components/AppText";
+import Card from "@/components/Card";
+import SectionTitle from "@/components/SectionTitle";
+import SegmentedControl from "@/components/SegmentedControl";
+import TimeOfDayRow from "@/components/TimeOfDayRow";
+import { useUserState } from "@/hooks/useUserStore";
+import { getText } from "@/i18n/getText";
+import { SPACING } from "@/theme/metrics";
+import type { HobbyFormValues } from "../../hooks/useHobbyForm";
+
+export default function ReminderFields(): ReactNode {
+	const hasDailyTime = useUserState((state) => state.user.dailyReminderTime !== null);
+	const mode = useController<HobbyFormValues, "reminderMode">({ name: "reminderMode" }).field;
+	const customTime = useController<HobbyFormValues, "reminderTime">({ name: "reminderTime" }).field;
+	const dailyTime = useController<HobbyFormValues, "dailyReminderTime">({
+		name: "dailyReminderTime",
+	}).field;
+
+	return (
+		<>
+			<SectionTitle title={getText("editor.reminder")} />
+			<Card style={styles.card}>
+				<SegmentedControl
+					label={getText("editor.reminder")}
+					options={["off", "daily", "custom"]}
+					value={mode.value}
+					getOptionLabel={(option) => getText(`editor.reminderMode.${option}`)}
+					onChange={mode.onChange}
+				/>
+				{mode.value === "custom" && (
+					<TimeOfDayRow
+						label={getText("editor.reminderTime")}
+						time={customTime.value}
+						onChange={customTime.onChange}
+					/>
+				)}
+				{mode.value === "daily" && (
+					<>
+						<TimeOfDayRow
+							label={getText("editor.dailyReminderTime")}
+							time={dailyTime.value}
+							onChange={dailyTime.onChange}
+						/>
+						<AppText variant="caption" color="textMuted">
+							{getText(hasDailyTime ? "editor.dailyReminderShared" : "editor.dailyReminderMissing")}
+						</AppText>
+					</>
+				)}
+			</Card>
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: { gap: SPACING.sm },
+});

@@ -1,0 +1,40 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import IconButton from "@/components/IconButton";
+import Screen from "@/components/Screen";
+import ScreenTitle from "@/components/ScreenTitle";
+import { useToday, useUserState } from "@/hooks/useUserStore";
+import { formatDate } from "@/i18n/formatDate";
+import { getText } from "@/i18n/getText";
+import { selectHobbies } from "@/store/selectors/hobbySelectors";
+import { FLOATING_SHADOW } from "@/theme/metrics";
+import UpcomingSessionList from "../components/home/UpcomingSessionList";
+import NoHobbiesState from "../components/NoHobbiesState";
+
+export default function HomeScreen(): ReactNode {
+	const navigation = useNavigation();
+	const today = useToday();
+	const hasHobbies = useUserState((state) => selectHobbies(state).length > 0);
+
+	const addButton = (
+		<IconButton
+			icon="add"
+			variant="primary"
+			size={58}
+			label={getText("hobby.add")}
+			onPress={() => navigation.navigate("HobbyEditor")}
+			style={styles.addButton}
+		/>
+	);
+	return (
+		<Screen floatingButton={hasHobbies && addButton}>
+			<ScreenTitle overline={formatDate(today, "longDate")} title={getText("calendar.today")} />
+			{hasHobbies ? <UpcomingSessionList /> : <NoHobbiesState />}
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	addButton: { alignSelf: "flex-end", boxShadow: FLOATING_SHADOW },
+});
