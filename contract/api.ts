@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { MAX_EMAIL_LENGTH, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from "./limits";
 import { countCharacters } from "./primitives";
-import { type Hobby, type Media, type Session, type User, userSchema } from "./records";
+import { hobbySchema, mediaSchema, sessionSchema, userSchema } from "./records";
 
 export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
 
@@ -33,17 +33,20 @@ export type LoginRequest = z.infer<typeof loginRequestSchema>;
 export type ResetRequest = z.infer<typeof resetRequestSchema>;
 export type UpdateAccountRequest = z.infer<typeof updateAccountRequestSchema>;
 
-export type AuthResponse = { token: string; user: User };
-export type UploadResponse = { remoteKey: string };
+export const authResponseSchema = z.object({ token: z.string(), user: userSchema });
+export const uploadResponseSchema = z.object({ remoteKey: z.string() });
+export const changesResponseSchema = z.object({
+	user: userSchema,
+	hobbies: z.array(hobbySchema),
+	sessions: z.array(sessionSchema),
+	media: z.array(mediaSchema),
+	cursor: z.int(),
+	hasMore: z.boolean(),
+});
 
-export type ChangesResponse = {
-	user: User;
-	hobbies: Hobby[];
-	sessions: Session[];
-	media: Media[];
-	cursor: number;
-	hasMore: boolean;
-};
+export type AuthResponse = z.infer<typeof authResponseSchema>;
+export type UploadResponse = z.infer<typeof uploadResponseSchema>;
+export type ChangesResponse = z.infer<typeof changesResponseSchema>;
 
 export const ERROR_STATUS_CODES = {
 	invalid_request: 400,
@@ -66,4 +69,9 @@ export const ERROR_STATUS_CODES = {
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS_CODES;
-export type ErrorResponse = { code: ErrorCode; message: string };
+export const errorResponseSchema = z.object({
+	code: z.enum(Object.keys(ERROR_STATUS_CODES) as ErrorCode[]),
+	message: z.string(),
+});
+
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;

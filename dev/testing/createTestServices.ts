@@ -1,9 +1,13 @@
+import { createEmitter } from "@dev/fakes/createEmitter";
 import { createFakeLifecycle } from "@dev/fakes/createFakeLifecycle";
 import { createFakeStorage } from "@dev/fakes/createFakeStorage";
 import FakeDateTimeField from "@dev/fakes/FakeDateTimeField";
 import { buildId } from "./builders";
+import { createOfflineApi } from "./createOfflineApi";
 
 export function createTestServices() {
+	const urls = createEmitter<string>();
+	const reconnections = createEmitter();
 	return {
 		storage: createFakeStorage(),
 		lifecycle: createFakeLifecycle(),
@@ -11,7 +15,14 @@ export function createTestServices() {
 		createId: () => buildId(),
 		requestConfirmation: jest.fn().mockResolvedValue(true),
 		playHaptic: jest.fn(),
+		setAppearance: jest.fn(),
+		subscribeToUrls: urls.subscribe,
+		openUrl: urls.emit,
 		DateTimeField: FakeDateTimeField,
+		api: createOfflineApi(),
+		secureStorage: createFakeStorage(),
+		subscribeToReconnect: reconnections.subscribe,
+		emitReconnect: reconnections.emit,
 	};
 }
 

@@ -1,28 +1,38 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { createRuntime, LOCAL_USER } from "@/runtime/createRuntime";
-import { commitChanges, type LocalChanges } from "@/store/actions/recordChanges";
-import { openUserStore } from "@/store/openUserStore";
+import { createRuntime } from "@/runtime/createRuntime";
+import type { LocalChanges } from "@/store/actions/recordChanges";
 import { createFakeStorage } from "@dev/fakes/createFakeStorage";
 import App from "../../App";
 import { createTestServices, type TestServices } from "./createTestServices";
+import { storeAccount } from "./storeAccount";
 
-type Options = LocalChanges & { now?: string; services?: TestServices };
+type Options = LocalChanges & {
+	now?: string;
+	services?: TestServices;
+	isSignedIn?: boolean;
+	launchUrl?: string;
+};
 
 /** Launches the whole app on stored `records` at the local time `now`, with fake timers. */
 export async function renderApp({
 	now = "2027-03-01T10:00",
 	services = createTestServices(),
+	isSignedIn = true,
+	launchUrl,
 	...records
 }: Options = {}) {
 	jest.useFakeTimers({ now: new Date(now) });
-	const store = await openUserStore(LOCAL_USER, services);
-	commitChanges(store, records);
-	await store.closeStore();
-	return launchApp(services);
+	if (isSignedIn) {
+		await storeAccount(services, records);
+	}
+	return launchApp(services, launchUrl);
 }
 
-export async function launchApp(services: TestServices) {
+async function launchApp(services: TestServices, launchUrl?: string) {
 	const runtime = createRuntime(services);
+	if (launchUrl) {
+		services.openUrl(launchUrl);
+	}
 	render(<App runtime={runtime} />);
 	await advanceTime(0);
 
@@ -33,6 +43,7 @@ export async function launchApp(services: TestServices) {
 		return launchApp({
 			...createTestServices(),
 			storage: createFakeStorage(services.storage.values),
+			secureStorage: services.secureStorage,
 		});
 	}
 

@@ -2,7 +2,7 @@ import type { CalendarDate } from "@whittle/contract/primitives";
 import { createContext, use } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import type { UserRuntime } from "@/runtime/createRuntime";
+import type { UserRuntime } from "@/runtime/startUserRuntime";
 import type { UserState, UserStore } from "@/store/userStore";
 
 export const UserRuntimeContext = createContext<UserRuntime | null>(null);

@@ -1,26 +1,44 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
+import { useUserState } from "@/hooks/useUserStore";
+import FirstDownloadScreen from "@/screens/modules/Auth/screens/FirstDownloadScreen";
+import ForgotPasswordScreen from "@/screens/modules/Auth/screens/ForgotPasswordScreen";
+import SetNewPasswordScreen from "@/screens/modules/Auth/screens/SetNewPasswordScreen";
 import ExtraSessionScreen from "@/screens/modules/Planner/screens/ExtraSessionScreen";
 import HobbyEditorScreen from "@/screens/modules/Planner/screens/HobbyEditorScreen";
 import MoveSessionScreen from "@/screens/modules/Planner/screens/MoveSessionScreen";
 import PlanDayScreen from "@/screens/modules/Planner/screens/PlanDayScreen";
+import BackupScreen from "@/screens/modules/Settings/screens/BackupScreen";
+import DeleteAccountScreen from "@/screens/modules/Settings/screens/DeleteAccountScreen";
 import type { StackParams } from "@/types/navigation";
+import LinkedContainer from "./LinkedContainer";
 import MainTabs from "./MainTabs";
 
 const Stack = createNativeStackNavigator<StackParams>();
 
 export default function MainStack(): ReactNode {
+	const isAwaitingDownload = useUserState((state) => state.syncCheckpoint.isAwaitingDownload);
 	return (
-		<Stack.Navigator screenOptions={{ headerShown: false }}>
-			<Stack.Screen name="Tabs" component={MainTabs} />
-			<Stack.Group screenOptions={{ presentation: "modal" }}>
-				<Stack.Screen name="HobbyEditor" component={HobbyEditorScreen} />
-			</Stack.Group>
-			<Stack.Group screenOptions={{ presentation: "transparentModal", animation: "fade" }}>
-				<Stack.Screen name="PlanDay" component={PlanDayScreen} />
-				<Stack.Screen name="MoveSession" component={MoveSessionScreen} />
-				<Stack.Screen name="ExtraSession" component={ExtraSessionScreen} />
-			</Stack.Group>
-		</Stack.Navigator>
+		<LinkedContainer hasUserScreens={!isAwaitingDownload}>
+			<Stack.Navigator screenOptions={{ headerShown: false }}>
+				{isAwaitingDownload ? (
+					<Stack.Screen name="FirstDownload" component={FirstDownloadScreen} />
+				) : (
+					<Stack.Screen name="Tabs" component={MainTabs} />
+				)}
+				<Stack.Group screenOptions={{ presentation: "modal" }}>
+					<Stack.Screen name="HobbyEditor" component={HobbyEditorScreen} />
+					<Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+					<Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+					<Stack.Screen name="SetNewPassword" component={SetNewPasswordScreen} />
+				</Stack.Group>
+				<Stack.Group screenOptions={{ presentation: "transparentModal", animation: "fade" }}>
+					<Stack.Screen name="PlanDay" component={PlanDayScreen} />
+					<Stack.Screen name="MoveSession" component={MoveSessionScreen} />
+					<Stack.Screen name="ExtraSession" component={ExtraSessionScreen} />
+					<Stack.Screen name="Backup" component={BackupScreen} />
+				</Stack.Group>
+			</Stack.Navigator>
+		</LinkedContainer>
 	);
 }

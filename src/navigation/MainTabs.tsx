@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import HomeScreen from "@/screens/modules/Planner/screens/HomeScreen";
 import PlanScreen from "@/screens/modules/Planner/screens/PlanScreen";
+import SettingsScreen from "@/screens/modules/Settings/screens/SettingsScreen";
 import type { TabParams } from "@/types/navigation";
 import TabBar from "./TabBar";
 
@@ -15,6 +16,7 @@ export default function MainTabs(): ReactNode {
 		>
 			<Tabs.Screen name="Home" component={HomeScreen} />
 			<Tabs.Screen name="Plan" component={PlanScreen} />
+			<Tabs.Screen name="Settings" component={SettingsScreen} />
 		</Tabs.Navigator>
 	);
 }

@@ -1,49 +1,43 @@
-import type { User } from "@whittle/contract/records";
-import { NIL as NIL_UUID } from "uuid";
-import { createStore, type StoreApi } from "zustand/vanilla";
+import type { StoreApi } from "zustand/vanilla";
+import { getText } from "@/i18n/getText";
 import type { Services } from "@/services/services";
-import { openUserStore } from "@/store/openUserStore";
-import type { UserStore } from "@/store/userStore";
+import { createPreferenceStore, type Preferences } from "@/settings/preferenceStore";
+import { type Account, createAccount } from "./createAccount";
+import { createLinkStore, type LinkStore } from "./linkStore";
 import { reloadOnTimeZoneChange } from "./reloadOnTimeZoneChange";
-import { startPlanReconciler } from "./startPlanReconciler";
+import { startUserRuntime } from "./startUserRuntime";
 import { createToastStore, type ToastStore } from "./toastStore";
-
-const EPOCH = new Date(0).toISOString();
-
-export const LOCAL_USER: User = {
-	id: NIL_UUID,
-	email: "",
-	dailyReminderTime: null,
-	createdAt: EPOCH,
-	updatedAt: EPOCH,
-};
-
-export type UserRuntime = { store: UserStore };
-
-export type AccountState =
-	{ status: "loading" | "loadFailed" } | { status: "signedIn"; userRuntime: UserRuntime };
 
 /** The app's long-lived objects. They exist outside React, so that headless tasks can use them. */
 export type Runtime = {
 	services: Services;
+	account: Account;
+	preferences: StoreApi<Preferences>;
 	toasts: ToastStore;
-	account: StoreApi<AccountState> & { restoreAccount: () => Promise<void> };
+	links: LinkStore;
 };
 
 export function createRuntime(services: Services): Runtime {
-	const account = createStore<AccountState>(() => ({ status: "loading" }));
+	const toasts = createToastStore();
+	const preferences = createPreferenceStore(services.storage, () =>
+		toasts.showToast({ message: getText("failure.write") }),
+	);
+	const account = createAccount(services, (store, sendAuthorized) =>
+		startUserRuntime(store, sendAuthorized, services),
+	);
 
-	async function restoreAccount(): Promise<void> {
-		try {
-			const store = await openUserStore(LOCAL_USER, services);
-			startPlanReconciler(store, services.lifecycle);
-			reloadOnTimeZoneChange(services.lifecycle, store.flushWrites);
-			account.setState({ status: "signedIn", userRuntime: { store } });
-		} catch {
-			account.setState({ status: "loadFailed" });
+	preferences.subscribe(({ appearance }, previous) => {
+		if (appearance !== previous.appearance) {
+			services.setAppearance(appearance);
 		}
-	}
+	});
+	// A toast can name a hobby and act on its user's store.
+	account.subscribe(toasts.dismissToast);
+	reloadOnTimeZoneChange(
+		services.lifecycle,
+		async () => account.getState().userRuntime?.store.flushWrites() ?? true,
+	);
+	void account.restoreAccount();
 
-	void restoreAccount();
-	return { services, toasts: createToastStore(), account: { ...account, restoreAccount } };
+	return { services, account, preferences, toasts, links: createLinkStore(services) };
 }

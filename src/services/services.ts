@@ -1,4 +1,5 @@
+import type { AccountServices } from "./account";
 import type { SystemServices } from "./system";
 
 /** The device capabilities that an entry point passes to the app. */
-export type Services = SystemServices;
+export type Services = SystemServices & AccountServices;

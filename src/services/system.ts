@@ -42,5 +42,9 @@ export type SystemServices = {
 	/** Shows a system dialog for a destructive action. Resolves to true if the user confirms. */
 	requestConfirmation: (request: ConfirmationRequest) => Promise<boolean>;
 	playHaptic: () => void;
+	/** Sets the color scheme of system dialogs and pickers. */
+	setAppearance: (appearance: "system" | "light" | "dark") => void;
+	/** Calls `listener` with the URL that launched the app, if any, and with each later one. */
+	subscribeToUrls: (listener: (url: string) => void) => Unsubscribe;
 	DateTimeField: ComponentType<DateTimeFieldProps>;
 };

@@ -5,7 +5,12 @@ import type { StoredHobby, StoredUser } from "./storedRecords";
 import type { MediaTable } from "./tables/mediaTable";
 import type { SessionTable } from "./tables/sessionTable";
 
-export type SyncCheckpoint = { cursor: number; lastSyncedAt: Instant | null };
+export type SyncCheckpoint = {
+	cursor: number;
+	lastSyncedAt: Instant | null;
+	/** True from a first sign-in on this phone until its first pull has finished. */
+	isAwaitingDownload: boolean;
+};
 
 /** The part of the state that is written to storage. */
 export type UserData = {

@@ -5,9 +5,17 @@ import type { CalendarDate } from "@whittle/contract/primitives";
 export type TabParams = {
 	Home: undefined;
 	Plan: undefined;
+	Settings: undefined;
 };
 
 export type StackParams = {
+	SignIn: undefined;
+	SignUp: undefined;
+	ForgotPassword: { email: string } | undefined;
+	SetNewPassword: { token: string };
+	FirstDownload: undefined;
+	Backup: undefined;
+	DeleteAccount: undefined;
 	Tabs: NavigatorScreenParams<TabParams> | undefined;
 	HobbyEditor: { hobbyId: string } | undefined;
 	PlanDay: { hobbyId: string; date: CalendarDate };

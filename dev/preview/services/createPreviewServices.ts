@@ -1,8 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { v4 as createUuidV4 } from "uuid";
+import { createHttpApi } from "@/services/api/createHttpApi";
 import { lifecycle } from "@/services/device/lifecycle";
 import type { Services } from "@/services/services";
 import BrowserDateTimeField from "./BrowserDateTimeField";
+import { subscribeToHashUrls } from "./subscribeToHashUrls";
 
 export function createPreviewServices(): Services {
 	return {
@@ -15,6 +17,16 @@ export function createPreviewServices(): Services {
 		createId: () => createUuidV4(),
 		requestConfirmation: async ({ title, message }) => window.confirm(`${title}\n\n${message}`),
 		playHaptic: () => {},
+		setAppearance: () => {},
+		subscribeToUrls: subscribeToHashUrls,
 		DateTimeField: BrowserDateTimeField,
+		api: createHttpApi(
+			`http://${window.location.hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}`,
+		),
+		secureStorage: AsyncStorage,
+		subscribeToReconnect(listener) {
+			window.addEventListener("online", listener);
+			return () => window.removeEventListener("online", listener);
+		},
 	};
 }

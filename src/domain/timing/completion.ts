@@ -30,15 +30,20 @@ export function applyCompletionEdit(
 	return applyUserEdit(session, { ...changes, completionUpdatedAt }, now);
 }
 
-export function markSessionDone(input: CompletionInput): Session {
-	const { session, completedAt, now } = input;
+export function markSessionDone({
+	session,
+	timer,
+	usualLengthSec,
+	completedAt,
+	now,
+}: CompletionInput): Session {
 	return applyCompletionEdit(
 		session,
 		{
 			status: "done",
 			completedAt: completedAt.toISOString(),
 			practiceDate: resolvePracticeDate(session, toCalendarDate(completedAt)),
-			...resolveDuration(input),
+			...(getMeasuredDuration(timer, completedAt) ?? getUsualDuration(usualLengthSec)),
 		},
 		now,
 	);
@@ -62,11 +67,19 @@ function resolvePracticeDate(
 	return date < completionDate ? date : completionDate;
 }
 
-function resolveDuration({ timer, usualLengthSec, completedAt }: CompletionInput): Duration {
-	const elapsedSec = Math.floor(getElapsedSec(timer, completedAt));
-	if (elapsedSec > 0 && elapsedSec <= MAX_DURATION_SEC) {
-		return { durationSec: elapsedSec, durationSource: timer.source };
-	}
+/** Returns the duration that `timer` shows, or null if that is 0 or more than the limit. */
+export function getMeasuredDuration(timer: TimerState, now: Date): Duration | null {
+	const durationSec = Math.floor(getElapsedSec(timer, now));
+	return durationSec > 0 && !exceedsMaxDuration(timer, now)
+		? { durationSec, durationSource: timer.source }
+		: null;
+}
+
+export function exceedsMaxDuration(timer: TimerState, now: Date): boolean {
+	return Math.floor(getElapsedSec(timer, now)) > MAX_DURATION_SEC;
+}
+
+function getUsualDuration(usualLengthSec: number | null): Duration {
 	return usualLengthSec === null
 		? UNKNOWN_DURATION
 		: { durationSec: usualLengthSec, durationSource: "usual" };

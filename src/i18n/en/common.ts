@@ -12,7 +12,7 @@ export const common = {
 		save: "Save",
 		undo: "Undo",
 	},
-	tabs: { Home: "Home", Plan: "Plan" },
+	tabs: { Home: "Home", Plan: "Plan", Settings: "Settings" },
 	calendar: {
 		today: "Today",
 		tomorrow: "Tomorrow",
@@ -62,7 +62,7 @@ export const common = {
 	},
 	failure: {
 		write: "Your latest changes aren't saved yet. Your phone may be out of space.",
-		corrupt: "Some saved data on this phone was damaged. Everything else is intact.",
+		corrupt: "Some saved data on this phone was damaged. Whatever was backed up is being restored.",
 		loadTitle: "Whittle couldn't open your data",
 		loadMessage: "Nothing has been changed. Check that the app is up to date, then try again.",
 		renderTitle: "Something went wrong",

@@ -1,4 +1,5 @@
+import { account } from "./account";
 import { common } from "./common";
 import { planner } from "./planner";
 
-export const en = { ...common, ...planner };
+export const en = { ...common, ...planner, ...account };

@@ -1,10 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
+import { Appearance } from "react-native";
 import type { Services } from "../services";
+import { createAccountServices } from "./accountServices";
 import DateTimeField from "./DateTimeField";
 import { lifecycle } from "./lifecycle";
 import { requestConfirmation } from "./requestConfirmation";
+import { subscribeToUrls } from "./subscribeToUrls";
 
 export function createDeviceServices(): Services {
 	return {
@@ -14,6 +17,10 @@ export function createDeviceServices(): Services {
 		createId: randomUUID,
 		requestConfirmation,
 		playHaptic: () => void impactAsync(ImpactFeedbackStyle.Light),
+		setAppearance: (appearance) =>
+			Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance),
+		subscribeToUrls,
 		DateTimeField,
+		...createAccountServices(),
 	};
 }

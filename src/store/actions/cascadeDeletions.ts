@@ -1,20 +1,19 @@
 import type { SyncedRecord } from "@whittle/contract/records";
-import pickBy from "lodash/pickBy";
-import size from "lodash/size";
 import { isLive } from "@/domain/records";
-import { selectSession } from "../selectors/sessionSelectors";
 import { markSynced } from "../storedRecords";
 import { listRecords } from "../tables/recordIndex";
 import { findRecord } from "../tables/shards";
 import type { UserState, UserStore } from "../userStore";
 import { upsertRecords } from "./recordChanges";
+import { removeObsoleteTimers } from "./timerActions";
 
 /**
- * Deletes the sessions of deleted hobbies, the media of deleted sessions, and the timers of done
- * or deleted sessions. It is idempotent. The server cascades too, so nothing is queued for sync.
+ * Deletes what belongs to a deleted hobby or session. It is idempotent. The server cascades too, so
+ * these tombstones are not queued for sync.
  */
 export function cascadeDeletions(store: UserStore): void {
-	store.setState((state) => removeStaleTimers(deleteOrphanedMedia(deleteOrphanedSessions(state))));
+	store.setState((state) => deleteOrphanedMedia(deleteOrphanedSessions(state)));
+	removeObsoleteTimers(store);
 }
 
 function createLocalTombstone<T extends SyncedRecord>(record: T): T {
@@ -39,25 +38,14 @@ function deleteOrphanedSessions(state: UserState): UserState {
 function deleteOrphanedMedia(state: UserState): UserState {
 	const deletedHobbyIds = getDeletedHobbyIds(state);
 	const media = listRecords(state.media.liveBySessionId)
-		.filter(({ sessionId, createdAt }) => {
+		.filter(({ sessionId, remoteKey }) => {
 			const session = findRecord(state.sessions.byShard, sessionId);
 			if (!session || session.deletedAt === null) {
 				return false;
 			}
-			// Media attached after the deletion restores the session when both have synced.
-			return (
-				deletedHobbyIds.has(session.hobbyId) ||
-				(session.isUserEdited && session.deletedAt >= createdAt)
-			);
+			// Another phone's edit can restore a session, so the server decides about uploaded media.
+			return deletedHobbyIds.has(session.hobbyId) || (session.isUserEdited && remoteKey === null);
 		})
 		.map(createLocalTombstone);
 	return { ...state, ...upsertRecords(state, { media }) };
-}
-
-function removeStaleTimers(state: UserState): UserState {
-	const timers = pickBy(state.timers, ({ sessionId }) => {
-		const session = selectSession(state, sessionId);
-		return session !== undefined && session.status !== "done";
-	});
-	return size(timers) === size(state.timers) ? state : { ...state, timers };
 }

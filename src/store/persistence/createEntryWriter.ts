@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from "@/services/system";
+import { createSerialTask } from "@/utils/createSerialTask";
 import type { Entries } from "./entries";
 import { getStorageKey } from "./storageKeys";
 
@@ -20,11 +21,7 @@ export function createEntryWriter({
 	getEntries,
 }: Options): () => Promise<boolean> {
 	const writtenEntries = new Map(storedEntries);
-	let lastPass = Promise.resolve(true);
-	let isPassQueued = false;
-
-	async function writeChangedEntries(): Promise<boolean> {
-		isPassQueued = false;
+	return createSerialTask(async () => {
 		try {
 			for (const [name, value] of getEntries()) {
 				// State is immutable, so an unchanged entry is the same object.
@@ -37,13 +34,5 @@ export function createEntryWriter({
 		} catch {
 			return false;
 		}
-	}
-
-	return () => {
-		if (!isPassQueued) {
-			isPassQueued = true;
-			lastPass = lastPass.then(writeChangedEntries);
-		}
-		return lastPass;
-	};
+	});
 }

@@ -37,7 +37,11 @@ export function fromEntries(entries: Entries, initialUser: User): UserData {
 		sessions: createSessionTable(fromShardEntries("sessions/", entries)),
 		media: createMediaTable(fromShardEntries("media/", entries)),
 		timers: getEntry("timers") ?? {},
-		syncCheckpoint: getEntry("syncCheckpoint") ?? { cursor: 0, lastSyncedAt: null },
+		syncCheckpoint: getEntry("syncCheckpoint") ?? {
+			cursor: 0,
+			lastSyncedAt: null,
+			isAwaitingDownload: false,
+		},
 	};
 }
 

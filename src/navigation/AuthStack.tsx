@@ -1,0 +1,25 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
+import ForgotPasswordScreen from "@/screens/modules/Auth/screens/ForgotPasswordScreen";
+import SetNewPasswordScreen from "@/screens/modules/Auth/screens/SetNewPasswordScreen";
+import SignInScreen from "@/screens/modules/Auth/screens/SignInScreen";
+import SignUpScreen from "@/screens/modules/Auth/screens/SignUpScreen";
+import type { StackParams } from "@/types/navigation";
+import LinkedContainer from "./LinkedContainer";
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export default function AuthStack(): ReactNode {
+	return (
+		<LinkedContainer hasUserScreens={false}>
+			<Stack.Navigator screenOptions={{ headerShown: false }}>
+				<Stack.Screen name="SignIn" component={SignInScreen} />
+				<Stack.Group screenOptions={{ presentation: "modal" }}>
+					<Stack.Screen name="SignUp" component={SignUpScreen} />
+					<Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+					<Stack.Screen name="SetNewPassword" component={SetNewPasswordScreen} />
+				</Stack.Group>
+			</Stack.Navigator>
+		</LinkedContainer>
+	);
+}

@@ -1,0 +1,60 @@
+import {
+	DarkTheme,
+	DefaultTheme,
+	NavigationContainer,
+	type NavigationContainerRef,
+	useNavigationContainerRef,
+} from "@react-navigation/native";
+import { type ReactNode, useEffect, useState } from "react";
+import { useStore } from "zustand";
+import type { Link } from "@/domain/links";
+import { useRuntime } from "@/hooks/useRuntime";
+import { DARK_COLORS, LIGHT_COLORS } from "@/theme/colors";
+import { useTheme } from "@/theme/ThemeContext";
+import type { StackParams } from "@/types/navigation";
+
+const NAVIGATION_THEMES = {
+	light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, ...LIGHT_COLORS } },
+	dark: { ...DarkTheme, colors: { ...DarkTheme.colors, ...DARK_COLORS } },
+};
+
+type Props = {
+	/** While false, only a reset link opens and any other link waits. */
+	hasUserScreens: boolean;
+	children: ReactNode;
+};
+
+/** A navigation container that opens the pending link on top of its current screen. */
+export default function LinkedContainer({ hasUserScreens, children }: Props): ReactNode {
+	const { links } = useRuntime();
+	const { pendingLink } = useStore(links);
+	const { scheme } = useTheme();
+	const navigation = useNavigationContainerRef<StackParams>();
+	const [isReady, setIsReady] = useState(false);
+
+	useEffect(() => {
+		if (isReady && pendingLink && (hasUserScreens || pendingLink.target === "resetPassword")) {
+			links.setState({ pendingLink: null });
+			openLink(navigation, pendingLink);
+		}
+	}, [isReady, pendingLink, hasUserScreens, links, navigation]);
+
+	return (
+		<NavigationContainer
+			ref={navigation}
+			theme={NAVIGATION_THEMES[scheme]}
+			onReady={() => setIsReady(true)}
+		>
+			{children}
+		</NavigationContainer>
+	);
+}
+
+function openLink(navigation: NavigationContainerRef<StackParams>, link: Link): void {
+	switch (link.target) {
+		case "home":
+			return navigation.navigate("Tabs", { screen: "Home" }, { pop: true });
+		case "resetPassword":
+			return navigation.navigate("SetNewPassword", { token: link.token });
+	}
+}

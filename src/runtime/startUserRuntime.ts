@@ -1,0 +1,31 @@
+import type { Services } from "@/services/services";
+import type { UserStore } from "@/store/userStore";
+import type { SendAuthorized } from "@/sync/connection";
+import { startSync, type SyncController } from "@/sync/startSync";
+import { startPlanReconciler } from "./startPlanReconciler";
+
+/** A signed-in user's store and the observers that act on it. */
+export type UserRuntime = {
+	/** Differs for each sign-in, also of the same user. */
+	instanceId: string;
+	store: UserStore;
+	sendAuthorized: SendAuthorized;
+	sync: SyncController;
+	stop: () => Promise<void>;
+};
+
+export function startUserRuntime(
+	store: UserStore,
+	sendAuthorized: SendAuthorized,
+	services: Services,
+): UserRuntime {
+	const stopPlanReconciler = startPlanReconciler(store, services.lifecycle);
+	const sync = startSync({ store, api: services.api, sendAuthorized }, services);
+
+	async function stop(): Promise<void> {
+		stopPlanReconciler();
+		sync.stop();
+	}
+
+	return { instanceId: services.createId(), store, sendAuthorized, sync, stop };
+}

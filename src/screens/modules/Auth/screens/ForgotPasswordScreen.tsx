@@ -1,0 +1,43 @@
+import { forgotRequestSchema } from "@whittle/contract/api";
+import { type ReactNode, useState } from "react";
+import Button from "@/components/Button";
+import FormScreen from "@/components/form/FormScreen";
+import SubmitButton from "@/components/form/SubmitButton";
+import { useAccountForm } from "@/hooks/useAccountForm";
+import { useServices } from "@/hooks/useRuntime";
+import { getText } from "@/i18n/getText";
+import type { ScreenProps } from "@/types/navigation";
+import EmailField from "../components/EmailField";
+
+export default function ForgotPasswordScreen({
+	navigation,
+	route,
+}: ScreenProps<"ForgotPassword">): ReactNode {
+	const { api } = useServices();
+	const [recipient, setRecipient] = useState<string | null>(null);
+	const form = useAccountForm(
+		forgotRequestSchema,
+		{ email: route.params?.email ?? "" },
+		async ({ email }) => {
+			await api.requestPasswordReset(email);
+			setRecipient(email);
+		},
+	);
+
+	if (recipient !== null) {
+		return (
+			<FormScreen
+				title={getText("auth.linkSentTitle")}
+				message={getText("auth.linkSentMessage", { email: recipient })}
+			>
+				<Button label={getText("common.ok")} onPress={navigation.goBack} />
+			</FormScreen>
+		);
+	}
+	return (
+		<FormScreen title={getText("auth.forgotTitle")} message={getText("auth.forgotMessage")}>
+			<EmailField form={form} isLastField />
+			<SubmitButton form={form} label={getText("auth.sendLink")} />
+		</FormScreen>
+	);
+}

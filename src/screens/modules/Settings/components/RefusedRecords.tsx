@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import ListCard from "@/components/ListCard";
+import ListRow from "@/components/ListRow";
+import SectionTitle from "@/components/SectionTitle";
+import { getListedDate } from "@/domain/records";
+import { useUserState } from "@/hooks/useUserStore";
+import { formatRelativeDate } from "@/i18n/formatDate";
+import { joinCaption } from "@/i18n/formatList";
+import { getText } from "@/i18n/getText";
+import { selectHobby } from "@/store/selectors/hobbySelectors";
+import { selectSession } from "@/store/selectors/sessionSelectors";
+import { selectRefusedRecords } from "@/store/selectors/syncSelectors";
+import type { UserState } from "@/store/userStore";
+
+const MAX_ROW_COUNT = 50;
+
+type RefusedRecord = ReturnType<typeof selectRefusedRecords>[number];
+
+export default function RefusedRecords(): ReactNode {
+	const state = useUserState((currentState) => currentState);
+	const records = selectRefusedRecords(state);
+	if (records.length === 0) {
+		return null;
+	}
+	return (
+		<>
+			<SectionTitle title={joinCaption(getText("backup.refused"), String(records.length))} />
+			<ListCard>
+				{records.slice(0, MAX_ROW_COUNT).map((record) => (
+					<ListRow
+						key={record.id}
+						title={describeRecord(state, record)}
+						caption={record.syncError}
+					/>
+				))}
+			</ListCard>
+		</>
+	);
+}
+
+function describeRecord(state: UserState, record: RefusedRecord): string {
+	if ("sessionId" in record) {
+		const session = selectSession(state, record.sessionId);
+		return joinCaption(
+			getText("backup.mediaFile"),
+			session ? describeRecord(state, session) : null,
+		);
+	}
+	if ("hobbyId" in record) {
+		const date = formatRelativeDate(getListedDate(record) ?? state.today, state.today);
+		return joinCaption(selectHobby(state, record.hobbyId)?.name ?? null, date);
+	}
+	return "name" in record ? record.name : getText("editor.dailyReminderTime");
+}

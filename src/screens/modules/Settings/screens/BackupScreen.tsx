@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { useStore } from "zustand";
+import Banner from "@/components/Banner";
+import Button from "@/components/Button";
+import ListCard from "@/components/ListCard";
+import ListRow from "@/components/ListRow";
+import Sheet from "@/components/sheet/Sheet";
+import { useUserRuntime, useUserState } from "@/hooks/useUserStore";
+import { getText } from "@/i18n/getText";
+import { requeueRefusedRecords } from "@/store/actions/syncActions";
+import { selectUnsyncedCounts } from "@/store/selectors/syncSelectors";
+import BackupStatusRow from "../components/BackupStatusRow";
+import RefusedRecords from "../components/RefusedRecords";
+import { formatUnsyncedItems } from "../utils/formatUnsyncedItems";
+
+export default function BackupScreen(): ReactNode {
+	const { store, sync } = useUserRuntime();
+	const { status } = useStore(sync);
+	const items = formatUnsyncedItems(useUserState(selectUnsyncedCounts));
+
+	function handleSyncPress(): void {
+		requeueRefusedRecords(store);
+		void sync.syncNow();
+	}
+
+	return (
+		<Sheet
+			title={getText("backup.title")}
+			footer={
+				<Button
+					label={getText("backup.syncNow")}
+					isBusy={status === "syncing"}
+					onPress={handleSyncPress}
+				/>
+			}
+		>
+			{status === "failed" && (
+				<Banner icon="cloud-offline-outline" message={getText("backup.unreachable")} />
+			)}
+			<ListCard>
+				<BackupStatusRow />
+				{items !== null && (
+					<ListRow
+						icon="phone-portrait-outline"
+						title={getText("backup.waitingItems", { items })}
+					/>
+				)}
+			</ListCard>
+			<RefusedRecords />
+		</Sheet>
+	);
+}

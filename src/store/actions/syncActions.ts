@@ -1,0 +1,78 @@
+import type { Hobby, Media, Session } from "@whittle/contract/records";
+import { createTombstone, isLive, isMissedSession } from "@/domain/records";
+import { selectPendingRecords } from "../selectors/syncSelectors";
+import { markPending, markSynced, type StoredMedia } from "../storedRecords";
+import { listRecords } from "../tables/recordIndex";
+import { findRecord } from "../tables/shards";
+import type { UserState, UserStore } from "../userStore";
+import { commitChanges, upsertRecords } from "./recordChanges";
+
+export type ServerRecords = { hobbies?: Hobby[]; sessions?: Session[]; media?: Media[] };
+
+/** Replaces local records with the server's versions and clears their pending flags. */
+export function adoptServerRecords(
+	store: UserStore,
+	{ hobbies, sessions, media }: ServerRecords,
+): void {
+	store.setState((state) =>
+		upsertRecords(state, {
+			hobbies: hobbies?.map(markSynced),
+			sessions: sessions?.map(markSynced),
+			media: media?.map((record) => toStoredMedia(state, record)),
+		}),
+	);
+}
+
+/**
+ * Deletes the past sessions that this phone generated from a schedule that `serverHobbies` have
+ * superseded. They were never really planned, and would break the streak.
+ */
+export function discardStaleSessions(store: UserStore, serverHobbies: readonly Hobby[]): void {
+	const state = store.getState();
+	const rescheduledHobbyIds = serverHobbies
+		.filter((hobby) =>
+			state.hobbies.some(
+				({ id, scheduleUpdatedAt }) =>
+					id === hobby.id && scheduleUpdatedAt < hobby.scheduleUpdatedAt,
+			),
+		)
+		.map((hobby) => hobby.id);
+	const sessions = selectPendingRecords(state)
+		.sessions.filter((session) => rescheduledHobbyIds.includes(session.hobbyId))
+		.filter(
+			(session) =>
+				isLive(session) && !session.isUserEdited && isMissedSession(session, state.today),
+		)
+		.map((session) => createTombstone(session, store.getNow()));
+	commitChanges(store, { sessions });
+}
+
+export function requeueRefusedRecords(store: UserStore): void {
+	commitChanges(store, selectPendingRecords(store.getState()));
+	store.setState(({ user }) => ({ user: user.isPending ? markPending(user) : user }));
+}
+
+/** Queues every record and local file, for a server that was restored from an older backup. */
+export function requeueAllRecords(store: UserStore): void {
+	const { user, hobbies, sessions, media, syncCheckpoint } = store.getState();
+	commitChanges(store, {
+		hobbies,
+		sessions: listRecords(sessions.byShard),
+		media: listRecords(media.byShard)
+			.filter((record) => record.localPath !== null || !isLive(record))
+			.map((record) => ({ ...record, remoteKey: null, uploadState: "pending" })),
+	});
+	store.setState({ user: markPending(user), syncCheckpoint: { ...syncCheckpoint, cursor: 0 } });
+}
+
+export function updateSyncCheckpoint(
+	store: UserStore,
+	changes: Partial<UserState["syncCheckpoint"]>,
+): void {
+	store.setState(({ syncCheckpoint }) => ({ syncCheckpoint: { ...syncCheckpoint, ...changes } }));
+}
+
+function toStoredMedia(state: UserState, media: Media): StoredMedia {
+	const localPath = findRecord(state.media.byShard, media.id)?.localPath ?? null;
+	return markSynced({ ...media, localPath, uploadState: "uploaded" });
+}

@@ -1,0 +1,95 @@
+import mapValues from "lodash/mapValues";
+import omit from "lodash/omit";
+import { toCalendarDate } from "@/domain/calendar/calendarDate";
+import { applyUserEdit } from "@/domain/records";
+import { isMeasuredSession } from "@/domain/timing/calculateUsualLengthSec";
+import { applyCompletionEdit, getMeasuredDuration } from "@/domain/timing/completion";
+import { adjustTimer, pauseTimer, startTimer, ZERO_TIMER } from "@/domain/timing/timer";
+import type { TimerState } from "@/domain/timing/timerState";
+import { selectSession, selectTimer } from "../selectors/sessionSelectors";
+import type { UserStore } from "../userStore";
+import { commitChanges } from "./recordChanges";
+
+/** Starts a session's stopwatch and pauses any other. A start from 0 sets the practiceDate. */
+export function startStopwatch(store: UserStore, sessionId: string): void {
+	const state = store.getState();
+	const session = selectSession(state, sessionId);
+	if (!session || session.status === "done") {
+		return;
+	}
+	const now = store.getNow();
+	const timer = selectTimer(state, session);
+	const isResuming = session.practiceDate !== null && (timer.running || timer.accumulatedSec > 0);
+	const practiceDate = isResuming ? session.practiceDate : toCalendarDate(now);
+	commitChanges(store, {
+		sessions: [applyUserEdit(session, { status: "planned", practiceDate }, now)],
+		timers: {
+			...mapValues(state.timers, (otherTimer) => pauseTimer(otherTimer, now)),
+			[sessionId]: startTimer({ ...timer, source: "timed" }, now),
+		},
+	});
+}
+
+export function pauseStopwatch(store: UserStore, sessionId: string): void {
+	updateStopwatch(store, sessionId, (timer) => pauseTimer(timer, store.getNow()));
+}
+
+export function adjustStopwatch(store: UserStore, sessionId: string, deltaSec: number): void {
+	updateStopwatch(store, sessionId, (timer) =>
+		adjustTimer({ ...timer, source: "timed" }, deltaSec, store.getNow()),
+	);
+}
+
+export function setTypedDuration(store: UserStore, sessionId: string, durationSec: number): void {
+	updateStopwatch(store, sessionId, () => ({
+		...ZERO_TIMER,
+		sessionId,
+		accumulatedSec: durationSec,
+		source: "typed",
+	}));
+}
+
+/**
+ * Removes the timers of done and deleted sessions. If another phone completed a session without
+ * timing it, this phone's stopwatch time becomes its duration.
+ */
+export function removeObsoleteTimers(store: UserStore): void {
+	const now = store.getNow();
+	for (const timer of Object.values(store.getState().timers)) {
+		const session = selectSession(store.getState(), timer.sessionId);
+		if (!session || session.status === "done") {
+			const duration = getMeasuredDuration(timer, now);
+			commitChanges(store, {
+				sessions:
+					session && duration && !isMeasuredSession(session)
+						? [applyCompletionEdit(session, duration, now)]
+						: [],
+				timers: omit(store.getState().timers, timer.sessionId),
+			});
+		}
+	}
+}
+
+/** A done session has no timer: the change corrects its duration, and a result of 0 is ignored. */
+function updateStopwatch(
+	store: UserStore,
+	sessionId: string,
+	updateTimer: (timer: TimerState) => TimerState,
+): void {
+	const state = store.getState();
+	const session = selectSession(state, sessionId);
+	if (!session) {
+		return;
+	}
+	const now = store.getNow();
+	const timer = updateTimer(selectTimer(state, session));
+	const duration = getMeasuredDuration(timer, now);
+	if (session.status !== "done") {
+		commitChanges(store, {
+			sessions: [applyUserEdit(session, {}, now)],
+			timers: { ...state.timers, [sessionId]: timer },
+		});
+	} else if (duration) {
+		commitChanges(store, { sessions: [applyCompletionEdit(session, duration, now)] });
+	}
+}

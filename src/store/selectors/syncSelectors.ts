@@ -1,0 +1,89 @@
+import { isLive } from "@/domain/records";
+import type { StoredHobby, StoredMedia, StoredSession, SyncFlags } from "../storedRecords";
+import type { RecordIndex } from "../tables/recordIndex";
+import type { UserState } from "../userStore";
+import { memoizeByReference } from "./memoizeByReference";
+
+export type StoredByCollection = {
+	hobbies: StoredHobby;
+	sessions: StoredSession;
+	media: StoredMedia;
+};
+export type PendingRecords = { [C in keyof StoredByCollection]: StoredByCollection[C][] };
+
+/** What exists only on this phone. */
+export type UnsyncedCounts = { changeCount: number; mediaCount: number; stopwatchCount: number };
+
+const filterPending = memoizeByReference((records: readonly SyncFlags[]) =>
+	records.filter((record) => record.isPending),
+);
+
+function listPending<T extends SyncFlags>(shards: RecordIndex<T>): T[] {
+	return [...shards.values()].flatMap((records) => filterPending(records) as T[]);
+}
+
+/** A refused record stays pending, but leaves the queue until it is edited or retried. */
+export function isQueued({ isPending, syncError }: SyncFlags): boolean {
+	return isPending && syncError === undefined;
+}
+
+export function needsUpload(media: StoredMedia): boolean {
+	return isLive(media) && media.remoteKey === null;
+}
+
+export function selectPendingRecords(state: UserState): PendingRecords {
+	return {
+		hobbies: state.hobbies.filter((hobby) => hobby.isPending),
+		sessions: listPending(state.sessions.byShard),
+		media: listPending(state.media.byShard),
+	};
+}
+
+/** Returns the records to push. A media record joins them once its file is uploaded. */
+export function selectQueuedRecords(state: UserState): PendingRecords {
+	const { hobbies, sessions, media } = selectPendingRecords(state);
+	return {
+		hobbies: hobbies.filter(isQueued),
+		sessions: sessions.filter(isQueued),
+		media: media.filter((record) => isQueued(record) && !needsUpload(record)),
+	};
+}
+
+export function selectHasQueuedChanges(state: UserState): boolean {
+	return (
+		isQueued(state.user) ||
+		Object.values(selectQueuedRecords(state)).some(({ length }) => length > 0)
+	);
+}
+
+export function selectRefusedRecords(
+	state: UserState,
+): (UserState["user"] | StoredHobby | StoredSession | StoredMedia)[] {
+	const { hobbies, sessions, media } = selectPendingRecords(state);
+	return [state.user, ...hobbies, ...sessions, ...media].filter(
+		({ syncError }) => syncError !== undefined,
+	);
+}
+
+/** Sessions that the planner generated are not counted, because any phone can generate them. */
+export function selectUnsyncedCounts(state: UserState): UnsyncedCounts {
+	const { hobbies, sessions, media } = selectPendingRecords(state);
+	const mediaCount = media.filter(needsUpload).length;
+	const editedSessionCount = sessions.filter((session) => session.isUserEdited).length;
+	return {
+		changeCount:
+			Number(state.user.isPending) +
+			hobbies.length +
+			editedSessionCount +
+			media.length -
+			mediaCount,
+		mediaCount,
+		stopwatchCount: Object.values(state.timers).filter(
+			(timer) => timer.running || timer.accumulatedSec > 0,
+		).length,
+	};
+}
+
+export function selectHasUnsyncedData(state: UserState): boolean {
+	return Object.values(selectUnsyncedCounts(state)).some((count) => count > 0);
+}

@@ -1,0 +1,5 @@
+import type { Api } from "@/services/account";
+import type { UserStore } from "@/store/userStore";
+import type { SendAuthorized } from "./connection";
+
+export type SyncContext = { store: UserStore; api: Api; sendAuthorized: SendAuthorized };

@@ -1,0 +1,50 @@
+import { createRetryingTask, getBackoffMs } from "./createRetryingTask";
+
+beforeEach(() => jest.useFakeTimers());
+
+test.each([
+	[1, 2000],
+	[4, 16_000],
+	[5000, 300_000],
+])(
+	"the backoff after %i failures is from half of %i ms to all of it",
+	(failureCount, maximumMs) => {
+		const backoffMs = getBackoffMs(failureCount);
+
+		expect(backoffMs).toBeGreaterThanOrEqual(maximumMs / 2);
+		expect(backoffMs).toBeLessThanOrEqual(maximumMs);
+	},
+);
+
+test("a failing task is repeated until it succeeds", async () => {
+	const task = jest.fn().mockRejectedValueOnce(new Error()).mockRejectedValueOnce(new Error());
+
+	await createRetryingTask(task).runNow();
+	await jest.runAllTimersAsync();
+
+	expect(task).toHaveBeenCalledTimes(3);
+});
+
+test("calls during a run share one following run", async () => {
+	const task = jest.fn(() => new Promise((resolve) => setTimeout(resolve, 100)));
+	const { runNow } = createRetryingTask(task);
+	runNow();
+	await jest.advanceTimersByTimeAsync(50);
+
+	runNow();
+	runNow();
+	await jest.runAllTimersAsync();
+
+	expect(task).toHaveBeenCalledTimes(2);
+});
+
+test("a stopped task is not retried", async () => {
+	const task = jest.fn().mockRejectedValue(new Error());
+	const { runNow, stop } = createRetryingTask(task);
+	await runNow();
+
+	stop();
+	await jest.runAllTimersAsync();
+
+	expect(task).toHaveBeenCalledTimes(1);
+});

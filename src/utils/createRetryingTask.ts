@@ -1,0 +1,57 @@
+import { createSerialTask } from "./createSerialTask";
+
+const INITIAL_BACKOFF_MS = 2000;
+const MAX_BACKOFF_MS = 5 * 60_000;
+
+export type RetryingTask = {
+	/** Runs the task without delay, and resolves when that run has succeeded or failed. */
+	runNow: () => Promise<void>;
+	/** Runs the task once no call has come for `delayMs`. A pending backoff takes precedence. */
+	scheduleRun: (delayMs: number) => void;
+	stop: () => void;
+};
+
+/** Returns an exponential delay with a cap, randomly shortened by up to half. */
+export function getBackoffMs(failureCount: number): number {
+	const delayMs = Math.min(MAX_BACKOFF_MS, INITIAL_BACKOFF_MS * 2 ** (failureCount - 1));
+	return delayMs * (1 - Math.random() / 2);
+}
+
+/** Runs `task` one run at a time, and repeats it with backoff for as long as it rejects. */
+export function createRetryingTask(task: (signal: AbortSignal) => Promise<void>): RetryingTask {
+	const abortController = new AbortController();
+	const { signal } = abortController;
+	let timeout: ReturnType<typeof setTimeout> | undefined;
+	let failureCount = 0;
+
+	function setRunTimeout(delayMs: number): void {
+		clearTimeout(timeout);
+		if (!signal.aborted) {
+			timeout = setTimeout(runNow, delayMs);
+		}
+	}
+
+	const runNow = createSerialTask(async () => {
+		clearTimeout(timeout);
+		if (signal.aborted) {
+			return;
+		}
+		try {
+			await task(signal);
+			failureCount = 0;
+		} catch {
+			failureCount += 1;
+			setRunTimeout(getBackoffMs(failureCount));
+		}
+	});
+
+	return {
+		runNow,
+		scheduleRun: (delayMs) =>
+			setRunTimeout(failureCount === 0 ? delayMs : getBackoffMs(failureCount)),
+		stop() {
+			abortController.abort();
+			clearTimeout(timeout);
+		},
+	};
+}
