@@ -1,0 +1,78 @@
+import helmet from "@fastify/helmet";
+import Fastify, { type FastifyInstance } from "fastify";
+import { accountRoutes } from "./account/routes";
+import { registerRateLimit } from "./auth/rateLimit";
+import { authRoutes } from "./auth/routes";
+import type { Config } from "./config";
+import { type DatabasePool, openDatabase } from "./database/connection";
+import { migrateDatabase } from "./database/migrate";
+import { healthRoutes } from "./health/routes";
+import { hobbyRoutes } from "./hobbies/routes";
+import { handleError, handleUnknownRoute } from "./http/errorHandlers";
+import { LOG_SERIALIZERS } from "./http/logSerializers";
+import { compileValidator } from "./http/validation";
+import { scheduleFileCollection } from "./media/collectFiles";
+import { mediaRoutes } from "./media/routes";
+import { createMediaStorage, type MediaStorage } from "./media/storage";
+import { passwordResetRoutes } from "./passwordReset/routes";
+import type { PushGateway } from "./push/PushGateway";
+import { sessionRoutes } from "./sessions/routes";
+import { syncRoutes } from "./sync/routes";
+
+const SOCKET_IDLE_TIMEOUT_MS = 120_000;
+
+declare module "fastify" {
+	interface FastifyInstance {
+		config: Config;
+		database: DatabasePool;
+		storage: MediaStorage;
+	}
+}
+
+export type AppOptions = {
+	config: Config;
+	pushGateway?: PushGateway;
+	/** Defaults to standard output. */
+	logStream?: { write: (line: string) => void };
+	/** Called before the routes are registered, so that its hooks apply to all of them. */
+	registerPlugins?: (app: FastifyInstance) => void;
+};
+
+export function buildApp(options: AppOptions): FastifyInstance {
+	const { config, pushGateway, logStream, registerPlugins } = options;
+	const app = Fastify({
+		logger: { level: config.LOG_LEVEL, serializers: LOG_SERIALIZERS, stream: logStream },
+		trustProxy: config.TRUSTED_PROXIES,
+		connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
+		frameworkErrors: handleError,
+		return503OnClosing: false,
+	});
+
+	app.decorate("config", config);
+	app.decorate("database", openDatabase(config.DATABASE_URL, app.log));
+	app.decorate("storage", createMediaStorage(config.MEDIA_DIRECTORY));
+	app.decorateRequest("userId", "");
+	app.addHook("onReady", async () => {
+		await migrateDatabase(app.database);
+		await app.storage.initialize();
+	});
+	app.addHook("onClose", () => app.database.$client.end());
+	scheduleFileCollection(app);
+
+	app.setValidatorCompiler(compileValidator);
+	app.setErrorHandler(handleError);
+	app.setNotFoundHandler(handleUnknownRoute);
+	app.register(helmet);
+	registerRateLimit(app);
+	registerPlugins?.(app);
+
+	app.register(healthRoutes);
+	app.register(authRoutes);
+	app.register(passwordResetRoutes, { pushGateway });
+	app.register(accountRoutes);
+	app.register(hobbyRoutes);
+	app.register(sessionRoutes);
+	app.register(mediaRoutes);
+	app.register(syncRoutes);
+	return app;
+}

@@ -1,0 +1,27 @@
+import type { FastifyRequest } from "fastify";
+import { requireAccount } from "../account/requireAccount";
+import { ApiError } from "../http/ApiError";
+import { findBearerToken } from "./repository";
+
+declare module "fastify" {
+	interface FastifyRequest {
+		/** Set by the `authenticateRequest` hook. */
+		userId: string;
+	}
+}
+
+export async function authenticateRequest(request: FastifyRequest): Promise<void> {
+	const bearerToken = await findBearerToken(request.server.database, readBearerToken(request));
+	if (!bearerToken) {
+		throw new ApiError("unauthorized", "headers.authorization: the token is unknown or revoked");
+	}
+	request.userId = requireAccount(bearerToken.userId);
+}
+
+export function readBearerToken(request: FastifyRequest): string {
+	const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+	if (!token) {
+		throw new ApiError("unauthorized", "headers.authorization: must hold a bearer token");
+	}
+	return token;
+}

@@ -1,0 +1,44 @@
+import type { AuthResponse, LoginRequest } from "@whittle/contract/api";
+import { findAccountByEmail, getAccount, insertUser } from "../account/repository";
+import { type DatabasePool, runTransaction } from "../database/connection";
+import { ApiError } from "../http/ApiError";
+import { runUserWrite } from "../sync/userWrite";
+import { hashPassword, verifyPassword } from "./passwords";
+import { issueBearerToken } from "./repository";
+
+export async function signUpUser(
+	pool: DatabasePool,
+	{ email, password }: LoginRequest,
+): Promise<AuthResponse> {
+	const passwordHash = await hashPassword(password);
+	return runTransaction(pool, async (transaction) => {
+		const user = await insertUser(transaction, { email, passwordHash });
+		if (!user) {
+			throw new ApiError("email_taken", "body.email: belongs to an existing account");
+		}
+		return { token: await issueBearerToken(transaction, user.id), user };
+	});
+}
+
+export async function logInUser(
+	pool: DatabasePool,
+	{ email, password }: LoginRequest,
+): Promise<AuthResponse> {
+	const account = await findAccountByEmail(pool, email);
+	const isPasswordCorrect = await verifyPassword(account?.passwordHash, password);
+	if (!account || !isPasswordCorrect) {
+		throw createCredentialsError();
+	}
+	return runUserWrite(pool, account.user.id, async ({ transaction, userId }) => {
+		// A reset that committed during the verification has invalidated the password.
+		const { user, passwordHash } = await getAccount(transaction, userId);
+		if (passwordHash !== account.passwordHash) {
+			throw createCredentialsError();
+		}
+		return { token: await issueBearerToken(transaction, userId), user };
+	});
+}
+
+function createCredentialsError(): ApiError {
+	return new ApiError("invalid_credentials", "email and password match no account");
+}

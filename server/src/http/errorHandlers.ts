@@ -1,0 +1,37 @@
+import type { ErrorResponse } from "@whittle/contract/api";
+import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import { ApiError } from "./ApiError";
+
+export function handleError(
+	error: FastifyError,
+	request: FastifyRequest,
+	reply: FastifyReply,
+): void {
+	const { statusCode, code, message } = convertError(error);
+	if (code === "internal_error") {
+		request.log.error({ err: error }, "request failed");
+	}
+	reply.code(statusCode).send({ code, message } satisfies ErrorResponse);
+}
+
+export function handleUnknownRoute(): never {
+	throw new ApiError("not_found", "no route matches the method and path");
+}
+
+/** Fastify and its plugins mark a client's mistake with a 4xx `statusCode`. */
+function convertError(error: FastifyError): ApiError {
+	if (error instanceof ApiError) {
+		return error;
+	}
+	const { statusCode = 500, message } = error;
+	if (statusCode === 413) {
+		return new ApiError("payload_too_large", `body: ${message}`);
+	}
+	if (statusCode === 415) {
+		return new ApiError("unsupported_media_type", `headers.content-type: ${message}`);
+	}
+	if (statusCode < 500) {
+		return new ApiError("invalid_request", message, statusCode);
+	}
+	return new ApiError("internal_error", "the server failed to process the request");
+}

@@ -1,0 +1,27 @@
+import { setTimeout } from "node:timers";
+import { type AppOptions, buildApp } from "./app";
+
+const SHUTDOWN_TIMEOUT_MS = 8000;
+
+export type RunningServer = {
+	/** Waits for running requests, and disconnects those that exceed the shutdown timeout. */
+	stop: () => Promise<void>;
+};
+
+/** Rejects with a one-line message when the database or the port is unavailable. */
+export async function startServer(options: AppOptions): Promise<RunningServer> {
+	const app = buildApp(options);
+	try {
+		await app.listen({ host: options.config.HOST, port: options.config.PORT });
+	} catch (error) {
+		await app.close();
+		throw error;
+	}
+
+	return {
+		async stop() {
+			setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
+			await app.close();
+		},
+	};
+}

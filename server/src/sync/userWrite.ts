@@ -1,0 +1,46 @@
+import { eq, sql } from "drizzle-orm";
+import { requireAccount } from "../account/requireAccount";
+import { users } from "../account/tables";
+import { type Database, type DatabasePool, runTransaction } from "../database/connection";
+import { memoize } from "../database/memoize";
+
+export type UserWrite = {
+	transaction: Database;
+	userId: string;
+	/** Reserved for the one record that the request addresses. A cascade reserves its own. */
+	revision: number;
+};
+
+const prepareIncrement = memoize((database: Database) =>
+	database
+		.update(users)
+		.set({ revision: sql`${users.revision} + ${sql.placeholder("count")}` })
+		.where(eq(users.id, sql.placeholder("userId")))
+		.returning({ revision: users.revision })
+		.prepare("increment_revision"),
+);
+
+/**
+ * Runs `write` in a transaction that starts by incrementing the user's counter. The row lock that
+ * this takes serializes the user's writes, so revisions commit in order and no cursor skips one.
+ */
+export function runUserWrite<Result>(
+	pool: DatabasePool,
+	userId: string,
+	write: (context: UserWrite) => Promise<Result>,
+): Promise<Result> {
+	return runTransaction(pool, async (transaction) => {
+		const revision = await reserveRevisions(transaction, userId, 1);
+		return write({ transaction, userId, revision });
+	});
+}
+
+/** Reserves `count` consecutive revisions and returns the first. */
+export async function reserveRevisions(
+	transaction: Database,
+	userId: string,
+	count: number,
+): Promise<number> {
+	const [user] = await prepareIncrement(transaction).execute({ userId, count });
+	return requireAccount(user).revision - count + 1;
+}
