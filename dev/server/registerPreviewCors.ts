@@ -1,0 +1,13 @@
+import cors from "@fastify/cors";
+import type { FastifyInstance } from "fastify";
+
+/** Lets the browser preview, which has another origin, call every route and load media. */
+export function registerPreviewCors(app: FastifyInstance): void {
+	app.register(cors, {
+		methods: ["GET", "HEAD", "POST", "PUT", "DELETE"],
+		exposedHeaders: ["Content-Range", "Retry-After"],
+	});
+	app.addHook("onRequest", async (_request, reply) => {
+		reply.header("cross-origin-resource-policy", "cross-origin");
+	});
+}

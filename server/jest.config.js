@@ -1,0 +1,13 @@
+module.exports = {
+	displayName: "server",
+	rootDir: "..",
+	roots: ["<rootDir>/server"],
+	testEnvironment: "node",
+	testMatch: ["<rootDir>/server/**/*.test.ts"],
+	setupFilesAfterEnv: ["<rootDir>/server/testing/setup.ts"],
+	moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@dev/(.*)$": "<rootDir>/dev/$1" },
+	// These packages are published as ES modules.
+	transformIgnorePatterns: [
+		"/node_modules/(?!(file-type|strtok3|token-types|uint8array-extras|@tokenizer|@borewit|uuid)/)",
+	],
+};

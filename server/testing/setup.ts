@@ -1,0 +1,4 @@
+import fc from "fast-check";
+
+fc.configureGlobal({ seed: Number(process.env.TEST_SEED ?? 20270301) });
+jest.setTimeout(60_000);
