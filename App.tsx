@@ -18,7 +18,9 @@ import { ThemeContext, THEMES } from "@/theme/ThemeContext";
 type Props = { runtime: Runtime };
 
 export default function App({ runtime }: Props): ReactNode {
-	const theme = THEMES[useColorScheme() === "dark" ? "dark" : "light"];
+	const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
+	const appearance = useStore(runtime.preferences, (preferences) => preferences.appearance);
+	const theme = THEMES[appearance === "system" ? systemScheme : appearance];
 	const [hasLoadedFonts, fontError] = useFonts(FONT_ASSETS);
 	const isAccountLoading = useStore(runtime.account, ({ status }) => status === "loading");
 	const isReady = (hasLoadedFonts || fontError !== null) && !isAccountLoading;

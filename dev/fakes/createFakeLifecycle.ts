@@ -1,5 +1,5 @@
 import type { Lifecycle } from "@/services/system";
-import { createEmitter } from "./createEmitter";
+import { createEmitter } from "@/utils/createEmitter";
 
 export type FakeLifecycle = Lifecycle & { enterForeground: () => void };
 

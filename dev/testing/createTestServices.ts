@@ -1,5 +1,7 @@
-import { createEmitter } from "@dev/fakes/createEmitter";
+import { createEmitter } from "@/utils/createEmitter";
+import { createFakeAmbientOutput } from "@dev/fakes/createFakeAmbientOutput";
 import { createFakeLifecycle } from "@dev/fakes/createFakeLifecycle";
+import { createFakeNotifications } from "@dev/fakes/createFakeNotifications";
 import { createFakeStorage } from "@dev/fakes/createFakeStorage";
 import FakeDateTimeField from "@dev/fakes/FakeDateTimeField";
 import { buildId } from "./builders";
@@ -20,6 +22,8 @@ export function createTestServices() {
 		openUrl: urls.emit,
 		DateTimeField: FakeDateTimeField,
 		api: createOfflineApi(),
+		ambientOutput: createFakeAmbientOutput(),
+		notifications: createFakeNotifications(),
 		secureStorage: createFakeStorage(),
 		subscribeToReconnect: reconnections.subscribe,
 		emitReconnect: reconnections.emit,

@@ -1,15 +1,24 @@
+import { useNavigation } from "@react-navigation/native";
 import type { Hobby } from "@whittle/contract/records";
 import { getText } from "@/i18n/getText";
 import { completeSession, reopenSession } from "@/store/actions/completionActions";
+import { selectExceedsMaxDuration } from "@/store/selectors/sessionSelectors";
 import { useRuntime } from "./useRuntime";
 import { useUserStore } from "./useUserStore";
 
-/** Returns a function that completes a session, with a haptic and a toast that offers Undo. */
+/**
+ * Returns a function that completes a session, with a haptic and a toast that offers Undo. If the
+ * stopwatch is past the duration limit, it opens the Record sheet to ask for the real length.
+ */
 export function useCompleteSession(): (sessionId: string, hobby: Hobby) => void {
 	const { services, toasts } = useRuntime();
+	const navigation = useNavigation();
 	const store = useUserStore();
 
 	return (sessionId, { name }) => {
+		if (selectExceedsMaxDuration(store.getState(), sessionId, store.getNow())) {
+			return navigation.navigate("Record", { sessionId, isLengthRequired: true });
+		}
 		completeSession(store, sessionId);
 		services.playHaptic();
 		toasts.showToast({

@@ -1,5 +1,14 @@
 import { getText } from "./getText";
 
+/** Returns a timer's reading: "3:07", or "1:03:07" from one hour on. */
+export function formatClock(totalSec: number): string {
+	const padNumber = (value: number): string => String(value).padStart(2, "0");
+	const hours = Math.floor(totalSec / 3600);
+	const minutes = Math.floor(totalSec / 60) % 60;
+	const seconds = padNumber(Math.floor(totalSec) % 60);
+	return hours > 0 ? `${hours}:${padNumber(minutes)}:${seconds}` : `${minutes}:${seconds}`;
+}
+
 /** Returns "45 s", "40 min" or "1 h 25 min", and "—" for an unknown duration. */
 export function formatDuration(durationSec: number | null): string {
 	if (durationSec === null) {

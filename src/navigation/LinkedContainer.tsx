@@ -54,6 +54,10 @@ function openLink(navigation: NavigationContainerRef<StackParams>, link: Link): 
 	switch (link.target) {
 		case "home":
 			return navigation.navigate("Tabs", { screen: "Home" }, { pop: true });
+		case "focus":
+			return navigation.navigate("Tabs", { screen: "Focus" }, { pop: true });
+		case "session":
+			return navigation.navigate("Record", { sessionId: link.sessionId });
 		case "resetPassword":
 			return navigation.navigate("SetNewPassword", { token: link.token });
 	}

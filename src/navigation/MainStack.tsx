@@ -8,6 +8,7 @@ import ExtraSessionScreen from "@/screens/modules/Planner/screens/ExtraSessionSc
 import HobbyEditorScreen from "@/screens/modules/Planner/screens/HobbyEditorScreen";
 import MoveSessionScreen from "@/screens/modules/Planner/screens/MoveSessionScreen";
 import PlanDayScreen from "@/screens/modules/Planner/screens/PlanDayScreen";
+import RecordScreen from "@/screens/modules/Record/screens/RecordScreen";
 import BackupScreen from "@/screens/modules/Settings/screens/BackupScreen";
 import DeleteAccountScreen from "@/screens/modules/Settings/screens/DeleteAccountScreen";
 import type { StackParams } from "@/types/navigation";
@@ -33,6 +34,7 @@ export default function MainStack(): ReactNode {
 					<Stack.Screen name="SetNewPassword" component={SetNewPasswordScreen} />
 				</Stack.Group>
 				<Stack.Group screenOptions={{ presentation: "transparentModal", animation: "fade" }}>
+					<Stack.Screen name="Record" component={RecordScreen} />
 					<Stack.Screen name="PlanDay" component={PlanDayScreen} />
 					<Stack.Screen name="MoveSession" component={MoveSessionScreen} />
 					<Stack.Screen name="ExtraSession" component={ExtraSessionScreen} />

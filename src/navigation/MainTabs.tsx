@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
+import FocusScreen from "@/screens/modules/Focus/screens/FocusScreen";
 import HomeScreen from "@/screens/modules/Planner/screens/HomeScreen";
 import PlanScreen from "@/screens/modules/Planner/screens/PlanScreen";
 import SettingsScreen from "@/screens/modules/Settings/screens/SettingsScreen";
@@ -16,6 +17,7 @@ export default function MainTabs(): ReactNode {
 		>
 			<Tabs.Screen name="Home" component={HomeScreen} />
 			<Tabs.Screen name="Plan" component={PlanScreen} />
+			<Tabs.Screen name="Focus" component={FocusScreen} />
 			<Tabs.Screen name="Settings" component={SettingsScreen} />
 		</Tabs.Navigator>
 	);

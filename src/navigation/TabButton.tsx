@@ -8,7 +8,12 @@ import { createThemedStyles } from "@/theme/createThemedStyles";
 import { RADIUS, ROW_GAP, SHORT_SPRING, SPACING } from "@/theme/metrics";
 import type { TabParams } from "@/types/navigation";
 
-const TAB_ICONS = { Home: "sunny", Plan: "calendar", Settings: "settings" } as const;
+const TAB_ICONS = {
+	Home: "sunny",
+	Plan: "calendar",
+	Focus: "timer",
+	Settings: "settings",
+} as const;
 
 type Props = { name: keyof TabParams; isSelected: boolean; onPress: () => void };
 

@@ -1,4 +1,5 @@
 import type { StoreApi } from "zustand/vanilla";
+import { type AmbientPlayer, createAmbientPlayer } from "@/audio/createAmbientPlayer";
 import { getText } from "@/i18n/getText";
 import type { Services } from "@/services/services";
 import { createPreferenceStore, type Preferences } from "@/settings/preferenceStore";
@@ -13,6 +14,7 @@ export type Runtime = {
 	services: Services;
 	account: Account;
 	preferences: StoreApi<Preferences>;
+	ambientPlayer: AmbientPlayer;
 	toasts: ToastStore;
 	links: LinkStore;
 };
@@ -22,8 +24,9 @@ export function createRuntime(services: Services): Runtime {
 	const preferences = createPreferenceStore(services.storage, () =>
 		toasts.showToast({ message: getText("failure.write") }),
 	);
+	const ambientPlayer = createAmbientPlayer(services.ambientOutput, preferences);
 	const account = createAccount(services, (store, sendAuthorized) =>
-		startUserRuntime(store, sendAuthorized, services),
+		startUserRuntime(store, sendAuthorized, { services, ambientPlayer }),
 	);
 
 	preferences.subscribe(({ appearance }, previous) => {
@@ -39,5 +42,12 @@ export function createRuntime(services: Services): Runtime {
 	);
 	void account.restoreAccount();
 
-	return { services, account, preferences, toasts, links: createLinkStore(services) };
+	return {
+		services,
+		account,
+		preferences,
+		ambientPlayer,
+		toasts,
+		links: createLinkStore(services),
+	};
 }

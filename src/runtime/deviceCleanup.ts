@@ -12,5 +12,5 @@ export async function eraseLocalCopy(services: Services, userId: string): Promis
  * retries a failed step and discards a token that the iOS keychain kept through a reinstall.
  */
 export async function clearSignedInState(services: Services): Promise<void> {
-	await Promise.allSettled([removeAccount(services)]);
+	await Promise.allSettled([removeAccount(services), services.notifications.clearNotifications()]);
 }

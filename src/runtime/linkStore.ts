@@ -16,5 +16,6 @@ export function createLinkStore(services: Services): LinkStore {
 	}
 
 	services.subscribeToUrls(handleUrl);
+	services.notifications.subscribeToTaps(({ url }) => handleUrl(url));
 	return store;
 }

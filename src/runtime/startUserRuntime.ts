@@ -1,3 +1,5 @@
+import type { AmbientPlayer } from "@/audio/createAmbientPlayer";
+import { startCountdownObserver } from "@/focus/startCountdownObserver";
 import type { Services } from "@/services/services";
 import type { UserStore } from "@/store/userStore";
 import type { SendAuthorized } from "@/sync/connection";
@@ -17,14 +19,18 @@ export type UserRuntime = {
 export function startUserRuntime(
 	store: UserStore,
 	sendAuthorized: SendAuthorized,
-	services: Services,
+	{ services, ambientPlayer }: { services: Services; ambientPlayer: AmbientPlayer },
 ): UserRuntime {
 	const stopPlanReconciler = startPlanReconciler(store, services.lifecycle);
 	const sync = startSync({ store, api: services.api, sendAuthorized }, services);
 
+	const stopCountdownObserver = startCountdownObserver(store, ambientPlayer, services);
+
 	async function stop(): Promise<void> {
 		stopPlanReconciler();
 		sync.stop();
+		ambientPlayer.selectTrack(null);
+		await stopCountdownObserver();
 	}
 
 	return { instanceId: services.createId(), store, sendAuthorized, sync, stop };

@@ -1,5 +1,8 @@
 import type { AccountServices } from "./account";
+import type { AmbientOutput } from "./audio";
+import type { NotificationService } from "./notifications";
 import type { SystemServices } from "./system";
 
 /** The device capabilities that an entry point passes to the app. */
-export type Services = SystemServices & AccountServices;
+export type Services = SystemServices &
+	AccountServices & { ambientOutput: AmbientOutput; notifications: NotificationService };

@@ -1,5 +1,6 @@
 import type { CalendarDate, Instant } from "@whittle/contract/primitives";
 import type { StoreApi } from "zustand/vanilla";
+import type { FocusState } from "@/domain/timing/focusTimer";
 import type { TimerState } from "@/domain/timing/timerState";
 import type { StoredHobby, StoredUser } from "./storedRecords";
 import type { MediaTable } from "./tables/mediaTable";
@@ -21,6 +22,7 @@ export type UserData = {
 	media: MediaTable;
 	/** By session id. */
 	timers: Readonly<Record<string, TimerState>>;
+	focus: FocusState;
 	syncCheckpoint: SyncCheckpoint;
 };
 

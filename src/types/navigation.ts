@@ -5,6 +5,7 @@ import type { CalendarDate } from "@whittle/contract/primitives";
 export type TabParams = {
 	Home: undefined;
 	Plan: undefined;
+	Focus: undefined;
 	Settings: undefined;
 };
 
@@ -18,6 +19,7 @@ export type StackParams = {
 	DeleteAccount: undefined;
 	Tabs: NavigatorScreenParams<TabParams> | undefined;
 	HobbyEditor: { hobbyId: string } | undefined;
+	Record: { sessionId: string; isLengthRequired?: boolean };
 	PlanDay: { hobbyId: string; date: CalendarDate };
 	MoveSession: { sessionId: string; date: CalendarDate };
 	ExtraSession: { initialDate: CalendarDate };

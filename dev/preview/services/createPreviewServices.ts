@@ -1,8 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { v4 as createUuidV4 } from "uuid";
 import { createHttpApi } from "@/services/api/createHttpApi";
+import { createAmbientOutput } from "@/services/device/audio/createAmbientOutput";
 import { lifecycle } from "@/services/device/lifecycle";
 import type { Services } from "@/services/services";
+import { createFakeNotifications } from "@dev/fakes/createFakeNotifications";
 import BrowserDateTimeField from "./BrowserDateTimeField";
 import { subscribeToHashUrls } from "./subscribeToHashUrls";
 
@@ -23,6 +25,8 @@ export function createPreviewServices(): Services {
 		api: createHttpApi(
 			`http://${window.location.hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}`,
 		),
+		ambientOutput: createAmbientOutput(),
+		notifications: createFakeNotifications(),
 		secureStorage: AsyncStorage,
 		subscribeToReconnect(listener) {
 			window.addEventListener("online", listener);

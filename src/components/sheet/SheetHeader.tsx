@@ -33,11 +33,13 @@ export default function SheetHeader({
 					<AppText role="heading" variant="section" numberOfLines={2}>
 						{title}
 					</AppText>
-					{caption ? (
+					{typeof caption === "string" ? (
 						<AppText variant="caption" color="textMuted">
 							{caption}
 						</AppText>
-					) : null}
+					) : (
+						caption
+					)}
 				</View>
 				{headerButton}
 				<IconButton icon="close" label={getText("common.close")} onPress={onClose} />

@@ -5,5 +5,7 @@ export function getElapsedSec(timer: Timer, now: Date): number {
 	if (!timer.running || timer.startedAt === null) {
 		return timer.accumulatedSec;
 	}
-	return timer.accumulatedSec + Math.max(0, now.getTime() - Date.parse(timer.startedAt)) / 1000;
+	const runningMs = Math.max(0, now.getTime() - Date.parse(timer.startedAt));
+	// Adding whole milliseconds keeps floating-point error from accumulating across pauses.
+	return (Math.round(timer.accumulatedSec * 1000) + runningMs) / 1000;
 }

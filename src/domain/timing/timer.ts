@@ -4,6 +4,13 @@ import type { Timer } from "./timerState";
 export const ADJUSTMENT_STEP_SEC = 5 * 60;
 export const ZERO_TIMER: Timer = { startedAt: null, accumulatedSec: 0, running: false };
 
+export function getTimerStatus({ running, accumulatedSec }: Timer): "ready" | "running" | "paused" {
+	if (running) {
+		return "running";
+	}
+	return accumulatedSec > 0 ? "paused" : "ready";
+}
+
 export function startTimer<T extends Timer>(timer: T, now: Date): T {
 	return timer.running ? timer : { ...timer, running: true, startedAt: now.toISOString() };
 }

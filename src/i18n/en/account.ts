@@ -45,6 +45,8 @@ export const account = {
 		},
 	},
 	settings: {
+		dailyReminderUsage: { one: "Used by 1 hobby", other: "Used by %{count} hobbies" },
+		dailyReminderUnused: "For hobbies set to “Daily time”",
 		appearance: "Appearance",
 		appearances: { system: "System", light: "Light", dark: "Dark" },
 		account: "Account",

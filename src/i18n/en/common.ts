@@ -12,7 +12,7 @@ export const common = {
 		save: "Save",
 		undo: "Undo",
 	},
-	tabs: { Home: "Home", Plan: "Plan", Settings: "Settings" },
+	tabs: { Home: "Home", Plan: "Plan", Focus: "Focus", Settings: "Settings" },
 	calendar: {
 		today: "Today",
 		tomorrow: "Tomorrow",

@@ -1,5 +1,6 @@
 import { account } from "./account";
 import { common } from "./common";
 import { planner } from "./planner";
+import { recording } from "./recording";
 
-export const en = { ...common, ...planner, ...account };
+export const en = { ...common, ...planner, ...account, ...recording };

@@ -43,6 +43,7 @@ export const planner = {
 
 		day: "Day",
 		log: "Log as done",
+		startTiming: "Start the stopwatch",
 		logged: "%{name} logged",
 	},
 	editor: {

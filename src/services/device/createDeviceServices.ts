@@ -4,6 +4,8 @@ import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { Appearance } from "react-native";
 import type { Services } from "../services";
 import { createAccountServices } from "./accountServices";
+import { createAmbientOutput } from "./audio/createAmbientOutput";
+import { createNotificationService } from "./createNotificationService";
 import DateTimeField from "./DateTimeField";
 import { lifecycle } from "./lifecycle";
 import { requestConfirmation } from "./requestConfirmation";
@@ -21,6 +23,8 @@ export function createDeviceServices(): Services {
 			Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance),
 		subscribeToUrls,
 		DateTimeField,
+		ambientOutput: createAmbientOutput(),
+		notifications: createNotificationService(),
 		...createAccountServices(),
 	};
 }

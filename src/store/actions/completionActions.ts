@@ -1,5 +1,10 @@
+import type { CalendarDate } from "@whittle/contract/primitives";
 import omit from "lodash/omit";
-import { markSessionDone, markSessionReopened } from "@/domain/timing/completion";
+import {
+	applyCompletionEdit,
+	markSessionDone,
+	markSessionReopened,
+} from "@/domain/timing/completion";
 import { selectSession, selectTimer, selectUsualLengthSec } from "../selectors/sessionSelectors";
 import type { UserStore } from "../userStore";
 import { commitChanges } from "./recordChanges";
@@ -26,6 +31,21 @@ export function completeSession(
 		now: store.getNow(),
 	});
 	commitChanges(store, { sessions: [doneSession], timers: omit(state.timers, sessionId) });
+}
+
+/** Corrects the date of a done session. A `practiceDate` after today changes nothing. */
+export function setPracticeDate(
+	store: UserStore,
+	sessionId: string,
+	practiceDate: CalendarDate,
+): void {
+	const state = store.getState();
+	const session = selectSession(state, sessionId);
+	if (session?.status === "done" && practiceDate <= state.today) {
+		commitChanges(store, {
+			sessions: [applyCompletionEdit(session, { practiceDate }, store.getNow())],
+		});
+	}
 }
 
 export function reopenSession(store: UserStore, sessionId: string): void {

@@ -4,7 +4,13 @@ import { toCalendarDate } from "@/domain/calendar/calendarDate";
 import { applyUserEdit } from "@/domain/records";
 import { isMeasuredSession } from "@/domain/timing/calculateUsualLengthSec";
 import { applyCompletionEdit, getMeasuredDuration } from "@/domain/timing/completion";
-import { adjustTimer, pauseTimer, startTimer, ZERO_TIMER } from "@/domain/timing/timer";
+import {
+	adjustTimer,
+	getTimerStatus,
+	pauseTimer,
+	startTimer,
+	ZERO_TIMER,
+} from "@/domain/timing/timer";
 import type { TimerState } from "@/domain/timing/timerState";
 import { selectSession, selectTimer } from "../selectors/sessionSelectors";
 import type { UserStore } from "../userStore";
@@ -19,7 +25,7 @@ export function startStopwatch(store: UserStore, sessionId: string): void {
 	}
 	const now = store.getNow();
 	const timer = selectTimer(state, session);
-	const isResuming = session.practiceDate !== null && (timer.running || timer.accumulatedSec > 0);
+	const isResuming = session.practiceDate !== null && getTimerStatus(timer) !== "ready";
 	const practiceDate = isResuming ? session.practiceDate : toCalendarDate(now);
 	commitChanges(store, {
 		sessions: [applyUserEdit(session, { status: "planned", practiceDate }, now)],

@@ -1,4 +1,5 @@
 import type { User } from "@whittle/contract/records";
+import { INITIAL_FOCUS_STATE } from "@/domain/timing/focusTimer";
 import { markSynced } from "../storedRecords";
 import { createMediaTable } from "../tables/mediaTable";
 import type { RecordIndex } from "../tables/recordIndex";
@@ -22,6 +23,7 @@ export function toEntries(data: UserData): Entries {
 		...toShardEntries("sessions/", data.sessions.byShard),
 		...toShardEntries("media/", data.media.byShard),
 		["timers", data.timers],
+		["focus", data.focus],
 		["syncCheckpoint", data.syncCheckpoint],
 	]);
 }
@@ -37,6 +39,7 @@ export function fromEntries(entries: Entries, initialUser: User): UserData {
 		sessions: createSessionTable(fromShardEntries("sessions/", entries)),
 		media: createMediaTable(fromShardEntries("media/", entries)),
 		timers: getEntry("timers") ?? {},
+		focus: getEntry("focus") ?? INITIAL_FOCUS_STATE,
 		syncCheckpoint: getEntry("syncCheckpoint") ?? {
 			cursor: 0,
 			lastSyncedAt: null,

@@ -3,12 +3,14 @@ import sortBy from "lodash/sortBy";
 import { type DateRange, isInRange } from "@/domain/planning/planWindow";
 import { getListedDate, isLive } from "@/domain/records";
 import { calculateUsualLengthSec } from "@/domain/timing/calculateUsualLengthSec";
+import { exceedsMaxDuration } from "@/domain/timing/completion";
 import type { TimerState } from "@/domain/timing/timerState";
-import type { StoredSession } from "../storedRecords";
+import type { StoredHobby, StoredSession } from "../storedRecords";
 import { getGroup, listRecords } from "../tables/recordIndex";
 import { querySessions } from "../tables/sessionTable";
 import { findRecord } from "../tables/shards";
 import type { UserState } from "../userStore";
+import { selectHobby } from "./hobbySelectors";
 import { memoizeByReference } from "./memoizeByReference";
 
 const getUsualLengthSec = memoizeByReference(calculateUsualLengthSec);
@@ -17,6 +19,11 @@ const getUsualLengthSec = memoizeByReference(calculateUsualLengthSec);
 export function selectSession(state: UserState, sessionId: string): StoredSession | undefined {
 	const session = findRecord(state.sessions.byShard, sessionId);
 	return session && isLive(session) ? session : undefined;
+}
+
+export function selectSessionHobby(state: UserState, sessionId: string): StoredHobby | undefined {
+	const session = selectSession(state, sessionId);
+	return session && selectHobby(state, session.hobbyId);
 }
 
 /** Returns the live sessions listed in `range`, by date and then in the order of their hobbies. */
@@ -43,6 +50,15 @@ export function selectHobbySessions(state: UserState, hobbyId: string): StoredSe
 
 export function selectUsualLengthSec(state: UserState, hobbyId: string): number | null {
 	return getUsualLengthSec(getGroup(state.sessions.measuredByHobbyId, hobbyId));
+}
+
+export function selectRunningTimer(state: UserState): TimerState | undefined {
+	return Object.values(state.timers).find((timer) => timer.running);
+}
+
+export function selectExceedsMaxDuration(state: UserState, sessionId: string, now: Date): boolean {
+	const timer = state.timers[sessionId];
+	return timer !== undefined && exceedsMaxDuration(timer, now);
 }
 
 /** Returns the stored timer of `session`, or else a paused one that holds its duration. */

@@ -1,4 +1,5 @@
 import { isLive } from "@/domain/records";
+import { getTimerStatus } from "@/domain/timing/timer";
 import type { StoredHobby, StoredMedia, StoredSession, SyncFlags } from "../storedRecords";
 import type { RecordIndex } from "../tables/recordIndex";
 import type { UserState } from "../userStore";
@@ -78,9 +79,8 @@ export function selectUnsyncedCounts(state: UserState): UnsyncedCounts {
 			media.length -
 			mediaCount,
 		mediaCount,
-		stopwatchCount: Object.values(state.timers).filter(
-			(timer) => timer.running || timer.accumulatedSec > 0,
-		).length,
+		stopwatchCount: Object.values(state.timers).filter((timer) => getTimerStatus(timer) !== "ready")
+			.length,
 	};
 }
 

@@ -13,8 +13,10 @@ import {
 	storeComputedSession,
 	unskipSessions,
 } from "@/store/actions/sessionActions";
+import { startStopwatch } from "@/store/actions/timerActions";
 
-type ActionName = "complete" | "reopen" | "move" | "moveToToday" | "skip" | "unskip";
+type ActionName =
+	"open" | "start" | "complete" | "reopen" | "move" | "moveToToday" | "skip" | "unskip";
 export type SessionActions = Record<ActionName, ButtonProps>;
 
 /** Returns a function that builds the buttons which Home and the Plan tab offer for a session. */
@@ -26,6 +28,23 @@ export function useSessionActions(): (session: Session, hobby: Hobby) => Session
 	const completeSession = useCompleteSession();
 
 	return (session, hobby) => ({
+		open: {
+			icon: "create-outline",
+			label: getText("sessionActions.open"),
+			onPress: () => {
+				storeComputedSession(store, session);
+				navigation.navigate("Record", { sessionId: session.id });
+			},
+		},
+		start: {
+			icon: "play",
+			variant: "primary",
+			label: getText("timer.start"),
+			onPress: () => {
+				startStopwatch(store, session.id);
+				navigation.navigate("Record", { sessionId: session.id });
+			},
+		},
 		complete: {
 			icon: "checkmark",
 			label: getText(

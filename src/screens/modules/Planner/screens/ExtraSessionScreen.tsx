@@ -2,13 +2,15 @@ import { type ReactNode, useState } from "react";
 import Button from "@/components/Button";
 import HobbyChips from "@/components/HobbyChips";
 import ListCard from "@/components/ListCard";
+import ListRow from "@/components/ListRow";
 import PastDateRow from "@/components/PastDateRow";
 import Sheet from "@/components/sheet/Sheet";
 import { useRuntime } from "@/hooks/useRuntime";
-import { useUserState, useUserStore } from "@/hooks/useUserStore";
+import { useToday, useUserState, useUserStore } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
 import { completeSession } from "@/store/actions/completionActions";
 import { addUnscheduledSession, deleteSession } from "@/store/actions/sessionActions";
+import { startStopwatch } from "@/store/actions/timerActions";
 import { selectHobbies } from "@/store/selectors/hobbySelectors";
 import type { ScreenProps } from "@/types/navigation";
 
@@ -18,6 +20,7 @@ export default function ExtraSessionScreen({
 }: ScreenProps<"ExtraSession">): ReactNode {
 	const { services, toasts } = useRuntime();
 	const store = useUserStore();
+	const today = useToday();
 	const hobbies = useUserState(selectHobbies);
 	const [hobbyId, setHobbyId] = useState<string>();
 	const [date, setDate] = useState(route.params.initialDate);
@@ -25,6 +28,12 @@ export default function ExtraSessionScreen({
 	if (!hobby) {
 		return <Sheet title={getText("plan.extraSession")} caption={getText("home.emptyMessage")} />;
 	}
+
+	const handleStartPress = (): void => {
+		const sessionId = addUnscheduledSession(store, hobby.id, date);
+		startStopwatch(store, sessionId);
+		navigation.replace("Record", { sessionId });
+	};
 
 	const handleLogPress = (): void => {
 		const sessionId = addUnscheduledSession(store, hobby.id, date);
@@ -48,6 +57,14 @@ export default function ExtraSessionScreen({
 			<HobbyChips hobbies={hobbies} selectedHobbyId={hobby.id} onSelect={setHobbyId} />
 			<ListCard>
 				<PastDateRow label={getText("extraSession.day")} date={date} onChange={setDate} />
+				{date === today && (
+					<ListRow
+						icon="stopwatch-outline"
+						title={getText("extraSession.startTiming")}
+						hasChevron
+						onPress={handleStartPress}
+					/>
+				)}
 			</ListCard>
 		</Sheet>
 	);

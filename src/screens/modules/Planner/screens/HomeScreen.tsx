@@ -9,6 +9,7 @@ import { formatDate } from "@/i18n/formatDate";
 import { getText } from "@/i18n/getText";
 import { selectHobbies } from "@/store/selectors/hobbySelectors";
 import { FLOATING_SHADOW } from "@/theme/metrics";
+import RunningStopwatch from "../components/home/RunningStopwatch";
 import UpcomingSessionList from "../components/home/UpcomingSessionList";
 import NoHobbiesState from "../components/NoHobbiesState";
 
@@ -30,6 +31,7 @@ export default function HomeScreen(): ReactNode {
 	return (
 		<Screen floatingButton={hasHobbies && addButton}>
 			<ScreenTitle overline={formatDate(today, "longDate")} title={getText("calendar.today")} />
+			<RunningStopwatch />
 			{hasHobbies ? <UpcomingSessionList /> : <NoHobbiesState />}
 		</Screen>
 	);

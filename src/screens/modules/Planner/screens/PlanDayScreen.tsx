@@ -40,6 +40,8 @@ export default function PlanDayScreen({ route }: ScreenProps<"PlanDay">): ReactN
 						leading={<SessionMarker hobby={hobby} session={session} today={today} />}
 						title={formatSessionStatus(session, today)}
 						caption={session.plannedDate === null ? getText("plan.extraSession") : undefined}
+						hasChevron
+						onPress={getActions(session, hobby).open.onPress}
 					/>
 					<ButtonRow buttons={listButtons(session, getActions(session, hobby))} />
 				</Card>
@@ -55,7 +57,7 @@ function listButtons({ status, plannedDate }: Session, actions: SessionActions):
 		skipped: [actions.unskip],
 		done: [actions.reopen],
 	};
-	return buttonsByStatus[status];
+	return [actions.open, ...buttonsByStatus[status]];
 }
 
 const styles = StyleSheet.create({

@@ -29,7 +29,7 @@ export default function MissedSessionRow({ session }: Props): ReactNode {
 			<HobbyRow
 				hobby={hobby}
 				caption={formatRelativeDate(session.plannedDate ?? today, today)}
-				onPress={actions.move.onPress}
+				onPress={actions.open.onPress}
 			/>
 			<ButtonRow buttons={[actions.complete, moveAction, actions.skip]} />
 		</View>

@@ -7,6 +7,7 @@ import ButtonRow from "@/components/ButtonRow";
 import Card from "@/components/Card";
 import HobbyBadge from "@/components/HobbyBadge";
 import IconButton from "@/components/IconButton";
+import SessionCaption from "@/components/SessionCaption";
 import Touchable from "@/components/Touchable";
 import { getListedDate } from "@/domain/records";
 import { useToday, useUserState } from "@/hooks/useUserStore";
@@ -16,8 +17,8 @@ import { getText } from "@/i18n/getText";
 import { selectHobby } from "@/store/selectors/hobbySelectors";
 import { ROW_GAP, SPACING } from "@/theme/metrics";
 import { useSessionActions } from "../../hooks/useSessionActions";
+import { formatCardStatus } from "../../utils/formatCardStatus";
 import DoneCheckbox from "./DoneCheckbox";
-import SessionCaption from "./SessionCaption";
 
 type Props = { session: Session; isExpanded: boolean; onToggle: (sessionId: string) => void };
 
@@ -32,10 +33,11 @@ function SessionCard({ session, isExpanded, onToggle }: Props): ReactNode {
 	const actions = getActions(session, hobby);
 	const isDone = session.status === "done";
 	const label = `${hobby.name}, ${formatDate(getListedDate(session) ?? today, "longDate")}`;
+	const planButtons = session.plannedDate === null ? [] : [actions.move, actions.skip];
 	const buttonsByStatus = {
-		planned: [actions.move, actions.skip],
-		skipped: [actions.unskip],
-		done: [actions.reopen],
+		planned: [actions.start, ...planButtons],
+		skipped: [actions.open, actions.unskip],
+		done: [actions.open, actions.reopen],
 	};
 
 	return (
@@ -43,7 +45,7 @@ function SessionCard({ session, isExpanded, onToggle }: Props): ReactNode {
 			<View style={styles.row}>
 				<Touchable
 					aria-label={`${label}, ${formatSessionStatus(session, today)}`}
-					onPress={() => onToggle(session.id)}
+					onPress={actions.open.onPress}
 					style={styles.summary}
 				>
 					<HobbyBadge hobby={hobby} />
@@ -55,7 +57,7 @@ function SessionCard({ session, isExpanded, onToggle }: Props): ReactNode {
 						>
 							{hobby.name}
 						</AppText>
-						<SessionCaption session={session} />
+						<SessionCaption session={session} text={formatCardStatus(session)} />
 					</View>
 				</Touchable>
 				<IconButton

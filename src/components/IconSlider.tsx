@@ -1,0 +1,50 @@
+import Slider from "@react-native-community/slider";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
+import { useTheme } from "@/theme/ThemeContext";
+import Icon, { type IconName } from "./Icon";
+
+type Props = {
+	label: string;
+	/** From 0 to 1. */
+	value: number;
+	minimumIcon: IconName;
+	maximumIcon?: IconName;
+	onChange: (value: number) => void;
+};
+
+export default function IconSlider({
+	label,
+	value,
+	minimumIcon,
+	maximumIcon,
+	onChange,
+}: Props): ReactNode {
+	const { colors } = useTheme();
+	return (
+		<View style={styles.row}>
+			<Icon name={minimumIcon} size={18} />
+			<Slider
+				accessibilityLabel={label}
+				value={value}
+				minimumTrackTintColor={colors.primary}
+				maximumTrackTintColor={colors.separator}
+				thumbTintColor={colors.primary}
+				onValueChange={onChange}
+				style={styles.slider}
+			/>
+			{maximumIcon && <Icon name={maximumIcon} size={18} />}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: SPACING.xs,
+		paddingHorizontal: SPACING.sm,
+	},
+	slider: { flex: 1, height: TOUCH_TARGET_SIZE },
+});

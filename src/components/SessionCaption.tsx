@@ -1,0 +1,38 @@
+import type { Session } from "@whittle/contract/records";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useUserState } from "@/hooks/useUserStore";
+import { formatSessionDuration, formatUsualLength } from "@/i18n/formatSession";
+import { selectUsualLengthSec } from "@/store/selectors/sessionSelectors";
+import AppText from "./AppText";
+
+type Props = { session: Session; text: string };
+
+/** `text`, followed by a done session's duration or a planned session's usual length. */
+export default function SessionCaption({ session, text }: Props): ReactNode {
+	const usualLengthSec = useUserState((state) =>
+		session.status === "planned" ? selectUsualLengthSec(state, session.hobbyId) : null,
+	);
+	const isDone = session.status === "done";
+	const duration = isDone ? formatSessionDuration(session) : formatUsualLength(usualLengthSec);
+
+	return (
+		<View style={styles.row}>
+			<AppText variant="caption" color="textMuted">
+				{duration === null ? text : `${text} ·`}
+			</AppText>
+			{duration !== null && (
+				<AppText
+					variant={isDone ? "captionStrong" : "caption"}
+					color={isDone ? "primary" : "textMuted"}
+				>
+					{duration}
+				</AppText>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", flexWrap: "wrap", columnGap: 3 },
+});

@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { Switch } from "react-native";
+import { FIXED_COLORS } from "@/theme/colors";
+import { useTheme } from "@/theme/ThemeContext";
+import type { IconName } from "./Icon";
+import ListRow from "./ListRow";
+
+type Props = {
+	icon: IconName;
+	title: string;
+	caption?: string;
+	value: boolean;
+	onChange: (value: boolean) => void;
+};
+
+export default function SwitchRow({ value, onChange, ...rowProps }: Props): ReactNode {
+	const { colors } = useTheme();
+	return (
+		<ListRow
+			{...rowProps}
+			trailing={
+				<Switch
+					aria-label={rowProps.title}
+					value={value}
+					trackColor={{ false: colors.textMuted, true: colors.primary }}
+					thumbColor={FIXED_COLORS.white}
+					onValueChange={onChange}
+				/>
+			}
+		/>
+	);
+}

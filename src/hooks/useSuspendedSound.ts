@@ -1,0 +1,8 @@
+import { useEffect } from "react";
+import { useRuntime } from "./useRuntime";
+
+/** Silences ambient sound while the component is mounted and `isActive` is true. */
+export function useSuspendedSound(isActive = true): void {
+	const { ambientPlayer } = useRuntime();
+	useEffect(() => (isActive ? ambientPlayer.suspendSound() : undefined), [ambientPlayer, isActive]);
+}

@@ -1,0 +1,75 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Circle } from "react-native-svg";
+import AppText from "@/components/AppText";
+import ClockText from "@/components/timer/ClockText";
+import { type FocusTimerState, getDeadline, isFinished } from "@/domain/timing/focusTimer";
+import { getTimerStatus } from "@/domain/timing/timer";
+import { useElapsedSec } from "@/hooks/useElapsedSec";
+import { formatTime } from "@/i18n/formatDate";
+import { formatClock } from "@/i18n/formatDuration";
+import { getText } from "@/i18n/getText";
+import { useTheme } from "@/theme/ThemeContext";
+
+const SIZE = 256;
+const STROKE_WIDTH = 12;
+const CIRCLE = {
+	cx: SIZE / 2,
+	cy: SIZE / 2,
+	r: (SIZE - STROKE_WIDTH) / 2,
+	strokeWidth: STROKE_WIDTH,
+};
+const CIRCUMFERENCE = 2 * Math.PI * CIRCLE.r;
+
+type Props = { timer: FocusTimerState };
+
+/** The arc shows a countdown's remaining share, or a stopwatch's seconds within the minute. */
+export default function FocusRing({ timer }: Props): ReactNode {
+	const { colors } = useTheme();
+	const elapsedSec = useElapsedSec(timer);
+	const isCountdown = timer.mode === "countdown";
+	const shownSec = isCountdown ? Math.max(0, timer.targetSec - elapsedSec) : elapsedSec;
+	const arcFraction = isCountdown ? shownSec / timer.targetSec : (shownSec % 60) / 60;
+
+	return (
+		<View style={styles.container}>
+			<View aria-hidden style={styles.ring}>
+				<Svg width={SIZE} height={SIZE}>
+					<Circle {...CIRCLE} fill={colors.surface} stroke={colors.primaryContainer} />
+					{arcFraction > 0 && (
+						<Circle
+							{...CIRCLE}
+							fill="none"
+							stroke={colors.primary}
+							strokeLinecap="round"
+							strokeDasharray={[arcFraction * CIRCUMFERENCE, CIRCUMFERENCE]}
+						/>
+					)}
+				</Svg>
+			</View>
+			<ClockText text={formatClock(shownSec)} fontSize={64} />
+			<AppText variant="caption" color="textMuted" isCompact>
+				{formatStatus(timer)}
+			</AppText>
+		</View>
+	);
+}
+
+function formatStatus(timer: FocusTimerState): string {
+	const deadline = getDeadline(timer);
+	if (deadline) {
+		return getText("focus.endsAt", { time: formatTime(deadline) });
+	}
+	return getText(isFinished(timer) ? "focus.finished" : `timer.status.${getTimerStatus(timer)}`);
+}
+
+const styles = StyleSheet.create({
+	container: {
+		alignItems: "center",
+		alignSelf: "center",
+		justifyContent: "center",
+		width: SIZE,
+		height: SIZE,
+	},
+	ring: { position: "absolute", transform: [{ rotate: "-90deg" }] },
+});

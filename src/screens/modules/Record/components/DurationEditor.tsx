@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import AppText from "@/components/AppText";
+import ButtonRow from "@/components/ButtonRow";
+import Card from "@/components/Card";
+import TextField from "@/components/TextField";
+import { parseDurationSec } from "@/domain/timing/parseDurationSec";
+import { useServices } from "@/hooks/useRuntime";
+import { useUserState } from "@/hooks/useUserStore";
+import { formatDuration } from "@/i18n/formatDuration";
+import { getText } from "@/i18n/getText";
+import { selectExceedsMaxDuration } from "@/store/selectors/sessionSelectors";
+import { ROW_GAP } from "@/theme/metrics";
+import type { DurationDraft } from "../hooks/useDurationDraft";
+
+type Props = { sessionId: string; draft: DurationDraft };
+
+export default function DurationEditor({ sessionId, draft }: Props): ReactNode {
+	const { getNow } = useServices();
+	const isRequired = useUserState((state) => selectExceedsMaxDuration(state, sessionId, getNow()));
+	const text = draft.text ?? "";
+	return (
+		<Card style={styles.card}>
+			{isRequired && (
+				<AppText variant="caption" color="warning">
+					{getText("record.lengthRequired")}
+				</AppText>
+			)}
+			<TextField
+				isOnCard
+				autoFocus
+				label={getText("record.length")}
+				placeholder={getText("record.lengthPlaceholder")}
+				// Number pads have no colon.
+				keyboardType="numbers-and-punctuation"
+				returnKeyType="done"
+				autoCorrect={false}
+				value={text}
+				error={draft.isInvalid ? getText("record.lengthInvalid") : undefined}
+				onChangeText={draft.setText}
+				onSubmitEditing={draft.submitDraft}
+			/>
+			<AppText aria-live="polite" variant="title" isCentered>
+				{formatDuration(parseDurationSec(text))}
+			</AppText>
+			<ButtonRow
+				buttons={[
+					{ label: getText("common.cancel"), onPress: () => draft.setText(null) },
+					{ label: getText("record.setLength"), variant: "primary", onPress: draft.submitDraft },
+				]}
+			/>
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: { flex: 1, justifyContent: "space-between", gap: ROW_GAP },
+});

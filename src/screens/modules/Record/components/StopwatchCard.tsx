@@ -1,0 +1,65 @@
+import type { Session } from "@whittle/contract/records";
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import AppText from "@/components/AppText";
+import Card from "@/components/Card";
+import ClockText from "@/components/timer/ClockText";
+import ElapsedClock from "@/components/timer/ElapsedClock";
+import TimerControls from "@/components/timer/TimerControls";
+import Touchable from "@/components/Touchable";
+import { getTimerStatus } from "@/domain/timing/timer";
+import { useUserState, useUserStore } from "@/hooks/useUserStore";
+import { formatDuration } from "@/i18n/formatDuration";
+import { getText } from "@/i18n/getText";
+import { adjustStopwatch, pauseStopwatch, startStopwatch } from "@/store/actions/timerActions";
+import { selectTimer } from "@/store/selectors/sessionSelectors";
+import { SPACING } from "@/theme/metrics";
+
+/** The digits' size relative to the window's width: 58 pt on a 390 pt phone. */
+const FONT_SIZE_RATIO = 0.15;
+
+type Props = { session: Session; onEdit: () => void };
+
+export default function StopwatchCard({ session, onEdit }: Props): ReactNode {
+	const store = useUserStore();
+	const timer = useUserState((state) => selectTimer(state, session));
+	const fontSize = Math.min(60, useWindowDimensions().width * FONT_SIZE_RATIO);
+	const isDone = session.status === "done";
+
+	function handleToggle(): void {
+		(timer.running ? pauseStopwatch : startStopwatch)(store, session.id);
+	}
+
+	return (
+		<Card style={styles.card}>
+			<Touchable aria-disabled={timer.running} onPress={timer.running ? undefined : onEdit}>
+				<AppText variant="caption" color={timer.running ? "primary" : "textMuted"} isCentered>
+					{getText(
+						isDone
+							? `record.source.${session.durationSource ?? "none"}`
+							: `timer.status.${getTimerStatus(timer)}`,
+					)}
+				</AppText>
+				{isDone && session.durationSec === null ? (
+					<ClockText text={formatDuration(null)} fontSize={fontSize} />
+				) : (
+					<ElapsedClock timer={timer} fontSize={fontSize} />
+				)}
+				<AppText variant="caption" color="textMuted" isCentered>
+					{getText(timer.running ? "record.runningHint" : "record.typeHint")}
+				</AppText>
+			</Touchable>
+			<TimerControls
+				size={64}
+				isRunning={timer.running}
+				canAdjust={!timer.running}
+				onAdjust={(deltaSec) => adjustStopwatch(store, session.id, deltaSec)}
+				onToggle={isDone ? undefined : handleToggle}
+			/>
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: { flex: 1, justifyContent: "space-evenly", gap: SPACING.sm, paddingHorizontal: 0 },
+});
