@@ -5,6 +5,7 @@ import App from "../../App";
 import { createPreviewServices } from "./services/createPreviewServices";
 import "./preview.css";
 
-const runtime = createRuntime(createPreviewServices());
-
-registerRootComponent(() => createElement(App, { runtime }));
+void createPreviewServices().then((services) => {
+	const runtime = createRuntime(services);
+	registerRootComponent(() => createElement(App, { runtime }));
+});

@@ -6,12 +6,15 @@ import { createFakeStorage } from "@dev/fakes/createFakeStorage";
 import FakeDateTimeField from "@dev/fakes/FakeDateTimeField";
 import { buildId } from "./builders";
 import { createOfflineApi } from "./createOfflineApi";
+import { createTestMediaServices } from "./createTestMediaServices";
 
-export function createTestServices() {
+/** With `previous`, the services start from a copy of what that launch left on the disk. */
+export function createTestServices(previous?) {
 	const urls = createEmitter<string>();
 	const reconnections = createEmitter();
 	return {
-		storage: createFakeStorage(),
+		...createTestMediaServices(new Map(previous?.blobs)),
+		storage: createFakeStorage(previous?.storage.values),
 		lifecycle: createFakeLifecycle(),
 		getNow: () => new Date(),
 		createId: () => buildId(),
@@ -24,7 +27,7 @@ export function createTestServices() {
 		api: createOfflineApi(),
 		ambientOutput: createFakeAmbientOutput(),
 		notifications: createFakeNotifications(),
-		secureStorage: createFakeStorage(),
+		secureStorage: createFakeStorage(previous?.secureStorage.values),
 		subscribeToReconnect: reconnections.subscribe,
 		emitReconnect: reconnections.emit,
 	};

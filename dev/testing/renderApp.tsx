@@ -1,7 +1,6 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { createRuntime } from "@/runtime/createRuntime";
 import type { LocalChanges } from "@/store/actions/recordChanges";
-import { createFakeStorage } from "@dev/fakes/createFakeStorage";
 import App from "../../App";
 import { createTestServices, type TestServices } from "./createTestServices";
 import { storeAccount } from "./storeAccount";
@@ -40,11 +39,7 @@ async function launchApp(services: TestServices, launchUrl?: string) {
 	function restartApp(now: string | number = Date.now()) {
 		screen.unmount();
 		jest.useFakeTimers({ now: new Date(now) });
-		return launchApp({
-			...createTestServices(),
-			storage: createFakeStorage(services.storage.values),
-			secureStorage: services.secureStorage,
-		});
+		return launchApp(createTestServices(services));
 	}
 
 	return { runtime, services, store: runtime.account.getState().userRuntime?.store, restartApp };

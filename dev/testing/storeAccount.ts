@@ -8,6 +8,11 @@ import { TEST_USER } from "./builders";
 export async function storeAccount(services: Services, records: LocalChanges) {
 	await writeAccount(services, { user: TEST_USER, token: "test-token" });
 	const store = await openUserStore(TEST_USER, services);
+	for (const { localPath } of records.media ?? []) {
+		if (localPath !== null) {
+			await services.files.importFile("file:///cache/capture.jpg", localPath);
+		}
+	}
 	commitChanges(store, records);
 	await store.closeStore();
 }

@@ -37,7 +37,7 @@ export default function Button(props: ButtonProps): ReactNode {
 			]}
 		>
 			{isBusy && <ActivityIndicator color={colors[foreground]} />}
-			{icon && <Icon name={icon} size={isCompact ? 17 : 21} color={foreground} />}
+			{icon && !isBusy && <Icon name={icon} size={isCompact ? 17 : 21} color={foreground} />}
 			<AppText
 				variant={isCompact ? "label" : "bodyStrong"}
 				color={foreground}

@@ -9,9 +9,10 @@ type Props = {
 	label: string;
 	/** From 0 to 1. */
 	value: number;
-	minimumIcon: IconName;
+	minimumIcon?: IconName;
 	maximumIcon?: IconName;
-	onChange: (value: number) => void;
+	onChange?: (value: number) => void;
+	onRelease?: (value: number) => void;
 };
 
 export default function IconSlider({
@@ -20,11 +21,12 @@ export default function IconSlider({
 	minimumIcon,
 	maximumIcon,
 	onChange,
+	onRelease,
 }: Props): ReactNode {
 	const { colors } = useTheme();
 	return (
 		<View style={styles.row}>
-			<Icon name={minimumIcon} size={18} />
+			{minimumIcon && <Icon name={minimumIcon} size={18} />}
 			<Slider
 				accessibilityLabel={label}
 				value={value}
@@ -32,6 +34,7 @@ export default function IconSlider({
 				maximumTrackTintColor={colors.separator}
 				thumbTintColor={colors.primary}
 				onValueChange={onChange}
+				onSlidingComplete={onRelease}
 				style={styles.slider}
 			/>
 			{maximumIcon && <Icon name={maximumIcon} size={18} />}

@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { type ReactNode, use } from "react";
 import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FIXED_COLORS } from "@/theme/colors";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { SPACING } from "@/theme/metrics";
 import Notices from "./Notices";
@@ -9,18 +10,19 @@ import Notices from "./Notices";
 type Props = {
 	/** Set for a route with the "modal" presentation, which iOS places below the status bar. */
 	isModal?: boolean;
+	isBlack?: boolean;
 	floatingButton?: ReactNode;
 	children: ReactNode;
 };
 
-export default function Screen({ isModal, floatingButton, children }: Props): ReactNode {
+export default function Screen({ isModal, isBlack, floatingButton, children }: Props): ReactNode {
 	const styles = useStyles();
 	const insets = useSafeAreaInsets();
 	const isInTabs = use(BottomTabBarHeightContext) !== undefined;
 	const paddingTop = isModal && Platform.OS === "ios" ? 0 : insets.top;
 	const paddingBottom = isInTabs ? 0 : insets.bottom;
 	return (
-		<View style={[styles.screen, { paddingTop, paddingBottom }]}>
+		<View style={[styles.screen, isBlack && styles.black, { paddingTop, paddingBottom }]}>
 			{children}
 			<View style={[styles.overlay, { bottom: paddingBottom + SPACING.lg }]}>
 				{floatingButton}
@@ -32,6 +34,7 @@ export default function Screen({ isModal, floatingButton, children }: Props): Re
 
 const useStyles = createThemedStyles((colors) => ({
 	screen: { flex: 1, backgroundColor: colors.background },
+	black: { backgroundColor: FIXED_COLORS.black },
 	overlay: {
 		position: "absolute",
 		left: SPACING.md,

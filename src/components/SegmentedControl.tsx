@@ -11,6 +11,7 @@ type Props<Value extends string> = {
 	label: string;
 	options: readonly Value[];
 	value: Value;
+	isDisabled?: boolean;
 	getOptionLabel: (option: Value) => string;
 	onChange: (value: Value) => void;
 };
@@ -19,6 +20,7 @@ export default function SegmentedControl<Value extends string>({
 	label,
 	options,
 	value,
+	isDisabled,
 	getOptionLabel,
 	onChange,
 }: Props<Value>): ReactNode {
@@ -30,6 +32,7 @@ export default function SegmentedControl<Value extends string>({
 					key={option}
 					role="radio"
 					aria-checked={option === value}
+					disabled={isDisabled}
 					onPress={() => onChange(option)}
 					style={styles.segment}
 				>

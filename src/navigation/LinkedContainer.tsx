@@ -56,6 +56,8 @@ function openLink(navigation: NavigationContainerRef<StackParams>, link: Link): 
 			return navigation.navigate("Tabs", { screen: "Home" }, { pop: true });
 		case "focus":
 			return navigation.navigate("Tabs", { screen: "Focus" }, { pop: true });
+		case "camera":
+			return navigation.navigate("Camera");
 		case "session":
 			return navigation.navigate("Record", { sessionId: link.sessionId });
 		case "resetPassword":

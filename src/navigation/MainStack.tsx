@@ -4,13 +4,16 @@ import { useUserState } from "@/hooks/useUserStore";
 import FirstDownloadScreen from "@/screens/modules/Auth/screens/FirstDownloadScreen";
 import ForgotPasswordScreen from "@/screens/modules/Auth/screens/ForgotPasswordScreen";
 import SetNewPasswordScreen from "@/screens/modules/Auth/screens/SetNewPasswordScreen";
+import CameraScreen from "@/screens/modules/Camera/screens/CameraScreen";
 import ExtraSessionScreen from "@/screens/modules/Planner/screens/ExtraSessionScreen";
 import HobbyEditorScreen from "@/screens/modules/Planner/screens/HobbyEditorScreen";
 import MoveSessionScreen from "@/screens/modules/Planner/screens/MoveSessionScreen";
 import PlanDayScreen from "@/screens/modules/Planner/screens/PlanDayScreen";
 import RecordScreen from "@/screens/modules/Record/screens/RecordScreen";
+import VoiceMemoScreen from "@/screens/modules/Record/screens/VoiceMemoScreen";
 import BackupScreen from "@/screens/modules/Settings/screens/BackupScreen";
 import DeleteAccountScreen from "@/screens/modules/Settings/screens/DeleteAccountScreen";
+import MediaViewerScreen from "@/screens/modules/Viewer/screens/MediaViewerScreen";
 import type { StackParams } from "@/types/navigation";
 import LinkedContainer from "./LinkedContainer";
 import MainTabs from "./MainTabs";
@@ -35,10 +38,15 @@ export default function MainStack(): ReactNode {
 				</Stack.Group>
 				<Stack.Group screenOptions={{ presentation: "transparentModal", animation: "fade" }}>
 					<Stack.Screen name="Record" component={RecordScreen} />
+					<Stack.Screen name="VoiceMemo" component={VoiceMemoScreen} />
 					<Stack.Screen name="PlanDay" component={PlanDayScreen} />
 					<Stack.Screen name="MoveSession" component={MoveSessionScreen} />
 					<Stack.Screen name="ExtraSession" component={ExtraSessionScreen} />
 					<Stack.Screen name="Backup" component={BackupScreen} />
+				</Stack.Group>
+				<Stack.Group screenOptions={{ presentation: "fullScreenModal" }}>
+					<Stack.Screen name="Camera" component={CameraScreen} />
+					<Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
 				</Stack.Group>
 			</Stack.Navigator>
 		</LinkedContainer>

@@ -1,9 +1,11 @@
+import { getMediaDirectory } from "@/domain/media/mediaPaths";
 import type { Services } from "@/services/services";
 import { eraseUserData } from "@/store/persistence/eraseUserData";
 import { removeAccount } from "./storedAccount";
 
 /** Erases every record and file of `userId` from this phone. */
 export async function eraseLocalCopy(services: Services, userId: string): Promise<void> {
+	services.files.deleteDirectory(getMediaDirectory(userId));
 	await eraseUserData(services.storage, userId);
 }
 

@@ -1,5 +1,6 @@
 import type { AmbientPlayer } from "@/audio/createAmbientPlayer";
 import { startCountdownObserver } from "@/focus/startCountdownObserver";
+import { type MediaTransfer, startMediaTransfer } from "@/media/startMediaTransfer";
 import type { Services } from "@/services/services";
 import type { UserStore } from "@/store/userStore";
 import type { SendAuthorized } from "@/sync/connection";
@@ -13,6 +14,7 @@ export type UserRuntime = {
 	store: UserStore;
 	sendAuthorized: SendAuthorized;
 	sync: SyncController;
+	mediaTransfer: MediaTransfer;
 	stop: () => Promise<void>;
 };
 
@@ -24,14 +26,16 @@ export function startUserRuntime(
 	const stopPlanReconciler = startPlanReconciler(store, services.lifecycle);
 	const sync = startSync({ store, api: services.api, sendAuthorized }, services);
 
+	const mediaTransfer = startMediaTransfer({ store, services, sendAuthorized });
 	const stopCountdownObserver = startCountdownObserver(store, ambientPlayer, services);
 
 	async function stop(): Promise<void> {
 		stopPlanReconciler();
 		sync.stop();
+		mediaTransfer.stop();
 		ambientPlayer.selectTrack(null);
 		await stopCountdownObserver();
 	}
 
-	return { instanceId: services.createId(), store, sendAuthorized, sync, stop };
+	return { instanceId: services.createId(), store, sendAuthorized, sync, mediaTransfer, stop };
 }

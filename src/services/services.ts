@@ -1,8 +1,10 @@
 import type { AccountServices } from "./account";
 import type { AmbientOutput } from "./audio";
+import type { MediaServices } from "./media";
 import type { NotificationService } from "./notifications";
 import type { SystemServices } from "./system";
 
 /** The device capabilities that an entry point passes to the app. */
 export type Services = SystemServices &
-	AccountServices & { ambientOutput: AmbientOutput; notifications: NotificationService };
+	AccountServices &
+	MediaServices & { ambientOutput: AmbientOutput; notifications: NotificationService };

@@ -32,7 +32,12 @@ export const DARK_COLORS: Palette = {
 };
 
 /** Colors that are the same in both schemes, for use on photos and on hobby colors. */
-export const FIXED_COLORS = { white: "#FFFFFF", black: "#000000", scrim: "rgba(0, 0, 0, 0.6)" };
+export const FIXED_COLORS = {
+	white: "#FFFFFF",
+	black: "#000000",
+	recording: "#FF453A",
+	scrim: "rgba(0, 0, 0, 0.6)",
+};
 
 export const HOBBY_COLORS = {
 	orange: "#E0592A",

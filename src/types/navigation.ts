@@ -20,6 +20,9 @@ export type StackParams = {
 	Tabs: NavigatorScreenParams<TabParams> | undefined;
 	HobbyEditor: { hobbyId: string } | undefined;
 	Record: { sessionId: string; isLengthRequired?: boolean };
+	Camera: { sessionId: string } | undefined;
+	VoiceMemo: { sessionId: string };
+	MediaViewer: { mediaId: string; sessionId: string; hobbyId?: string };
 	PlanDay: { hobbyId: string; date: CalendarDate };
 	MoveSession: { sessionId: string; date: CalendarDate };
 	ExtraSession: { initialDate: CalendarDate };

@@ -6,10 +6,12 @@ import { lifecycle } from "@/services/device/lifecycle";
 import type { Services } from "@/services/services";
 import { createFakeNotifications } from "@dev/fakes/createFakeNotifications";
 import BrowserDateTimeField from "./BrowserDateTimeField";
+import { createBrowserMediaServices } from "./createBrowserMediaServices";
 import { subscribeToHashUrls } from "./subscribeToHashUrls";
 
-export function createPreviewServices(): Services {
+export async function createPreviewServices(): Promise<Services> {
 	return {
+		...(await createBrowserMediaServices()),
 		storage: AsyncStorage,
 		lifecycle: {
 			...lifecycle,

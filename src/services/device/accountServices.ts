@@ -1,5 +1,6 @@
 import NetInfo from "@react-native-community/netinfo";
 import * as SecureStore from "expo-secure-store";
+import { createEmitter } from "@/utils/createEmitter";
 import type { AccountServices } from "../account";
 import { createHttpApi } from "../api/createHttpApi";
 
@@ -16,6 +17,13 @@ export function createAccountServices(): AccountServices {
 	// By default NetInfo polls a third-party address on iOS. Only the link state is needed here.
 	NetInfo.configure({ reachabilityShouldRun: () => false });
 
+	const reconnections = createEmitter();
+	NetInfo.addEventListener(({ isConnected }) => {
+		if (isConnected) {
+			reconnections.emit();
+		}
+	});
+
 	return {
 		api: createHttpApi(apiUrl.replace(/\/$/, "")),
 		secureStorage: {
@@ -23,11 +31,6 @@ export function createAccountServices(): AccountServices {
 			setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN_OPTIONS),
 			removeItem: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN_OPTIONS),
 		},
-		subscribeToReconnect: (listener) =>
-			NetInfo.addEventListener(({ isConnected }) => {
-				if (isConnected) {
-					listener();
-				}
-			}),
+		subscribeToReconnect: reconnections.subscribe,
 	};
 }

@@ -8,6 +8,7 @@ import { createAmbientOutput } from "./audio/createAmbientOutput";
 import { createNotificationService } from "./createNotificationService";
 import DateTimeField from "./DateTimeField";
 import { lifecycle } from "./lifecycle";
+import { mediaServices } from "./media/mediaServices";
 import { requestConfirmation } from "./requestConfirmation";
 import { subscribeToUrls } from "./subscribeToUrls";
 
@@ -26,5 +27,6 @@ export function createDeviceServices(): Services {
 		ambientOutput: createAmbientOutput(),
 		notifications: createNotificationService(),
 		...createAccountServices(),
+		...mediaServices,
 	};
 }

@@ -1,12 +1,30 @@
 import sortBy from "lodash/sortBy";
+import { isLive } from "@/domain/records";
 import type { StoredMedia } from "../storedRecords";
-import { getGroup } from "../tables/recordIndex";
+import { getGroup, listRecords } from "../tables/recordIndex";
+import { findRecord } from "../tables/shards";
 import type { UserState } from "../userStore";
 import { selectHobbySessions } from "./sessionSelectors";
 
-/** Returns a session's live media, oldest first. */
+function sortNewestFirst(media: readonly StoredMedia[]): StoredMedia[] {
+	return sortBy(media, "createdAt", "id").reverse();
+}
+
+/** Returns the live media record `mediaId`. */
+export function selectMedia(state: UserState, mediaId: string): StoredMedia | undefined {
+	const media = findRecord(state.media.byShard, mediaId);
+	return media && isLive(media) ? media : undefined;
+}
+
+export function selectDeletedMediaFiles(state: UserState): { id: string; localPath: string }[] {
+	return listRecords(state.media.byShard).flatMap(({ id, localPath, deletedAt }) =>
+		deletedAt !== null && localPath !== null ? { id, localPath } : [],
+	);
+}
+
+/** Returns a session's live media, newest first. */
 export function selectSessionMedia(state: UserState, sessionId: string): StoredMedia[] {
-	return sortBy(getGroup(state.media.liveBySessionId, sessionId), "createdAt", "id");
+	return sortNewestFirst(getGroup(state.media.liveBySessionId, sessionId));
 }
 
 /** Returns a hobby's live media, newest first. It scans the whole history. */
@@ -14,5 +32,5 @@ export function selectHobbyMedia(state: UserState, hobbyId: string): StoredMedia
 	const media = selectHobbySessions(state, hobbyId).flatMap(({ id }) =>
 		getGroup(state.media.liveBySessionId, id),
 	);
-	return sortBy(media, "createdAt", "id").reverse();
+	return sortNewestFirst(media);
 }

@@ -4,6 +4,7 @@ import type { StoredHobby, StoredMedia, StoredSession, SyncFlags } from "../stor
 import type { RecordIndex } from "../tables/recordIndex";
 import type { UserState } from "../userStore";
 import { memoizeByReference } from "./memoizeByReference";
+import { selectSession } from "./sessionSelectors";
 
 export type StoredByCollection = {
 	hobbies: StoredHobby;
@@ -48,6 +49,16 @@ export function selectQueuedRecords(state: UserState): PendingRecords {
 		sessions: sessions.filter(isQueued),
 		media: media.filter((record) => isQueued(record) && !needsUpload(record)),
 	};
+}
+
+/** Returns the media to upload. A file waits until the server has its session. */
+export function selectUploadQueue(state: UserState): StoredMedia[] {
+	return listPending(state.media.byShard).filter(
+		(media) =>
+			isQueued(media) &&
+			needsUpload(media) &&
+			selectSession(state, media.sessionId)?.isPending === false,
+	);
 }
 
 export function selectHasQueuedChanges(state: UserState): boolean {

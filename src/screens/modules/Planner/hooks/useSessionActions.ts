@@ -16,7 +16,7 @@ import {
 import { startStopwatch } from "@/store/actions/timerActions";
 
 type ActionName =
-	"open" | "start" | "complete" | "reopen" | "move" | "moveToToday" | "skip" | "unskip";
+	"open" | "start" | "photo" | "complete" | "reopen" | "move" | "moveToToday" | "skip" | "unskip";
 export type SessionActions = Record<ActionName, ButtonProps>;
 
 /** Returns a function that builds the buttons which Home and the Plan tab offer for a session. */
@@ -44,6 +44,11 @@ export function useSessionActions(): (session: Session, hobby: Hobby) => Session
 				startStopwatch(store, session.id);
 				navigation.navigate("Record", { sessionId: session.id });
 			},
+		},
+		photo: {
+			icon: "camera-outline",
+			label: getText("media.kinds.photo"),
+			onPress: () => navigation.navigate("Camera", { sessionId: session.id }),
 		},
 		complete: {
 			icon: "checkmark",

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import IconButton from "@/components/IconButton";
+import NoHobbiesState from "@/components/NoHobbiesState";
 import Screen from "@/components/Screen";
 import ScreenTitle from "@/components/ScreenTitle";
 import { useToday, useUserState } from "@/hooks/useUserStore";
@@ -11,7 +12,6 @@ import { selectHobbies } from "@/store/selectors/hobbySelectors";
 import { FLOATING_SHADOW } from "@/theme/metrics";
 import RunningStopwatch from "../components/home/RunningStopwatch";
 import UpcomingSessionList from "../components/home/UpcomingSessionList";
-import NoHobbiesState from "../components/NoHobbiesState";
 
 export default function HomeScreen(): ReactNode {
 	const navigation = useNavigation();

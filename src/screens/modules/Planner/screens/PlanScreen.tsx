@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import Button from "@/components/Button";
+import NoHobbiesState from "@/components/NoHobbiesState";
 import Screen from "@/components/Screen";
 import ScreenTitle from "@/components/ScreenTitle";
 import ScrollContent from "@/components/ScrollContent";
@@ -7,7 +8,6 @@ import { addWeeks, getWeekStartDate } from "@/domain/calendar/calendarDate";
 import { useToday, useUserState } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
 import { selectHobbies } from "@/store/selectors/hobbySelectors";
-import NoHobbiesState from "../components/NoHobbiesState";
 import PausedHobbies from "../components/plan/PausedHobbies";
 import WeekActions from "../components/plan/WeekActions";
 import WeekGrid from "../components/plan/WeekGrid";

@@ -18,6 +18,7 @@ import DeleteSessionButton from "./DeleteSessionButton";
 import DurationEditor from "./DurationEditor";
 import NoteField from "./NoteField";
 import RecordCaption from "./RecordCaption";
+import SessionJournal from "./SessionJournal";
 import SoundColumn from "./SoundColumn";
 import StopwatchCard from "./StopwatchCard";
 
@@ -81,6 +82,7 @@ export default function RecordSheet({ session, hobby, isLengthRequired }: Props)
 				</ListCard>
 			)}
 			<NoteField session={session} />
+			<SessionJournal sessionId={session.id} />
 		</Sheet>
 	);
 }

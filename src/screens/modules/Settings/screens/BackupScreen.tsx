@@ -14,13 +14,13 @@ import RefusedRecords from "../components/RefusedRecords";
 import { formatUnsyncedItems } from "../utils/formatUnsyncedItems";
 
 export default function BackupScreen(): ReactNode {
-	const { store, sync } = useUserRuntime();
+	const { store, sync, mediaTransfer } = useUserRuntime();
 	const { status } = useStore(sync);
 	const items = formatUnsyncedItems(useUserState(selectUnsyncedCounts));
 
 	function handleSyncPress(): void {
 		requeueRefusedRecords(store);
-		void sync.syncNow();
+		void sync.syncNow().then(mediaTransfer.uploadNow);
 	}
 
 	return (

@@ -35,9 +35,9 @@ function SessionCard({ session, isExpanded, onToggle }: Props): ReactNode {
 	const label = `${hobby.name}, ${formatDate(getListedDate(session) ?? today, "longDate")}`;
 	const planButtons = session.plannedDate === null ? [] : [actions.move, actions.skip];
 	const buttonsByStatus = {
-		planned: [actions.start, ...planButtons],
+		planned: [actions.start, actions.photo, ...planButtons],
 		skipped: [actions.open, actions.unskip],
-		done: [actions.open, actions.reopen],
+		done: [actions.open, actions.photo, actions.reopen],
 	};
 
 	return (

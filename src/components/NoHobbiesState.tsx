@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import EmptyState from "@/components/EmptyState";
-import HobbyBadge from "@/components/HobbyBadge";
 import { getText } from "@/i18n/getText";
 import { HOBBY_COLORS } from "@/theme/colors";
 import { SPACING } from "@/theme/metrics";
+import EmptyState from "./EmptyState";
+import HobbyBadge from "./HobbyBadge";
 
 export default function NoHobbiesState(): ReactNode {
 	const navigation = useNavigation();

@@ -1,0 +1,32 @@
+import { useAudioPlayback } from "@/services/device/audio/useAudioPlayback";
+import { useVoiceRecorder } from "@/services/device/audio/useVoiceRecorder";
+import { pickFromLibrary } from "@/services/device/media/pickFromLibrary";
+import { useVideoPlayback } from "@/services/device/media/useVideoPlayback";
+import type { MediaServices } from "@/services/media";
+import BrowserCameraPreview from "./BrowserCameraPreview";
+import { createThumbnail, processPhoto } from "./canvasProcessing";
+import { createBrowserFiles } from "./createBrowserFiles";
+
+export function downloadUri(href: string, fileName: string): void {
+	Object.assign(document.createElement("a"), { href, download: fileName }).click();
+}
+
+export async function createBrowserMediaServices(): Promise<MediaServices> {
+	return {
+		files: await createBrowserFiles(),
+		// The browser shows its prompt when the camera or the microphone is opened.
+		checkPermission: async (name) =>
+			(await navigator.permissions.query({ name })).state !== "denied",
+		processPhoto,
+		createThumbnail,
+		pickFromLibrary,
+		async saveToLibrary(uri) {
+			downloadUri(uri, "whittle");
+			return true;
+		},
+		CameraPreview: BrowserCameraPreview,
+		useVoiceRecorder,
+		useAudioPlayback,
+		useVideoPlayback,
+	};
+}

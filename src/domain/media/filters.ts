@@ -1,0 +1,24 @@
+/** A translucent layer of one `#RRGGBB` color. */
+export type Tint = { color: string; opacity: number };
+
+/** The one definition behind a filter's live preview, its baked photos and its video playback. */
+export type Filter = { isMonochrome: boolean; tint: Tint | null };
+
+export const FILTERS = {
+	original: { isMonochrome: false, tint: null },
+	warm: { isMonochrome: false, tint: { color: "#FF9A2E", opacity: 0.18 } },
+	cool: { isMonochrome: false, tint: { color: "#2E86FF", opacity: 0.17 } },
+	mono: { isMonochrome: true, tint: null },
+	fade: { isMonochrome: false, tint: { color: "#E8E2D8", opacity: 0.26 } },
+	sepia: { isMonochrome: true, tint: { color: "#B0702A", opacity: 0.28 } },
+	dusk: { isMonochrome: false, tint: { color: "#5B1E78", opacity: 0.24 } },
+} satisfies Record<string, Filter>;
+
+export type FilterId = keyof typeof FILTERS;
+
+export const FILTER_IDS = Object.keys(FILTERS) as FilterId[];
+
+/** A null `filterId`, or one from a newer release, is the original. */
+export function getFilter(filterId: string | null): Filter {
+	return FILTERS[FILTER_IDS.find((id) => id === filterId) ?? "original"];
+}

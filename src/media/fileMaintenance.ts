@@ -1,0 +1,34 @@
+import { buildThumbnailPath, getMediaDirectory, parseMediaPath } from "@/domain/media/mediaPaths";
+import type { FileService } from "@/services/files";
+import { addMedia, updateFileState } from "@/store/actions/mediaActions";
+import { selectDeletedMediaFiles } from "@/store/selectors/mediaSelectors";
+import { selectSession } from "@/store/selectors/sessionSelectors";
+import { findRecord } from "@/store/tables/shards";
+import type { UserStore } from "@/store/userStore";
+
+/** Records each file that a kill or a full disk left stored but unrecorded. */
+export function recoverUnrecordedFiles(store: UserStore, files: FileService): void {
+	for (const localPath of files.listFilePaths(getMediaDirectory(store.getState().user.id))) {
+		const identity = parseMediaPath(localPath);
+		const media = identity && findRecord(store.getState().media.byShard, identity.id);
+		if (media?.localPath === null) {
+			updateFileState(store, media.id, { localPath });
+		} else if (identity && !media && selectSession(store.getState(), identity.sessionId)) {
+			addMedia(store, { ...identity, localPath, durationSec: null, filterId: null });
+		}
+	}
+}
+
+/** Deletes the files of deleted media, but never before their tombstones are in storage. */
+export async function deleteObsoleteFiles(store: UserStore, files: FileService): Promise<void> {
+	const state = store.getState();
+	const obsoleteFiles = selectDeletedMediaFiles(state);
+	if (obsoleteFiles.length === 0 || !(await store.flushWrites())) {
+		return;
+	}
+	for (const { id, localPath } of obsoleteFiles) {
+		files.deleteFile(localPath);
+		files.deleteFile(buildThumbnailPath(state.user.id, id));
+		updateFileState(store, id, { localPath: null });
+	}
+}

@@ -1,0 +1,55 @@
+import { type ReactNode, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import PermissionGate from "@/components/media/PermissionGate";
+import { useSuspendedSound } from "@/hooks/useSuspendedSound";
+import type { CameraHandle } from "@/services/media";
+import { useCameraSettings } from "../hooks/useCameraSettings";
+import { useShutter } from "../hooks/useShutter";
+import CameraControls from "./CameraControls";
+import CameraHeader from "./CameraHeader";
+import Viewfinder from "./Viewfinder";
+
+type Props = {
+	hobbyName: string;
+	sessionId: string | null;
+	resolveSessionId: () => string;
+	onChangeTarget?: () => void;
+};
+
+export default function CaptureView({
+	hobbyName,
+	sessionId,
+	resolveSessionId,
+	onChangeTarget,
+}: Props): ReactNode {
+	const cameraRef = useRef<CameraHandle>(null);
+	const [settings, updateSettings] = useCameraSettings();
+	const [isReady, setIsReady] = useState(false);
+	const shutter = useShutter(cameraRef, settings, resolveSessionId);
+	const isVideoMode = settings.mode === "video";
+	useSuspendedSound(isVideoMode);
+
+	const commonProps = { settings, shutter, onChange: updateSettings };
+	const viewfinder = (
+		<Viewfinder {...commonProps} cameraRef={cameraRef} onReadyChange={setIsReady} />
+	);
+	return (
+		<>
+			<CameraHeader {...commonProps} hobbyName={hobbyName} onChangeTarget={onChangeTarget} />
+			<View style={styles.viewfinder}>
+				<PermissionGate name="camera">
+					{isVideoMode ? (
+						<PermissionGate name="microphone">{viewfinder}</PermissionGate>
+					) : (
+						viewfinder
+					)}
+				</PermissionGate>
+			</View>
+			<CameraControls {...commonProps} sessionId={sessionId} isReady={isReady} />
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	viewfinder: { flex: 1 },
+});

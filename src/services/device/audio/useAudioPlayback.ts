@@ -1,0 +1,29 @@
+import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from "expo-audio";
+import { useEffect } from "react";
+import type { Playback } from "../../media";
+import { PLAYBACK_MODE } from "./audioModes";
+
+export function useAudioPlayback(uri: string): Playback {
+	const player = useAudioPlayer(uri, { updateInterval: 250 });
+	const { playing, currentTime, duration, didJustFinish } = useAudioPlayerStatus(player);
+
+	useEffect(() => {
+		void setAudioModeAsync(PLAYBACK_MODE);
+	}, []);
+
+	useEffect(() => {
+		// A finished player stays at its end, where play does nothing.
+		if (didJustFinish) {
+			player.pause();
+			void player.seekTo(0);
+		}
+	}, [didJustFinish, player]);
+
+	return {
+		isPlaying: playing,
+		positionSec: currentTime,
+		durationSec: duration,
+		togglePlayback: () => (playing ? player.pause() : player.play()),
+		seekTo: (positionSec) => void player.seekTo(positionSec),
+	};
+}

@@ -1,0 +1,53 @@
+import { randomUUID } from "expo-crypto";
+import { Directory, File, Paths, UploadType } from "expo-file-system";
+import type { FileService } from "../../files";
+
+function getFile(path: string): File {
+	return new File(Paths.document, path);
+}
+
+function deleteIfPresent(entry: File | Directory): void {
+	if (entry.exists) {
+		entry.delete();
+	}
+}
+
+async function importFile(sourceUri: string, path: string): Promise<void> {
+	const destination = getFile(path);
+	destination.parentDirectory.create({ intermediates: true, idempotent: true });
+	await new File(sourceUri).move(destination, { overwrite: true });
+}
+
+export const fileService: FileService = {
+	getUri: (path) => getFile(path).uri,
+	getSizeBytes: async (uri) => new File(uri).size,
+	hasFile: (path) => getFile(path).exists,
+	listFilePaths(directoryPath) {
+		const directory = new Directory(Paths.document, directoryPath);
+		const entries = directory.exists ? directory.list() : [];
+		return entries
+			.filter((entry) => entry instanceof File)
+			.map(({ name }) => `${directoryPath}/${name}`);
+	},
+	importFile,
+	deleteFile: (path) => deleteIfPresent(getFile(path)),
+	deleteDirectory: (directoryPath) => deleteIfPresent(new Directory(Paths.document, directoryPath)),
+	// axios would buffer the whole file in memory on iOS.
+	uploadFile: ({ url, headers, path, fields, signal }) =>
+		getFile(path).upload(url, {
+			uploadType: UploadType.MULTIPART,
+			fieldName: "file",
+			parameters: fields,
+			headers,
+			signal,
+		}),
+	async downloadFile({ url, headers, path, signal }) {
+		const temporaryFile = new File(Paths.cache, randomUUID());
+		try {
+			await File.downloadFileAsync(url, temporaryFile, { headers, signal });
+			await importFile(temporaryFile.uri, path);
+		} finally {
+			deleteIfPresent(temporaryFile);
+		}
+	},
+};

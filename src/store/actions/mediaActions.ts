@@ -1,0 +1,52 @@
+import type { Media } from "@whittle/contract/records";
+import type { MediaIdentity } from "@/domain/media/mediaPaths";
+import { applyUserEdit, createTombstone } from "@/domain/records";
+import { selectMedia } from "../selectors/mediaSelectors";
+import type { StoredMedia } from "../storedRecords";
+import { findRecord } from "../tables/shards";
+import type { UserStore } from "../userStore";
+import { commitChanges, upsertRecords } from "./recordChanges";
+
+type NewMedia = MediaIdentity & Pick<Media, "durationSec" | "filterId"> & { localPath: string };
+
+/** Attaches a file that is already at `localPath`. Like any edit, it restores a deleted session. */
+export function addMedia(store: UserStore, media: NewMedia): void {
+	const session = findRecord(store.getState().sessions.byShard, media.sessionId);
+	if (!session) {
+		throw new RangeError(`sessionId must identify a stored session, received ${media.sessionId}`);
+	}
+	const now = store.getNow();
+	const createdAt = now.toISOString();
+	commitChanges(store, {
+		sessions: [applyUserEdit(session, { deletedAt: null }, now)],
+		media: [
+			{
+				...media,
+				remoteKey: null,
+				uploadState: "pending",
+				createdAt,
+				updatedAt: createdAt,
+				deletedAt: null,
+			},
+		],
+	});
+}
+
+export function deleteMedia(store: UserStore, mediaId: string): void {
+	const media = selectMedia(store.getState(), mediaId);
+	if (media) {
+		commitChanges(store, { media: [createTombstone(media, store.getNow())] });
+	}
+}
+
+/** Records where a file is. That is not an edit: updatedAt and the pending flag stay the same. */
+export function updateFileState(
+	store: UserStore,
+	mediaId: string,
+	changes: Partial<Pick<StoredMedia, "localPath" | "remoteKey" | "uploadState" | "syncError">>,
+): void {
+	const media = findRecord(store.getState().media.byShard, mediaId);
+	if (media) {
+		store.setState((state) => upsertRecords(state, { media: [{ ...media, ...changes }] }));
+	}
+}
