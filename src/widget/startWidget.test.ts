@@ -1,0 +1,181 @@
+import { completeSession, reopenSession } from "@/store/actions/completionActions";
+import { commitChanges } from "@/store/actions/recordChanges";
+import { setSessionNote } from "@/store/actions/sessionActions";
+import { createFakeLifecycle } from "@dev/fakes/createFakeLifecycle";
+import { createFakeWidget } from "@dev/fakes/createFakeWidget";
+import { buildHobby, buildId, buildSession } from "@dev/testing/builders";
+import { getSession, openTestStore } from "@dev/testing/openTestStore";
+import { startWidget } from "./startWidget";
+
+const MONDAY = "2027-03-01";
+const SESSION_ID = buildSession(MONDAY).id;
+const COMPLETED_AT = new Date(`${MONDAY}T09:30`);
+
+let store, widget, lifecycle, controller;
+
+function flushPromises() {
+	return jest.advanceTimersByTimeAsync(0);
+}
+
+beforeEach(async () => {
+	jest.useFakeTimers({ now: new Date(`${MONDAY}T10:00`) });
+	store = await openTestStore(`${MONDAY}T10:00`, { hobbies: [buildHobby()] });
+	widget = createFakeWidget();
+	lifecycle = createFakeLifecycle();
+	controller = startWidget(store, { widget, lifecycle });
+	await flushPromises();
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+describe("publishing", () => {
+	test("publishes the plan at start", () => {
+		expect(widget.getPages().medium.title).toBe("Today · 0 of 1");
+	});
+
+	test("publishes a session that is completed in the app", async () => {
+		completeSession(store, SESSION_ID);
+		await flushPromises();
+
+		expect(widget.getPages().medium.title).toBe("Today · 1 of 1");
+	});
+
+	test("publishes nothing for a note", async () => {
+		setSessionNote(store, SESSION_ID, "Scales");
+		await flushPromises();
+
+		expect(widget.publishCount).toBe(1);
+	});
+
+	test("publishes nothing for a running timer", async () => {
+		const startedAt = new Date().toISOString();
+		const timer = { sessionId: SESSION_ID, startedAt, accumulatedSec: 0, running: true };
+
+		commitChanges(store, { timers: { [SESSION_ID]: { ...timer, source: "timed" } } });
+		await flushPromises();
+
+		expect(widget.publishCount).toBe(1);
+	});
+
+	test("publishes again on the next refresh after a failed publish", async () => {
+		jest.spyOn(console, "warn").mockImplementation();
+		jest.spyOn(widget, "publishTimeline").mockRejectedValueOnce(new Error("native error"));
+		completeSession(store, SESSION_ID);
+		await flushPromises();
+
+		await controller.refreshWidget();
+
+		expect(widget.getPages().medium.title).toBe("Today · 1 of 1");
+	});
+
+	test("refreshWidget logs a native error and resolves", async () => {
+		const error = new Error("native error");
+		const warn = jest.spyOn(console, "warn").mockImplementation();
+		jest.spyOn(widget, "readCompletions").mockRejectedValue(error);
+
+		await controller.refreshWidget();
+
+		expect(warn).toHaveBeenCalledWith("refreshWidget failed", error);
+	});
+});
+
+describe("importing", () => {
+	beforeEach(() => widget.recordCompletion(SESSION_ID, COMPLETED_AT));
+
+	test("imports a completion with its own time on a return to the foreground", async () => {
+		lifecycle.enterForeground();
+		await flushPromises();
+
+		expect(getSession(store, MONDAY).completedAt).toBe(COMPLETED_AT.toISOString());
+	});
+
+	test("imports a completion before it publishes another change", async () => {
+		commitChanges(store, { hobbies: [buildHobby({ color: "#3D82E6" })] });
+		await flushPromises();
+
+		expect(getSession(store, MONDAY).status).toBe("done");
+	});
+
+	test("keeps a completion in the widget while the write fails", async () => {
+		store.storage.remainingWriteCount = 0;
+
+		await controller.refreshWidget();
+		await flushPromises();
+
+		expect(await widget.readCompletions()).toHaveProperty([SESSION_ID]);
+	});
+
+	test("removes a completion from the widget once a retried write succeeds", async () => {
+		store.storage.remainingWriteCount = 0;
+		await controller.refreshWidget();
+		store.storage.remainingWriteCount = Infinity;
+
+		await controller.refreshWidget();
+
+		expect(await widget.readCompletions()).toEqual({});
+		expect(getSession(await store.restartStore(), MONDAY).status).toBe("done");
+	});
+
+	test("imports a completion that is recorded during the write", async () => {
+		const { flushWrites } = store;
+		jest.spyOn(store, "flushWrites").mockImplementationOnce(() => {
+			widget.recordCompletion(buildSession("2027-03-03").id);
+			return flushWrites();
+		});
+
+		await controller.refreshWidget();
+
+		expect(getSession(store, "2027-03-03").status).toBe("done");
+	});
+
+	test("discards the completion of an unknown session", async () => {
+		widget.recordCompletion(buildId("unknown session"));
+
+		await controller.refreshWidget();
+
+		expect(await widget.readCompletions()).toEqual({});
+	});
+
+	test("Undo holds after a restart even if the completion is still in the widget", async () => {
+		await controller.refreshWidget();
+		reopenSession(store, SESSION_ID);
+		await Promise.all([controller.stop(), store.flushWrites()]);
+		widget.recordCompletion(SESSION_ID, COMPLETED_AT);
+
+		const restartedStore = await store.restartStore();
+		await startWidget(restartedStore, { widget, lifecycle }).refreshWidget();
+
+		expect(getSession(restartedStore, MONDAY).status).toBe("planned");
+	});
+
+	test("imports a new completion after Undo", async () => {
+		await controller.refreshWidget();
+		reopenSession(store, SESSION_ID);
+		await flushPromises();
+		widget.recordCompletion(SESSION_ID, new Date(`${MONDAY}T10:01`));
+
+		await controller.refreshWidget();
+
+		expect(getSession(store, MONDAY).status).toBe("done");
+	});
+});
+
+describe("stop", () => {
+	test("waits for a publish in flight", async () => {
+		completeSession(store, SESSION_ID);
+
+		await controller.stop();
+
+		expect(widget.publishCount).toBe(2);
+	});
+
+	test("prevents every later publish", async () => {
+		await controller.stop();
+
+		completeSession(store, SESSION_ID);
+		lifecycle.enterForeground();
+		await controller.refreshWidget();
+
+		expect(widget.publishCount).toBe(1);
+	});
+});
