@@ -1,0 +1,71 @@
+import { AppRegistry, Image, NativeModules } from "react-native";
+import { listNodes } from "./listNodes";
+
+const WIDGET_INFOS = {
+	medium: { widgetName: "PlanWidget", widgetId: 1, width: 340, height: 180 },
+	large: { widgetName: "PlanWidget", widgetId: 2, width: 340, height: 380 },
+};
+
+/** The light and dark output of the library's buildWidgetTree, by widget id. */
+const drawnTrees = new Map();
+
+NativeModules.AndroidWidget = {
+	getWidgetInfo: async (name) =>
+		Object.values(WIDGET_INFOS).filter(({ widgetName }) => widgetName === name),
+	drawWidgetById: (trees, _name, widgetId) => drawnTrees.set(widgetId, trees),
+};
+
+let getHeadlessTask;
+
+beforeEach(() => {
+	clearDrawnWidgets();
+	jest.spyOn(Image, "resolveAssetSource").mockReturnValue({ uri: "assets_logo" });
+	jest.spyOn(AppRegistry, "registerHeadlessTask").mockImplementation((_key, getTask) => {
+		getHeadlessTask = getTask;
+	});
+});
+
+export function clearDrawnWidgets() {
+	drawnTrees.clear();
+}
+
+/** Runs the registered headless task with the data that RNWidgetProvider.java sends. */
+export function runWidgetTask(widgetAction, size = "medium", clickData = {}) {
+	return getHeadlessTask()({ ...WIDGET_INFOS[size], widgetAction, ...clickData });
+}
+
+/** Runs a periodic update, and returns what it drew. */
+export async function displayWidget(options = {}) {
+	await runWidgetTask("WIDGET_UPDATE", options.size);
+	return getDrawnWidget(options);
+}
+
+export function getDrawnWidget({ size = "medium", colorScheme = "light" } = {}) {
+	const root = drawnTrees.get(WIDGET_INFOS[size].widgetId)[colorScheme];
+	const nodeProps = listNodes(root).map(({ props }) => props);
+
+	function press(label) {
+		const { clickAction, clickActionData } = nodeProps.find(
+			(props) => props.accessibilityLabel === label && props.clickAction !== "OPEN_URI",
+		);
+		return runWidgetTask("WIDGET_CLICK", size, {
+			clickAction,
+			clickActionData: JSON.stringify(clickActionData),
+		});
+	}
+
+	return {
+		root,
+		texts: nodeProps.flatMap(({ text }) => text || []),
+		urls: Object.fromEntries(
+			nodeProps
+				.filter(({ clickAction }) => clickAction === "OPEN_URI")
+				.map(({ accessibilityLabel, clickActionData }) => [
+					accessibilityLabel,
+					clickActionData.uri,
+				]),
+		),
+		backgroundColor: root.props.backgroundColor,
+		press,
+	};
+}

@@ -1,0 +1,16 @@
+// The exports that nativeHost.ios.ts and nativeHost.android.ts share. Each replaces the native
+// module of its platform's widget library, so it must be imported before the device widget service.
+
+export type DisplayOptions = { size?: "medium" | "large"; colorScheme?: "light" | "dark" };
+
+export type DisplayedWidget = {
+	texts: string[];
+	/** By accessibility label. */
+	urls: Record<string, string>;
+	backgroundColor: string;
+	/** Presses the control with the accessibility label `label`, which must not be a link. */
+	press: (label: string) => Promise<void>;
+};
+
+/** Returns what the home screen shows at the current time. */
+export function displayWidget(options?: DisplayOptions): Promise<DisplayedWidget>;
