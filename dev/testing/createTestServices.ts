@@ -19,6 +19,7 @@ export function createTestServices(previous?) {
 		getNow: () => new Date(),
 		createId: () => buildId(),
 		requestConfirmation: jest.fn().mockResolvedValue(true),
+		shareCsvFile: jest.fn().mockResolvedValue(undefined),
 		playHaptic: jest.fn(),
 		setAppearance: jest.fn(),
 		subscribeToUrls: urls.subscribe,

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import HobbyBadge from "./HobbyBadge";
 import ListRow from "./ListRow";
 
-type Props = { hobby: Hobby; caption?: string; trailing?: ReactNode; onPress: () => void };
+type Props = { hobby: Hobby; caption?: string; trailing?: ReactNode; onPress?: () => void };
 
 export default function HobbyRow({ hobby, ...rowProps }: Props): ReactNode {
 	return (

@@ -5,6 +5,7 @@ import { useUserState } from "@/hooks/useUserStore";
 import { formatSessionDuration, formatUsualLength } from "@/i18n/formatSession";
 import { selectUsualLengthSec } from "@/store/selectors/sessionSelectors";
 import AppText from "./AppText";
+import TimeFigure from "./TimeFigure";
 
 type Props = { session: Session; text: string };
 
@@ -22,12 +23,14 @@ export default function SessionCaption({ session, text }: Props): ReactNode {
 				{duration === null ? text : `${text} ·`}
 			</AppText>
 			{duration !== null && (
-				<AppText
-					variant={isDone ? "captionStrong" : "caption"}
-					color={isDone ? "primary" : "textMuted"}
-				>
-					{duration}
-				</AppText>
+				<TimeFigure hobbyId={session.hobbyId} date={session.practiceDate ?? undefined}>
+					<AppText
+						variant={isDone ? "captionStrong" : "caption"}
+						color={isDone ? "primary" : "textMuted"}
+					>
+						{duration}
+					</AppText>
+				</TimeFigure>
 			)}
 		</View>
 	);

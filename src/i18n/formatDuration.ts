@@ -1,5 +1,24 @@
 import { getText } from "./getText";
 
+const SHORT_HOURS_THRESHOLD_SEC = 100 * 60;
+const WHOLE_HOURS_THRESHOLD_SEC = 10 * 3600;
+
+/** Like formatDuration, but in whole hours from 10 h on. */
+export function formatTotalDuration(totalSec: number | null): string {
+	const isLong = totalSec !== null && totalSec >= WHOLE_HOURS_THRESHOLD_SEC;
+	return formatDuration(isLong ? totalSec - (totalSec % 3600) : totalSec);
+}
+
+/** Returns a label that fits above a bar: "45 s", "95m" or "2.5h". */
+export function formatShortDuration(durationSec: number | null): string {
+	if (durationSec === null || durationSec < 60) {
+		return formatDuration(durationSec);
+	}
+	return durationSec < SHORT_HOURS_THRESHOLD_SEC
+		? getText("duration.shortMinutes", { minutes: Math.round(durationSec / 60) })
+		: getText("duration.shortHours", { hours: Math.round(durationSec / 360) / 10 });
+}
+
 /** Returns a timer's reading: "3:07", or "1:03:07" from one hour on. */
 export function formatClock(totalSec: number): string {
 	const padNumber = (value: number): string => String(value).padStart(2, "0");

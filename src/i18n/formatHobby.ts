@@ -9,8 +9,11 @@ export function formatWeekdays(weekdays: readonly Weekday[]): string {
 	return formatList(weekdays.map((weekday) => formatWeekday(weekday, "shortWeekday")));
 }
 
-/** Returns "Every day", "3 a week" or "Tue and Sat". */
-export function formatSchedule({ perWeek, weekdays }: Hobby): string {
+/** Returns "Paused", "Every day", "3 a week" or "Tue and Sat". */
+export function formatSchedule({ archived, perWeek, weekdays }: Hobby): string {
+	if (archived) {
+		return getText("plan.paused");
+	}
 	if ((perWeek ?? weekdays.length) === DAYS_PER_WEEK) {
 		return getText("hobby.everyDay");
 	}

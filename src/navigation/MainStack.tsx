@@ -9,6 +9,11 @@ import ExtraSessionScreen from "@/screens/modules/Planner/screens/ExtraSessionSc
 import HobbyEditorScreen from "@/screens/modules/Planner/screens/HobbyEditorScreen";
 import MoveSessionScreen from "@/screens/modules/Planner/screens/MoveSessionScreen";
 import PlanDayScreen from "@/screens/modules/Planner/screens/PlanDayScreen";
+import DaySessionsScreen from "@/screens/modules/Progress/screens/DaySessionsScreen";
+import HobbyDetailScreen from "@/screens/modules/Progress/screens/HobbyDetailScreen";
+import HobbyJournalScreen from "@/screens/modules/Progress/screens/HobbyJournalScreen";
+import MonthHobbiesScreen from "@/screens/modules/Progress/screens/MonthHobbiesScreen";
+import WeekChartScreen from "@/screens/modules/Progress/screens/WeekChartScreen";
 import RecordScreen from "@/screens/modules/Record/screens/RecordScreen";
 import VoiceMemoScreen from "@/screens/modules/Record/screens/VoiceMemoScreen";
 import BackupScreen from "@/screens/modules/Settings/screens/BackupScreen";
@@ -30,7 +35,11 @@ export default function MainStack(): ReactNode {
 				) : (
 					<Stack.Screen name="Tabs" component={MainTabs} />
 				)}
+				<Stack.Screen name="HobbyDetail" component={HobbyDetailScreen} />
+				<Stack.Screen name="HobbyJournal" component={HobbyJournalScreen} />
+				{/* A screen that can open from a modal must be one too, or iOS shows it underneath. */}
 				<Stack.Group screenOptions={{ presentation: "modal" }}>
+					<Stack.Screen name="WeekChart" component={WeekChartScreen} />
 					<Stack.Screen name="HobbyEditor" component={HobbyEditorScreen} />
 					<Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
 					<Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
@@ -42,6 +51,8 @@ export default function MainStack(): ReactNode {
 					<Stack.Screen name="PlanDay" component={PlanDayScreen} />
 					<Stack.Screen name="MoveSession" component={MoveSessionScreen} />
 					<Stack.Screen name="ExtraSession" component={ExtraSessionScreen} />
+					<Stack.Screen name="MonthHobbies" component={MonthHobbiesScreen} />
+					<Stack.Screen name="DaySessions" component={DaySessionsScreen} />
 					<Stack.Screen name="Backup" component={BackupScreen} />
 				</Stack.Group>
 				<Stack.Group screenOptions={{ presentation: "fullScreenModal" }}>

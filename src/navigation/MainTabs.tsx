@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import FocusScreen from "@/screens/modules/Focus/screens/FocusScreen";
 import HomeScreen from "@/screens/modules/Planner/screens/HomeScreen";
 import PlanScreen from "@/screens/modules/Planner/screens/PlanScreen";
+import ProgressScreen from "@/screens/modules/Progress/screens/ProgressScreen";
 import SettingsScreen from "@/screens/modules/Settings/screens/SettingsScreen";
 import type { TabParams } from "@/types/navigation";
 import TabBar from "./TabBar";
@@ -17,6 +18,7 @@ export default function MainTabs(): ReactNode {
 		>
 			<Tabs.Screen name="Home" component={HomeScreen} />
 			<Tabs.Screen name="Plan" component={PlanScreen} />
+			<Tabs.Screen name="Progress" component={ProgressScreen} />
 			<Tabs.Screen name="Focus" component={FocusScreen} />
 			<Tabs.Screen name="Settings" component={SettingsScreen} />
 		</Tabs.Navigator>

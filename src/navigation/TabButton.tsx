@@ -11,6 +11,7 @@ import type { TabParams } from "@/types/navigation";
 const TAB_ICONS = {
 	Home: "sunny",
 	Plan: "calendar",
+	Progress: "stats-chart",
 	Focus: "timer",
 	Settings: "settings",
 } as const;

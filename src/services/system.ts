@@ -41,6 +41,7 @@ export type SystemServices = {
 	createId: () => string;
 	/** Shows a system dialog for a destructive action. Resolves to true if the user confirms. */
 	requestConfirmation: (request: ConfirmationRequest) => Promise<boolean>;
+	shareCsvFile: (fileName: string, text: string) => Promise<void>;
 	playHaptic: () => void;
 	/** Sets the color scheme of system dialogs and pickers. */
 	setAppearance: (appearance: "system" | "light" | "dark") => void;

@@ -1,4 +1,5 @@
 import { range, sortBy } from "lodash";
+import { listRecords } from "@/utils/recordIndex";
 import { createFakeStorage } from "@dev/fakes/createFakeStorage";
 import {
 	buildDoneSession,
@@ -16,7 +17,6 @@ import { openUserStore } from "./openUserStore";
 import { getStorageKey } from "./persistence/storageKeys";
 import { selectSessionMedia } from "./selectors/mediaSelectors";
 import { selectHobbySessions, selectTimer } from "./selectors/sessionSelectors";
-import { listRecords } from "./tables/recordIndex";
 
 const MONDAY = "2027-03-01";
 const NOW = "2027-03-01T10:00";

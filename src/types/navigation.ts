@@ -1,10 +1,12 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { CalendarDate } from "@whittle/contract/primitives";
+import type { CalendarMonth } from "@/domain/calendar/calendarDate";
 
 export type TabParams = {
 	Home: undefined;
 	Plan: undefined;
+	Progress: undefined;
 	Focus: undefined;
 	Settings: undefined;
 };
@@ -23,6 +25,11 @@ export type StackParams = {
 	Camera: { sessionId: string } | undefined;
 	VoiceMemo: { sessionId: string };
 	MediaViewer: { mediaId: string; sessionId: string; hobbyId?: string };
+	HobbyDetail: { hobbyId: string; month?: CalendarMonth };
+	HobbyJournal: { hobbyId: string };
+	WeekChart: { hobbyId?: string; date?: CalendarDate };
+	MonthHobbies: { hobbyIds: string[]; month: CalendarMonth };
+	DaySessions: { date: CalendarDate; sessionIds: string[] };
 	PlanDay: { hobbyId: string; date: CalendarDate };
 	MoveSession: { sessionId: string; date: CalendarDate };
 	ExtraSession: { initialDate: CalendarDate };

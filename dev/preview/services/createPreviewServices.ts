@@ -6,7 +6,7 @@ import { lifecycle } from "@/services/device/lifecycle";
 import type { Services } from "@/services/services";
 import { createFakeNotifications } from "@dev/fakes/createFakeNotifications";
 import BrowserDateTimeField from "./BrowserDateTimeField";
-import { createBrowserMediaServices } from "./createBrowserMediaServices";
+import { createBrowserMediaServices, downloadUri } from "./createBrowserMediaServices";
 import { subscribeToHashUrls } from "./subscribeToHashUrls";
 
 export async function createPreviewServices(): Promise<Services> {
@@ -20,6 +20,8 @@ export async function createPreviewServices(): Promise<Services> {
 		getNow: () => new Date(),
 		createId: () => createUuidV4(),
 		requestConfirmation: async ({ title, message }) => window.confirm(`${title}\n\n${message}`),
+		shareCsvFile: async (fileName, text) =>
+			downloadUri(URL.createObjectURL(new Blob([text])), fileName),
 		playHaptic: () => {},
 		setAppearance: () => {},
 		subscribeToUrls: subscribeToHashUrls,

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
+import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { getFilter } from "@/domain/media/filters";
 import { useMediaUri } from "@/hooks/useMediaUri";
 import { useUserRuntime } from "@/hooks/useUserStore";
@@ -54,7 +55,7 @@ export default function MediaThumbnail({
 			<Icon name={KIND_ICONS[kind]} size={28} color={kind === "audio" ? "primary" : "textMuted"} />
 			{uri !== null && (
 				<FilteredView filter={getFilter(media.filterId)} style={StyleSheet.absoluteFill}>
-					<Image source={{ uri }} style={StyleSheet.absoluteFill} />
+					<Image source={uri} cachePolicy="memory" style={StyleSheet.absoluteFill} />
 				</FilteredView>
 			)}
 			{hasLabels && (

@@ -43,6 +43,19 @@ export function getMonth(date: CalendarDate): CalendarMonth {
 	return date.slice(0, 7);
 }
 
+export function addMonths(month: CalendarMonth, monthCount: number): CalendarMonth {
+	const firstDay = new Date(`${month}-01`);
+	firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);
+	return getMonth(firstDay.toISOString());
+}
+
+/** Lists the dates of `month`, after one null for each earlier day of its first week. */
+export function listMonthCells(month: CalendarMonth): (CalendarDate | null)[] {
+	const startDate = `${month}-01`;
+	const endDate = addDays(`${addMonths(month, 1)}-01`, -1);
+	return [...Array<null>(getWeekday(startDate) - 1).fill(null), ...listDates(startDate, endDate)];
+}
+
 /** Lists the dates from `startDate` to `endDate`, both included. */
 export function listDates(startDate: CalendarDate, endDate: CalendarDate): CalendarDate[] {
 	const length = countDaysBetween(startDate, endDate) + 1;

@@ -50,6 +50,7 @@ export const account = {
 		appearance: "Appearance",
 		appearances: { system: "System", light: "Light", dark: "Dark" },
 		account: "Account",
+		export: "Export my sessions",
 		signOut: "Sign out",
 		signOutTitle: "Sign out?",
 		signOutSynced: "Everything is backed up. This phone's copy will be removed.",

@@ -12,7 +12,7 @@ export const common = {
 		save: "Save",
 		undo: "Undo",
 	},
-	tabs: { Home: "Home", Plan: "Plan", Focus: "Focus", Settings: "Settings" },
+	tabs: { Home: "Home", Plan: "Plan", Progress: "Progress", Focus: "Focus", Settings: "Settings" },
 	calendar: {
 		today: "Today",
 		tomorrow: "Tomorrow",
@@ -31,6 +31,9 @@ export const common = {
 		shortDate: "EEE d MMM",
 		shortDateWithYear: "EEE d MMM yyyy",
 		longDate: "EEEE d MMMM",
+		shortMonth: "MMM",
+		shortMonthAndYear: "MMM yyyy",
+		monthAndYear: "MMMM yyyy",
 		weekday: "EEEE",
 		shortWeekday: "EEE",
 		weekdayInitial: "EEEEE",
@@ -43,6 +46,8 @@ export const common = {
 		minutes: "%{minutes} min",
 		hours: "%{hours} h",
 		hoursAndMinutes: "%{hours} h %{minutes} min",
+		shortMinutes: "%{minutes}m",
+		shortHours: "%{hours}h",
 		approximate: "~%{duration}",
 	},
 	hobby: {

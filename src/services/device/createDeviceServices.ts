@@ -10,6 +10,7 @@ import DateTimeField from "./DateTimeField";
 import { lifecycle } from "./lifecycle";
 import { mediaServices } from "./media/mediaServices";
 import { requestConfirmation } from "./requestConfirmation";
+import { shareCsvFile } from "./shareCsvFile";
 import { subscribeToUrls } from "./subscribeToUrls";
 
 export function createDeviceServices(): Services {
@@ -19,6 +20,7 @@ export function createDeviceServices(): Services {
 		getNow: () => new Date(),
 		createId: randomUUID,
 		requestConfirmation,
+		shareCsvFile,
 		playHaptic: () => void impactAsync(ImpactFeedbackStyle.Light),
 		setAppearance: (appearance) =>
 			Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance),

@@ -1,7 +1,7 @@
 import type { SyncedRecord } from "@whittle/contract/records";
 import { isLive } from "@/domain/records";
+import { listRecords } from "@/utils/recordIndex";
 import { markSynced } from "../storedRecords";
-import { listRecords } from "../tables/recordIndex";
 import { findRecord } from "../tables/shards";
 import type { UserState, UserStore } from "../userStore";
 import { upsertRecords } from "./recordChanges";

@@ -1,8 +1,8 @@
 import type { Hobby, Media, Session } from "@whittle/contract/records";
 import { createTombstone, isLive, isMissedSession } from "@/domain/records";
+import { listRecords } from "@/utils/recordIndex";
 import { selectPendingRecords } from "../selectors/syncSelectors";
 import { markPending, markSynced, type StoredMedia } from "../storedRecords";
-import { listRecords } from "../tables/recordIndex";
 import { findRecord } from "../tables/shards";
 import type { UserState, UserStore } from "../userStore";
 import { commitChanges, upsertRecords } from "./recordChanges";

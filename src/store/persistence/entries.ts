@@ -1,8 +1,8 @@
 import type { User } from "@whittle/contract/records";
 import { INITIAL_FOCUS_STATE } from "@/domain/timing/focusTimer";
+import type { RecordIndex } from "@/utils/recordIndex";
 import { markSynced } from "../storedRecords";
 import { createMediaTable } from "../tables/mediaTable";
-import type { RecordIndex } from "../tables/recordIndex";
 import { createSessionTable } from "../tables/sessionTable";
 import type { UserData } from "../userStore";
 import { FORMAT_VERSION } from "./storageKeys";

@@ -1,7 +1,7 @@
 import sortBy from "lodash/sortBy";
 import { isLive } from "@/domain/records";
+import { getGroup, listRecords } from "@/utils/recordIndex";
 import type { StoredMedia } from "../storedRecords";
-import { getGroup, listRecords } from "../tables/recordIndex";
 import { findRecord } from "../tables/shards";
 import type { UserState } from "../userStore";
 import { selectHobbySessions } from "./sessionSelectors";

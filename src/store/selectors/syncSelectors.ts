@@ -1,7 +1,7 @@
 import { isLive } from "@/domain/records";
 import { getTimerStatus } from "@/domain/timing/timer";
+import type { RecordIndex } from "@/utils/recordIndex";
 import type { StoredHobby, StoredMedia, StoredSession, SyncFlags } from "../storedRecords";
-import type { RecordIndex } from "../tables/recordIndex";
 import type { UserState } from "../userStore";
 import { memoizeByReference } from "./memoizeByReference";
 import { selectSession } from "./sessionSelectors";

@@ -1,6 +1,6 @@
 import { isLive } from "@/domain/records";
+import { buildIndex, listRecords, type RecordIndex, updateIndex } from "@/utils/recordIndex";
 import type { StoredMedia } from "../storedRecords";
-import { buildIndex, listRecords, type RecordIndex, updateIndex } from "./recordIndex";
 import { buildReplacement, getShardKey } from "./shards";
 
 export type MediaTable = {

@@ -4,8 +4,14 @@ import { getMonth, listDates } from "@/domain/calendar/calendarDate";
 import { type DateRange, isInRange } from "@/domain/planning/planWindow";
 import { getListedDate } from "@/domain/records";
 import { isMeasuredSession } from "@/domain/timing/calculateUsualLengthSec";
+import {
+	buildIndex,
+	getGroup,
+	listRecords,
+	type RecordIndex,
+	updateIndex,
+} from "@/utils/recordIndex";
 import type { StoredSession } from "../storedRecords";
-import { buildIndex, getGroup, listRecords, type RecordIndex, updateIndex } from "./recordIndex";
 import { buildReplacement, getShardKey } from "./shards";
 
 /** Every session, tombstones included, indexed so that daily use never scans the history. */

@@ -1,6 +1,6 @@
 import type { SyncedRecord } from "@whittle/contract/records";
 import keyBy from "lodash/keyBy";
-import { buildIndex, getGroup, type RecordIndex, type Replacement } from "./recordIndex";
+import { buildIndex, getGroup, type RecordIndex, type Replacement } from "@/utils/recordIndex";
 
 /** The first two hex digits of an id select one of 256 shards, each stored under its own key. */
 export function getShardKey({ id }: { id: string }): string {

@@ -8,8 +8,8 @@ import { isLive } from "@/domain/records";
 import { useRuntime } from "@/hooks/useRuntime";
 import { useUserRuntime, useUserState } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
-import { listRecords } from "@/store/tables/recordIndex";
 import { useTheme } from "@/theme/ThemeContext";
+import { listRecords } from "@/utils/recordIndex";
 
 export default function FirstDownloadScreen(): ReactNode {
 	const { account } = useRuntime();

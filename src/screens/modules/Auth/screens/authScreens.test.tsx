@@ -141,9 +141,9 @@ describe("launch", () => {
 		const { services, restartApp } = await renderApp();
 		services.storage.values.clear();
 
-		await restartApp();
+		const reinstalledApp = await restartApp();
 
-		expect(services.secureStorage.values.size).toBe(0);
+		expect(reinstalledApp.services.secureStorage.values.size).toBe(0);
 	});
 
 	test("offers a retry when the storage cannot be read", async () => {

@@ -4,7 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { CAMERA_URL } from "@/domain/links";
 import { FILTERS } from "@/domain/media/filters";
 import { selectTodaySessions } from "@/store/selectors/planSelectors";
-import { listRecords } from "@/store/tables/recordIndex";
+import { listRecords } from "@/utils/recordIndex";
 import { buildHobby, buildId, buildSession } from "@dev/testing/builders";
 import { createTestServices } from "@dev/testing/createTestServices";
 import { advanceTime, pressButton, pressControl, renderApp } from "@dev/testing/renderApp";

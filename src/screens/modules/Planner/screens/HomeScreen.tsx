@@ -11,6 +11,7 @@ import { getText } from "@/i18n/getText";
 import { selectHobbies } from "@/store/selectors/hobbySelectors";
 import { FLOATING_SHADOW } from "@/theme/metrics";
 import RunningStopwatch from "../components/home/RunningStopwatch";
+import StreakButton from "../components/home/StreakButton";
 import UpcomingSessionList from "../components/home/UpcomingSessionList";
 
 export default function HomeScreen(): ReactNode {
@@ -30,7 +31,11 @@ export default function HomeScreen(): ReactNode {
 	);
 	return (
 		<Screen floatingButton={hasHobbies && addButton}>
-			<ScreenTitle overline={formatDate(today, "longDate")} title={getText("calendar.today")} />
+			<ScreenTitle
+				overline={formatDate(today, "longDate")}
+				title={getText("calendar.today")}
+				trailing={hasHobbies && <StreakButton />}
+			/>
 			<RunningStopwatch />
 			{hasHobbies ? <UpcomingSessionList /> : <NoHobbiesState />}
 		</Screen>

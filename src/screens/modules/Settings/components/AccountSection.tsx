@@ -9,6 +9,7 @@ import { getText } from "@/i18n/getText";
 import { selectUnsyncedCounts } from "@/store/selectors/syncSelectors";
 import { formatUnsyncedItems } from "../utils/formatUnsyncedItems";
 import BackupStatusRow from "./BackupStatusRow";
+import ExportRow from "./ExportRow";
 
 export default function AccountSection(): ReactNode {
 	const navigation = useNavigation();
@@ -42,6 +43,7 @@ export default function AccountSection(): ReactNode {
 			<ListCard>
 				<ListRow icon="person-outline" title={email} />
 				<BackupStatusRow onPress={() => navigation.navigate("Backup")} />
+				<ExportRow />
 				<ListRow
 					icon="log-out-outline"
 					title={getText("settings.signOut")}

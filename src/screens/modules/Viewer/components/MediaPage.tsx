@@ -1,5 +1,6 @@
+import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { ActivityIndicator, Image, StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 import EmptyState from "@/components/EmptyState";
 import { useMediaUri } from "@/hooks/useMediaUri";
 import { useUserRuntime } from "@/hooks/useUserStore";
@@ -34,9 +35,10 @@ export default function MediaPage({ media }: Props): ReactNode {
 			return (
 				<Image
 					accessible
-					aria-label={getText("media.kinds.photo")}
-					source={{ uri }}
-					resizeMode="contain"
+					accessibilityLabel={getText("media.kinds.photo")}
+					source={uri}
+					cachePolicy="memory"
+					contentFit="contain"
 					style={styles.page}
 				/>
 			);

@@ -1,6 +1,6 @@
-import noop from "lodash/noop";
-import { type ReactNode, useEffect, useState } from "react";
-import { Image, StyleSheet, View } from "react-native";
+import { Image } from "expo-image";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import FilteredView from "@/components/media/FilteredView";
 import { getFilter } from "@/domain/media/filters";
 import { useMediaUri } from "@/hooks/useMediaUri";
@@ -19,18 +19,18 @@ export default function VideoPage({ media, uri }: Props): ReactNode {
 	const [area, setArea] = useState({ width: 0, height: 0 });
 
 	// The filter must cover the picture only. A thumbnail has its shape with the rotation applied.
-	useEffect(() => {
-		if (thumbnailUri !== null) {
-			Image.getSize(thumbnailUri, (width, height) => setAspectRatio(width / height), noop);
-		}
-	}, [thumbnailUri]);
-
 	const width = Math.min(area.width, area.height * aspectRatio);
 	return (
 		<>
 			<View onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)} style={styles.area}>
 				<FilteredView filter={getFilter(media.filterId)} style={{ width, aspectRatio }}>
-					{playback.view}
+					<Image
+						cachePolicy="memory"
+						source={thumbnailUri}
+						onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+						style={StyleSheet.absoluteFill}
+					/>
+					<View style={StyleSheet.absoluteFill}>{playback.view}</View>
 				</FilteredView>
 			</View>
 			<PlaybackControls playback={playback} />

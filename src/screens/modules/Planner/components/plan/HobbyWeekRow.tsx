@@ -17,7 +17,7 @@ type Props = { hobby: Hobby; dates: readonly CalendarDate[]; sessions: readonly 
 
 export default function HobbyWeekRow({ hobby, dates, sessions }: Props): ReactNode {
 	const navigation = useNavigation();
-	const schedule = hobby.archived ? getText("plan.paused") : formatSchedule(hobby);
+	const schedule = formatSchedule(hobby);
 	return (
 		<View>
 			<Touchable

@@ -1,0 +1,33 @@
+export const progress = {
+	progress: {
+		dayCount: { one: "1 day", other: "%{count} days" },
+		streak: "Streak",
+		streakValue: { one: "Streak, 1 day", other: "Streak, %{count} days" },
+		best: "best %{count}",
+		bestStreak: "Best streak %{count}",
+		totalPractice: "Total practice",
+		total: "Total",
+		usualLength: "Usual length",
+		lastTwelveMonths: "Last 12 months",
+		monthSummary: {
+			one: "%{month}, practised on 1 day",
+			other: "%{month}, practised on %{count} days",
+		},
+		noHistory: "Tick off a session and your progress starts here.",
+		chooseHobby: "Which hobby?",
+		edit: "Edit",
+		previousMonth: "Previous month",
+		nextMonth: "Next month",
+		journal: "Journal",
+		seeAll: "See all",
+		emptyJournal: "Photos, videos and voice memos from your sessions gather here.",
+		sessions: "Sessions",
+		hobbyMissingTitle: "This hobby is gone",
+		hobbyMissingMessage: "It was deleted, along with its sessions.",
+	},
+	chart: {
+		title: "Practice time",
+		openHint: "Opens the week chart",
+		untimedCount: "%{count} without a time",
+	},
+};
