@@ -3,6 +3,7 @@ import { createFakeAmbientOutput } from "@dev/fakes/createFakeAmbientOutput";
 import { createFakeLifecycle } from "@dev/fakes/createFakeLifecycle";
 import { createFakeNotifications } from "@dev/fakes/createFakeNotifications";
 import { createFakeStorage } from "@dev/fakes/createFakeStorage";
+import { createFakeWidget } from "@dev/fakes/createFakeWidget";
 import FakeDateTimeField from "@dev/fakes/FakeDateTimeField";
 import { buildId } from "./builders";
 import { createOfflineApi } from "./createOfflineApi";
@@ -27,6 +28,7 @@ export function createTestServices(previous?) {
 		DateTimeField: FakeDateTimeField,
 		api: createOfflineApi(),
 		ambientOutput: createFakeAmbientOutput(),
+		widget: createFakeWidget(),
 		notifications: createFakeNotifications(),
 		secureStorage: createFakeStorage(previous?.secureStorage.values),
 		subscribeToReconnect: reconnections.subscribe,

@@ -22,11 +22,14 @@ import MediaViewerScreen from "@/screens/modules/Viewer/screens/MediaViewerScree
 import type { StackParams } from "@/types/navigation";
 import LinkedContainer from "./LinkedContainer";
 import MainTabs from "./MainTabs";
+import { useReminderPrompts } from "./useReminderPrompts";
 
 const Stack = createNativeStackNavigator<StackParams>();
 
 export default function MainStack(): ReactNode {
 	const isAwaitingDownload = useUserState((state) => state.syncCheckpoint.isAwaitingDownload);
+	useReminderPrompts();
+
 	return (
 		<LinkedContainer hasUserScreens={!isAwaitingDownload}>
 			<Stack.Navigator screenOptions={{ headerShown: false }}>

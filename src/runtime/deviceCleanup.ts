@@ -1,6 +1,7 @@
 import { getMediaDirectory } from "@/domain/media/mediaPaths";
 import type { Services } from "@/services/services";
 import { eraseUserData } from "@/store/persistence/eraseUserData";
+import { clearWidget } from "@/widget/clearWidget";
 import { removeAccount } from "./storedAccount";
 
 /** Erases every record and file of `userId` from this phone. */
@@ -14,5 +15,9 @@ export async function eraseLocalCopy(services: Services, userId: string): Promis
  * retries a failed step and discards a token that the iOS keychain kept through a reinstall.
  */
 export async function clearSignedInState(services: Services): Promise<void> {
-	await Promise.allSettled([removeAccount(services), services.notifications.clearNotifications()]);
+	await Promise.allSettled([
+		removeAccount(services),
+		services.notifications.clearNotifications(),
+		clearWidget(services.widget),
+	]);
 }

@@ -1,10 +1,12 @@
 import type { AmbientPlayer } from "@/audio/createAmbientPlayer";
 import { startCountdownObserver } from "@/focus/startCountdownObserver";
 import { type MediaTransfer, startMediaTransfer } from "@/media/startMediaTransfer";
+import { type ReminderController, startReminders } from "@/reminders/startReminders";
 import type { Services } from "@/services/services";
 import type { UserStore } from "@/store/userStore";
 import type { SendAuthorized } from "@/sync/connection";
 import { startSync, type SyncController } from "@/sync/startSync";
+import { startWidget, type WidgetController } from "@/widget/startWidget";
 import { startPlanReconciler } from "./startPlanReconciler";
 
 /** A signed-in user's store and the observers that act on it. */
@@ -15,6 +17,8 @@ export type UserRuntime = {
 	sendAuthorized: SendAuthorized;
 	sync: SyncController;
 	mediaTransfer: MediaTransfer;
+	reminders: ReminderController;
+	widget: WidgetController;
 	stop: () => Promise<void>;
 };
 
@@ -27,6 +31,8 @@ export function startUserRuntime(
 	const sync = startSync({ store, api: services.api, sendAuthorized }, services);
 
 	const mediaTransfer = startMediaTransfer({ store, services, sendAuthorized });
+	const reminders = startReminders(store, services);
+	const widget = startWidget(store, services);
 	const stopCountdownObserver = startCountdownObserver(store, ambientPlayer, services);
 
 	async function stop(): Promise<void> {
@@ -34,8 +40,19 @@ export function startUserRuntime(
 		sync.stop();
 		mediaTransfer.stop();
 		ambientPlayer.selectTrack(null);
-		await stopCountdownObserver();
+		// The last refresh moves the widget's completions into the store before it closes.
+		await widget.refreshWidget();
+		await Promise.all([widget.stop(), reminders.stop(), stopCountdownObserver()]);
 	}
 
-	return { instanceId: services.createId(), store, sendAuthorized, sync, mediaTransfer, stop };
+	return {
+		instanceId: services.createId(),
+		store,
+		sendAuthorized,
+		sync,
+		mediaTransfer,
+		reminders,
+		widget,
+		stop,
+	};
 }

@@ -8,7 +8,8 @@ export type RetryingTask = {
 	runNow: () => Promise<void>;
 	/** Runs the task once no call has come for `delayMs`. A pending backoff takes precedence. */
 	scheduleRun: (delayMs: number) => void;
-	stop: () => void;
+	/** Prevents further runs, and resolves when any run in progress has ended. */
+	stop: () => Promise<void>;
 };
 
 /** Returns an exponential delay with a cap, randomly shortened by up to half. */
@@ -52,6 +53,7 @@ export function createRetryingTask(task: (signal: AbortSignal) => Promise<void>)
 		stop() {
 			abortController.abort();
 			clearTimeout(timeout);
+			return runNow();
 		},
 	};
 }

@@ -1,7 +1,8 @@
+import { HOME_URL } from "@/domain/links";
 import type { en } from "@/i18n/en";
 import { getText } from "@/i18n/getText";
 import type { NoticePage, WidgetPages } from "@/services/widget";
-import { buildCameraLink, HOME_URL } from "./widgetLinks";
+import { buildCameraLink } from "./widgetLinks";
 
 type NoticeName = keyof typeof en.widget.notices;
 

@@ -1,13 +1,14 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import partition from "lodash/partition";
 import uniqBy from "lodash/uniqBy";
+import { HOME_URL } from "@/domain/links";
 import { formatDate } from "@/i18n/formatDate";
 import { joinCaption } from "@/i18n/formatList";
 import { getText } from "@/i18n/getText";
 import type { PlanPage, WidgetPages, WidgetRow } from "@/services/widget";
 import { buildLaterRow, buildTodayRow } from "./buildRows";
 import type { WidgetSession } from "./selectWidgetPlan";
-import { buildCameraLink, HOME_URL } from "./widgetLinks";
+import { buildCameraLink } from "./widgetLinks";
 
 const MEDIUM_ROW_CAPACITY = 2;
 const LARGE_ROW_CAPACITY = 6;

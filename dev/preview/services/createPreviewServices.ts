@@ -5,6 +5,7 @@ import { createAmbientOutput } from "@/services/device/audio/createAmbientOutput
 import { lifecycle } from "@/services/device/lifecycle";
 import type { Services } from "@/services/services";
 import { createFakeNotifications } from "@dev/fakes/createFakeNotifications";
+import { createFakeWidget } from "@dev/fakes/createFakeWidget";
 import BrowserDateTimeField from "./BrowserDateTimeField";
 import { createBrowserMediaServices, downloadUri } from "./createBrowserMediaServices";
 import { subscribeToHashUrls } from "./subscribeToHashUrls";
@@ -30,6 +31,7 @@ export async function createPreviewServices(): Promise<Services> {
 			`http://${window.location.hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}`,
 		),
 		ambientOutput: createAmbientOutput(),
+		widget: createFakeWidget(),
 		notifications: createFakeNotifications(),
 		secureStorage: AsyncStorage,
 		subscribeToReconnect(listener) {

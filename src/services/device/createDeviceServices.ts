@@ -12,6 +12,7 @@ import { mediaServices } from "./media/mediaServices";
 import { requestConfirmation } from "./requestConfirmation";
 import { shareCsvFile } from "./shareCsvFile";
 import { subscribeToUrls } from "./subscribeToUrls";
+import { createWidgetService } from "./widget/deviceWidget";
 
 export function createDeviceServices(): Services {
 	return {
@@ -27,6 +28,7 @@ export function createDeviceServices(): Services {
 		subscribeToUrls,
 		DateTimeField,
 		ambientOutput: createAmbientOutput(),
+		widget: createWidgetService(),
 		notifications: createNotificationService(),
 		...createAccountServices(),
 		...mediaServices,

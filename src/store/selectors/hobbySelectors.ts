@@ -16,6 +16,13 @@ export function selectHobby(state: UserState, hobbyId: string): StoredHobby | un
 	return state.hobbies.find((hobby) => hobby.id === hobbyId && isLive(hobby));
 }
 
+export function selectHasReminders(state: UserState): boolean {
+	return (
+		state.user.dailyReminderTime !== null ||
+		selectActiveHobbies(state).some(({ reminderMode }) => reminderMode === "custom")
+	);
+}
+
 export function selectHasHobbyCapacity(state: UserState): boolean {
 	return selectActiveHobbies(state).length < MAX_ACTIVE_HOBBY_COUNT;
 }

@@ -14,10 +14,11 @@ import ExportRow from "./ExportRow";
 export default function AccountSection(): ReactNode {
 	const navigation = useNavigation();
 	const { services, account } = useRuntime();
-	const { store } = useUserRuntime();
+	const { store, widget } = useUserRuntime();
 	const email = useUserState((state) => state.user.email);
 
 	async function handleSignOutPress(): Promise<void> {
+		await widget.refreshWidget();
 		const items = formatUnsyncedItems(selectUnsyncedCounts(store.getState()));
 		// Changes that are neither stored nor synced would be lost. The write error's banner says so.
 		if (items !== null && !(await store.flushWrites())) {

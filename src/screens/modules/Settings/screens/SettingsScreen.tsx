@@ -10,6 +10,7 @@ import { useRuntime } from "@/hooks/useRuntime";
 import { getText } from "@/i18n/getText";
 import { APPEARANCES } from "@/settings/preferenceStore";
 import AccountSection from "../components/AccountSection";
+import NotificationBanner from "../components/NotificationBanner";
 import PracticeSettings from "../components/PracticeSettings";
 
 export default function SettingsScreen(): ReactNode {
@@ -20,6 +21,7 @@ export default function SettingsScreen(): ReactNode {
 		<Screen>
 			<ScreenTitle title={getText("tabs.Settings")} />
 			<ScrollContent>
+				<NotificationBanner />
 				<PracticeSettings />
 				<SectionTitle title={getText("settings.appearance")} />
 				<Card>

@@ -1,0 +1,50 @@
+import type { Instant, TimeOfDay } from "@whittle/contract/primitives";
+import type { Hobby, Session } from "@whittle/contract/records";
+import sortBy from "lodash/sortBy";
+import { buildIndex } from "@/utils/recordIndex";
+import { toCalendarDate } from "../calendar/calendarDate";
+import { combineDateAndTime } from "../calendar/timeOfDay";
+import { getUpcomingRange, isInRange } from "../planning/planWindow";
+import { isActiveHobby, isLive } from "../records";
+
+export type Reminder = { fireAt: Instant; sessionIds: string[] };
+
+type Input = {
+	hobbies: readonly Hobby[];
+	sessions: readonly Session[];
+	dailyReminderTime: TimeOfDay | null;
+	now: Date;
+};
+
+/** Returns the next 7 days' reminders, earliest first. Sessions due at one time share a reminder. */
+export function buildReminders({ hobbies, sessions, dailyReminderTime, now }: Input): Reminder[] {
+	const range = getUpcomingRange(toCalendarDate(now));
+	const timesByHobbyId = new Map(
+		hobbies
+			.filter(isActiveHobby)
+			.map((hobby) => [hobby.id, getReminderTime(hobby, dailyReminderTime)]),
+	);
+
+	function getFireAt({ hobbyId, plannedDate }: Session): Instant | null {
+		const time = timesByHobbyId.get(hobbyId);
+		const fireAt = time && plannedDate ? combineDateAndTime(plannedDate, time) : null;
+		return fireAt && fireAt > now ? fireAt.toISOString() : null;
+	}
+
+	const plannedSessions = sessions.filter(
+		(session) =>
+			isLive(session) && session.status === "planned" && isInRange(session.plannedDate, range),
+	);
+	const reminders = [...buildIndex(plannedSessions, getFireAt)].map(([fireAt, dueSessions]) => ({
+		fireAt,
+		sessionIds: dueSessions.map(({ id }) => id),
+	}));
+	return sortBy(reminders, "fireAt");
+}
+
+function getReminderTime(
+	{ reminderMode, reminderTime }: Hobby,
+	dailyReminderTime: TimeOfDay | null,
+): TimeOfDay | null {
+	return { off: null, daily: dailyReminderTime, custom: reminderTime }[reminderMode];
+}

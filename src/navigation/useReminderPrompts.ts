@@ -1,0 +1,39 @@
+import { useEffect } from "react";
+import { parseLink } from "@/domain/links";
+import { useRuntime } from "@/hooks/useRuntime";
+import { useUserRuntime, useUserState } from "@/hooks/useUserStore";
+import { getText } from "@/i18n/getText";
+import { formatNamedReminder } from "@/reminders/reminderContent";
+import { selectHasReminders } from "@/store/selectors/hobbySelectors";
+
+/**
+ * Asks for permission once a reminder is on, and shows a reminder that fires while the app is open
+ * as a quiet toast.
+ */
+export function useReminderPrompts(): void {
+	const { services, toasts, links } = useRuntime();
+	const { store, reminders } = useUserRuntime();
+	const hasReminders = useUserState(selectHasReminders);
+
+	useEffect(() => {
+		if (hasReminders) {
+			void reminders.requestPermission();
+		}
+	}, [hasReminders, reminders]);
+
+	useEffect(
+		() =>
+			services.notifications.subscribeToDeliveries(({ kind, url, sessionIds }) => {
+				if (kind === "reminder") {
+					toasts.showToast({
+						message: formatNamedReminder(store.getState(), sessionIds),
+						action: {
+							label: getText("sessionActions.open"),
+							onPress: () => links.setState({ pendingLink: parseLink(url) }),
+						},
+					});
+				}
+			}),
+		[services, store, toasts, links],
+	);
+}

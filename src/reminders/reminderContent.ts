@@ -1,0 +1,36 @@
+import uniq from "lodash/uniq";
+import { buildSessionUrl, HOME_URL } from "@/domain/links";
+import type { Reminder } from "@/domain/reminders/buildReminders";
+import { formatList } from "@/i18n/formatList";
+import { getText } from "@/i18n/getText";
+import type { LocalNotification } from "@/services/notifications";
+import { selectSessionHobby } from "@/store/selectors/sessionSelectors";
+import type { UserState } from "@/store/userStore";
+
+export const REMINDER_ID_PREFIX = "reminder-";
+
+export function formatNamedReminder(state: UserState, sessionIds: readonly string[]): string {
+	const names = uniq(sessionIds.flatMap((id) => selectSessionHobby(state, id)?.name ?? []));
+	return names.length === 0
+		? getText("notifications.reminderTitle")
+		: getText("notifications.namedBody", { names: formatList(names) });
+}
+
+/** The title never names a hobby, and the body only where the lock screen will not show it. */
+export function buildReminderNotification(
+	state: UserState,
+	{ fireAt, sessionIds }: Reminder,
+	isBodyHiddenWhenLocked: boolean,
+): LocalNotification {
+	const [sessionId] = sessionIds;
+	const url = sessionId && sessionIds.length === 1 ? buildSessionUrl(sessionId) : HOME_URL;
+	return {
+		id: REMINDER_ID_PREFIX + Date.parse(fireAt),
+		fireAt: new Date(fireAt),
+		title: getText("notifications.reminderTitle"),
+		body: isBodyHiddenWhenLocked
+			? formatNamedReminder(state, sessionIds)
+			: getText("notifications.privateBody", { count: sessionIds.length }),
+		payload: { kind: "reminder", url, sessionIds },
+	};
+}
