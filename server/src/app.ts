@@ -1,5 +1,5 @@
 import helmet from "@fastify/helmet";
-import Fastify, { type FastifyInstance } from "fastify";
+import Fastify, { type FastifyInstance, LogController } from "fastify";
 import { accountRoutes } from "./account/routes";
 import { registerRateLimit } from "./auth/rateLimit";
 import { authRoutes } from "./auth/routes";
@@ -42,6 +42,7 @@ export function buildApp(options: AppOptions): FastifyInstance {
 	const { config, pushGateway, logStream, registerPlugins } = options;
 	const app = Fastify({
 		logger: { level: config.LOG_LEVEL, serializers: LOG_SERIALIZERS, stream: logStream },
+		logController: new LogController({ disableRequestLogging: true }),
 		trustProxy: config.TRUSTED_PROXIES,
 		connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
 		frameworkErrors: handleError,
@@ -62,7 +63,8 @@ export function buildApp(options: AppOptions): FastifyInstance {
 	app.setValidatorCompiler(compileValidator);
 	app.setErrorHandler(handleError);
 	app.setNotFoundHandler(handleUnknownRoute);
-	app.register(helmet);
+	// The two routes whose response a browser can render enable it: the reset page and downloads.
+	app.register(helmet, { global: false });
 	registerRateLimit(app);
 	registerPlugins?.(app);
 

@@ -15,7 +15,7 @@ export function openDatabase(url: string, log: FastifyBaseLogger): DatabasePool 
 		// Releases a user's row lock when the process that holds it becomes unreachable.
 		idle_in_transaction_session_timeout: 30_000,
 		// Dates and instants are read as text, whose format depends on these two settings.
-		options: "-c TimeZone=UTC -c DateStyle=ISO",
+		onConnect: (client) => client.query("SET TimeZone = 'UTC'; SET DateStyle = 'ISO'"),
 	});
 	// An unhandled "error" event ends the process. The pool only handles those of idle connections.
 	const logError = (error: Error): void => log.warn({ err: error }, "database connection lost");

@@ -9,7 +9,9 @@ export function handleError(
 ): void {
 	const { statusCode, code, message } = convertError(error);
 	if (code === "internal_error") {
-		request.log.error({ err: error }, "request failed");
+		request.log.error({ req: request, err: error }, "request failed");
+	} else {
+		request.log.info({ req: request, code }, "request refused");
 	}
 	reply.code(statusCode).send({ code, message } satisfies ErrorResponse);
 }

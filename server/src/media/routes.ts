@@ -26,7 +26,7 @@ export const mediaRoutes: FastifyPluginAsyncZod = async (app) => {
 
 	app.get(
 		"/media/:id/file",
-		{ schema: { params: mediaSchema.pick({ id: true }) } },
+		{ helmet: {}, schema: { params: mediaSchema.pick({ id: true }) } },
 		async ({ userId, params }, reply) => {
 			const stored = await findMedia(app.database, userId, params.id);
 			if (!stored?.record.remoteKey) {

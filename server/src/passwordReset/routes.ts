@@ -61,7 +61,7 @@ export const passwordResetRoutes: FastifyPluginAsyncZod<Options> = async (app, {
 
 	app.get(
 		`/${RESET_PASSWORD_PATH}`,
-		{ schema: { querystring: z.object({ token: textSchema }) } },
+		{ helmet: {}, schema: { querystring: z.object({ token: textSchema }) } },
 		({ query }, reply) =>
 			reply
 				.type("text/html; charset=utf-8")
