@@ -1,4 +1,3 @@
-import { setTimeout } from "node:timers";
 import { type AppOptions, buildApp } from "./app";
 
 const SHUTDOWN_TIMEOUT_MS = 8000;
@@ -20,8 +19,9 @@ export async function startServer(options: AppOptions): Promise<RunningServer> {
 
 	return {
 		async stop() {
-			setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
+			const timer = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
 			await app.close();
+			clearTimeout(timer);
 		},
 	};
 }

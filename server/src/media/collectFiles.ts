@@ -1,5 +1,4 @@
 import { stat } from "node:fs/promises";
-import { clearInterval, setInterval } from "node:timers";
 import type { FastifyInstance } from "fastify";
 import { createBackgroundRunner } from "../http/backgroundRunner";
 import { filterUnreferencedKeys } from "./repository";
