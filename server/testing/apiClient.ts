@@ -101,7 +101,7 @@ export function requireSuccess<Body>({ status, body }: { status: number; body: B
 	return body;
 }
 
-type UploadFields = { id: string; sessionId: string; kind: string };
+export type UploadFields = { id: string; sessionId: string; kind: string };
 
 /** Puts the fields before the file, as expo-file-system does on both platforms. */
 export function buildUploadForm({ id, sessionId, kind }: UploadFields, content: Blob) {

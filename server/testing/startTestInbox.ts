@@ -23,3 +23,8 @@ export async function startTestInbox(mailDirectory: string) {
 		stop: () => inboxProcess.kill("SIGKILL"),
 	};
 }
+
+/** Returns the token of the mail's app link. */
+export function readResetToken({ text }: Mail) {
+	return new URL(/whittle:\S+/.exec(text)![0]).searchParams.get("token")!;
+}

@@ -1,0 +1,82 @@
+import { PASSWORD, type UserClient } from "../../testing/apiClient";
+import { getInstant, listUserFileKeys, PHOTO, signUpWithPhoto } from "../../testing/fixtures";
+import { setUpTestApp } from "../../testing/setUpTestApp";
+import { issueResetToken } from "../passwordReset/repository";
+
+const server = setUpTestApp();
+
+function putReminderTime(client: UserClient, dailyReminderTime: string | null, updatedAt: string) {
+	return client.send("PUT", "/account", { dailyReminderTime, updatedAt });
+}
+
+function deleteAccount(client: UserClient, password = PASSWORD) {
+	return client.send("DELETE", "/account", { password });
+}
+
+async function dumpDatabase() {
+	return JSON.stringify(await server.runQuery("SELECT schema_to_xml('public', true, false, '')"));
+}
+
+test("a reminder time that was set before sign-up is adopted", async () => {
+	const client = await server.api.signUp();
+
+	await putReminderTime(client, "18:00", "2020-01-01T00:00:00.000Z");
+
+	expect((await client.pullPage()).user.dailyReminderTime).toBe("18:00");
+});
+
+test("an earlier update gets the stored user in response", async () => {
+	const client = await server.api.signUp();
+	await putReminderTime(client, "18:00", getInstant(2));
+
+	const { body } = await putReminderTime(client, null, getInstant(1));
+
+	expect(body).toEqual({ ...client.user, dailyReminderTime: "18:00", updatedAt: getInstant(2) });
+});
+
+test("deletion with a wrong password keeps the account", async () => {
+	const client = await signUpWithPhoto(server.api);
+
+	const response = await deleteAccount(client, "wrong");
+
+	expect(response).toMatchObject({ status: 403, body: { code: "wrong_password" } });
+	expect((await client.downloadFile(PHOTO.id)).status).toBe(200);
+});
+
+test("deletion leaves no row of the user in any table", async () => {
+	const client = await signUpWithPhoto(server.api);
+	await issueResetToken(server.app.database, client.user.id);
+	const userPattern = new RegExp(`${client.user.id}|${client.user.email}`);
+	expect(await dumpDatabase()).toMatch(userPattern);
+
+	await deleteAccount(client);
+
+	expect(await dumpDatabase()).not.toMatch(userPattern);
+});
+
+test("deletion removes the user's files", async () => {
+	const client = await signUpWithPhoto(server.api);
+
+	await deleteAccount(client);
+
+	expect(await listUserFileKeys(server, client)).toEqual([]);
+});
+
+test("deletion keeps another user's records with the same ids", async () => {
+	const otherClient = await signUpWithPhoto(server.api);
+
+	await deleteAccount(await signUpWithPhoto(server.api));
+
+	expect((await otherClient.downloadFile(PHOTO.id)).status).toBe(200);
+});
+
+test("another phone gets account_deleted, even after the address signs up again", async () => {
+	const firstPhone = await server.api.signUp();
+	const secondPhone = await server.api.logIn(firstPhone.user.email);
+	await deleteAccount(firstPhone);
+	await server.api.signUp(firstPhone.user.email);
+
+	const response = await secondPhone.send("GET", "/changes");
+
+	expect(response).toMatchObject({ status: 410, body: { code: "account_deleted" } });
+});

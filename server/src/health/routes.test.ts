@@ -1,0 +1,14 @@
+import { setUpTestApp } from "../../testing/setUpTestApp";
+
+const server = setUpTestApp();
+
+test("reports whether the database answers", async () => {
+	expect((await server.api.send("GET", "/health")).status).toBe(200);
+
+	await server.dropDatabase();
+
+	expect(await server.api.send("GET", "/health")).toMatchObject({
+		status: 503,
+		body: { code: "unavailable" },
+	});
+});

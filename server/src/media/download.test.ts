@@ -1,0 +1,57 @@
+import { PHOTO, PHOTO_FILE, signUpWithPhoto } from "../../testing/fixtures";
+import { readBytes } from "../../testing/mediaFiles";
+import { setUpTestApp } from "../../testing/setUpTestApp";
+
+const NOT_FOUND = { status: 404, body: { code: "not_found" } };
+
+const server = setUpTestApp();
+let owner: Awaited<ReturnType<typeof signUpWithPhoto>>;
+
+beforeEach(async () => {
+	owner = await signUpWithPhoto(server.api);
+});
+
+test("returns the uploaded bytes", async () => {
+	expect((await owner.downloadFile(PHOTO.id)).body).toEqual(await readBytes(PHOTO_FILE));
+});
+
+test("forbids shared caches", async () => {
+	const { headers } = await owner.downloadFile(PHOTO.id);
+
+	expect(headers.get("cache-control")).toBe("private, no-cache");
+});
+
+test("forbids content sniffing", async () => {
+	const { headers } = await owner.downloadFile(PHOTO.id);
+
+	expect(headers.get("x-content-type-options")).toBe("nosniff");
+});
+
+test("returns a requested range", async () => {
+	const { status, body } = await owner.downloadFile(PHOTO.id, { range: "bytes=100-199" });
+
+	expect(status).toBe(206);
+	expect(body).toEqual(await readBytes(PHOTO_FILE.slice(100, 200)));
+});
+
+test("refuses a range beyond the end of the file", async () => {
+	expect((await owner.downloadFile(PHOTO.id, { range: "bytes=5000-" })).status).toBe(416);
+});
+
+test("treats another user's id as unknown", async () => {
+	const otherClient = await server.api.signUp();
+
+	expect(await otherClient.downloadFile(PHOTO.id)).toMatchObject(NOT_FOUND);
+});
+
+test("treats a deleted id as unknown", async () => {
+	await owner.deleteRecord("media", PHOTO);
+
+	expect(await owner.downloadFile(PHOTO.id)).toMatchObject(NOT_FOUND);
+});
+
+test("answers not_found for a record whose file is missing from a restored backup", async () => {
+	await server.app.storage.removeFiles([owner.remoteKey]);
+
+	expect(await owner.downloadFile(PHOTO.id)).toMatchObject(NOT_FOUND);
+});

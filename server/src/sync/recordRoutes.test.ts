@@ -1,0 +1,186 @@
+import { buildId, buildSession } from "@dev/testing/builders";
+import {
+	getInstant,
+	HOBBY,
+	listUserFileKeys,
+	PHOTO,
+	PHOTO_FILE,
+	SESSION,
+	signUpWithPhoto,
+	signUpWithSession,
+} from "../../testing/fixtures";
+import { setUpTestApp } from "../../testing/setUpTestApp";
+
+const TOMBSTONE = { deletedAt: expect.any(String) };
+const PARENT_NOT_FOUND = { status: 409, body: { code: "parent_not_found" } };
+const NOTED_SESSION = {
+	...SESSION,
+	note: "Scales",
+	noteUpdatedAt: getInstant(1),
+	updatedAt: getInstant(1),
+};
+
+const server = setUpTestApp();
+
+describe("PUT", () => {
+	test("returns the merged record", async () => {
+		const client = await signUpWithSession(server.api);
+		const skip = { status: "skipped", updatedAt: getInstant(2) };
+		await client.putRecord("sessions", NOTED_SESSION);
+
+		const { body } = await client.putRecord("sessions", { ...SESSION, ...skip });
+
+		expect(body).toEqual({ ...NOTED_SESSION, ...skip });
+	});
+
+	test("publishes a merge that leaves updatedAt unchanged", async () => {
+		const client = await signUpWithSession(server.api);
+		await client.putRecord("sessions", { ...SESSION, updatedAt: getInstant(2) });
+		const { cursor } = await client.pullPage();
+
+		await client.putRecord("sessions", NOTED_SESSION);
+
+		expect((await client.pullPage(cursor)).sessions).toMatchObject([{ note: "Scales" }]);
+	});
+
+	test.each([
+		["hobbies", HOBBY],
+		["sessions", SESSION],
+		["media", PHOTO],
+	] as const)("publishes nothing for a retry on %s", async (resource, record) => {
+		const client = await signUpWithPhoto(server.api);
+		await client.putRecord(resource, record);
+		const { cursor } = await client.pullPage();
+
+		await client.putRecord(resource, record);
+
+		expect((await client.pullPage(cursor))[resource]).toEqual([]);
+	});
+
+	test("cannot move a session to another hobby", async () => {
+		const client = await signUpWithSession(server.api);
+
+		const { body } = await client.putRecord("sessions", { ...NOTED_SESSION, hobbyId: buildId() });
+
+		expect(body.hobbyId).toBe(HOBBY.id);
+	});
+
+	test("refuses a session whose hobby is unknown", async () => {
+		const client = await server.api.signUp();
+
+		expect(await client.putRecord("sessions", SESSION)).toMatchObject(PARENT_NOT_FOUND);
+	});
+
+	test("refuses media whose session is unknown", async () => {
+		const client = await server.api.signUp();
+
+		expect(await client.putRecord("media", PHOTO)).toMatchObject(PARENT_NOT_FOUND);
+	});
+
+	test("refuses media that was not uploaded", async () => {
+		const client = await signUpWithSession(server.api);
+
+		expect((await client.putRecord("media", PHOTO)).body.code).toBe("not_found");
+	});
+});
+
+describe("DELETE", () => {
+	describe.each([
+		["hobbies", HOBBY],
+		["sessions", SESSION],
+		["media", PHOTO],
+	] as const)("on %s", (resource, record) => {
+		test("stores a tombstone for an unknown id", async () => {
+			const client = await signUpWithSession(server.api);
+			const { cursor } = await client.pullPage();
+
+			await client.deleteRecord(resource, { ...record, id: buildId() });
+
+			expect((await client.pullPage(cursor))[resource]).toMatchObject([TOMBSTONE]);
+		});
+
+		test("deletes the photo and its file", async () => {
+			const client = await signUpWithPhoto(server.api);
+			const { cursor } = await client.pullPage();
+
+			await client.deleteRecord(resource, record);
+
+			expect((await client.pullPage(cursor)).media).toMatchObject([TOMBSTONE]);
+			expect(await listUserFileKeys(server, client)).toEqual([]);
+		});
+	});
+
+	test.each([
+		["a live", null],
+		["a deleted", getInstant(1)],
+	])("of a hobby turns %s session into a tombstone with no note", async (_name, deletedAt) => {
+		const client = await signUpWithSession(server.api);
+		await client.putRecord("sessions", { ...NOTED_SESSION, deletedAt });
+		const { cursor } = await client.pullPage();
+
+		await client.deleteRecord("hobbies", HOBBY);
+
+		expect((await client.pullPage(cursor)).sessions).toMatchObject([{ ...TOMBSTONE, note: "" }]);
+	});
+
+	test("of a hobby makes a later session a tombstone", async () => {
+		const client = await signUpWithSession(server.api);
+		await client.deleteRecord("hobbies", HOBBY);
+
+		const { body } = await client.putRecord("sessions", NOTED_SESSION);
+
+		expect(body).toMatchObject({ ...TOMBSTONE, note: "" });
+	});
+
+	test("of a hobby changes no record of another hobby", async () => {
+		const client = await signUpWithPhoto(server.api);
+		const { cursor } = await client.pullPage();
+
+		await client.deleteRecord("hobbies", { ...HOBBY, id: buildId() });
+
+		expect(await client.pullPage(cursor)).toMatchObject({ sessions: [], media: [] });
+	});
+
+	test("of a session keeps its media when a later edit wins", async () => {
+		const client = await signUpWithPhoto(server.api);
+		await client.putRecord("sessions", NOTED_SESSION);
+
+		await client.deleteRecord("sessions", SESSION);
+
+		expect((await client.downloadFile(PHOTO.id)).status).toBe(200);
+	});
+
+	test("of a session by the planner keeps its media", async () => {
+		const client = await signUpWithSession(server.api);
+		const generatedSession = buildSession("2027-03-03");
+		await client.putRecord("sessions", generatedSession);
+		await client.uploadFile({ ...PHOTO, sessionId: generatedSession.id }, PHOTO_FILE);
+
+		const { body } = await client.deleteRecord("sessions", generatedSession);
+
+		expect(body).toMatchObject(TOMBSTONE);
+		expect((await client.downloadFile(PHOTO.id)).status).toBe(200);
+	});
+});
+
+describe("another user", () => {
+	test("pulls none of the owner's records", async () => {
+		await signUpWithPhoto(server.api);
+		const otherClient = await server.api.signUp();
+
+		expect(await otherClient.pullPage()).toMatchObject({ hobbies: [], sessions: [], media: [] });
+	});
+
+	test("changes nothing of the owner's by using the same ids", async () => {
+		const owner = await signUpWithPhoto(server.api);
+		const expectedPage = await owner.pullPage();
+		const otherClient = await signUpWithSession(server.api);
+
+		await otherClient.deleteRecord("media", { ...PHOTO, remoteKey: owner.remoteKey });
+		await otherClient.deleteRecord("sessions", NOTED_SESSION);
+		await otherClient.deleteRecord("hobbies", { ...HOBBY, userId: owner.user.id });
+
+		expect(await owner.pullPage()).toEqual(expectedPage);
+		expect(await listUserFileKeys(server, owner)).toEqual([owner.remoteKey]);
+	});
+});
