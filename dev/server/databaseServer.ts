@@ -21,7 +21,7 @@ export async function runQuery(
 	}
 }
 
-/** Creates the database `name` on the server at DATABASE_URL unless it exists, and returns its URL. */
+/** Creates the database `name` on the server at DATABASE_URL if missing, and returns its URL. */
 export async function ensureDatabase(name: string): Promise<string> {
 	const rows = await runQuery(SERVER_URL, "SELECT 1 FROM pg_database WHERE datname = $1", [name]);
 	if (rows.length === 0) {

@@ -1,7 +1,7 @@
 import type { Hobby } from "@whittle/contract/records";
 import { sortByLatest } from "../sync/timestamps";
 
-/** The latest version wins, except that the schedule has its own timestamp and deletion is final. */
+/** The latest version wins, but the schedule has its own timestamp and deletion is final. */
 export function mergeHobby(stored: Hobby, incoming: Hobby): Hobby {
 	const [latest, earliest] = sortByLatest("updatedAt", stored, incoming);
 	const [schedule] = sortByLatest("scheduleUpdatedAt", latest, earliest);

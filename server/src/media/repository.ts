@@ -78,7 +78,7 @@ export function deleteSessionMedia(
 	return deleteMedia(write, eq(sessions.id, sessionId), deletedAt);
 }
 
-/** Turns the media of the matching sessions into tombstones, and returns the keys of their files. */
+/** Turns the media of the matching sessions into tombstones, and returns their file keys. */
 async function deleteMedia(
 	write: UserWrite,
 	sessionCondition: SQL,

@@ -6,7 +6,7 @@ const NOTICE =
 
 type Mail = { subject: string; text: string; html: string };
 
-/** Some mail clients remove links with a custom scheme, so the mail also links to the reset page. */
+/** Some mail clients remove links with a custom scheme, so it also links to the reset page. */
 export function buildResetMail(publicUrl: string, token: string): Mail {
 	const appUrl = buildResetPasswordUrl(token);
 	const pageUrl = `${publicUrl}/${RESET_PASSWORD_PATH}?token=${token}`;

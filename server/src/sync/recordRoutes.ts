@@ -17,7 +17,7 @@ type Resource<T> = {
 	saveRecord: (write: UserWrite, incoming: T) => Promise<SaveResult<T>>;
 };
 
-/** Adds PUT and DELETE for one record type. Both merge their body, since a tombstone is a record. */
+/** Adds PUT and DELETE for one record type. Both merge their body: a tombstone is a record. */
 export function addRecordRoutes<T extends SyncedRecord>(
 	app: FastifyInstance,
 	{ url, schema, saveRecord }: Resource<T>,

@@ -1,6 +1,6 @@
 import type { Instant } from "@whittle/contract/primitives";
 
-/** The `updatedAt` of a record that the server creates, so that any phone's version supersedes it. */
+/** The `updatedAt` of a record that the server creates. Any phone's version supersedes it. */
 export const EPOCH: Instant = new Date(0).toISOString();
 
 /** Orders two versions by `field`, latest first. Null is earliest, and a tie keeps the order. */
