@@ -4,7 +4,13 @@ const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 const typescriptEslint = require("typescript-eslint");
 
-const TEST_FILES = ["**/*.test.*", "**/testing/**", "e2e/**", "integration/**"];
+const TEST_FILES = [
+	"**/*.test.*",
+	"**/testing/**",
+	"e2e/**",
+	"integration/**",
+	"benchmarks/app/**",
+];
 const PHONE_FILES = ["index.ts", "App.tsx", "src/**", "contract/**"];
 
 /** From the lowest layer to the highest. A layer imports only from itself and from lower ones. */

@@ -15,6 +15,7 @@ function createPlatformProject(platform, otherPlatform) {
 		...commonConfig,
 		displayName: platform,
 		preset: `jest-expo/${platform}`,
+		testEnvironmentOptions: { customExportConditions: ["require", "react-native"] },
 		resolver: "react-native-worklets/jest/resolver.js",
 		testMatch: ["<rootDir>/src/**/*.test.{ts,tsx}"],
 		testPathIgnorePatterns: ["/src/(domain|store)/", `\\.${otherPlatform}\\.test\\.`],
@@ -34,5 +35,12 @@ module.exports = {
 		},
 		createPlatformProject("ios", "android"),
 		createPlatformProject("android", "ios"),
+		"<rootDir>/server/jest.config.js",
+		{
+			...commonConfig,
+			displayName: "integration",
+			testMatch: ["<rootDir>/integration/*.test.ts"],
+			setupFilesAfterEnv: ["<rootDir>/dev/testing/setup.ts", "<rootDir>/integration/setup.ts"],
+		},
 	],
 };

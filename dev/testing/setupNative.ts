@@ -9,7 +9,3 @@ jest.mock(
 	"react-native-safe-area-context",
 	() => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
-jest.mock("expo-localization", () => ({
-	getLocales: () => [{ languageTag: "en-US" }],
-	getCalendars: jest.fn(() => [{ uses24hourClock: true, timeZone: "Europe/Berlin" }]),
-}));
