@@ -2,7 +2,7 @@ import { selectHobbies } from "@/store/selectors/hobbySelectors";
 import { saveNamedHobby } from "@dev/testing/openTestStore";
 import { waitUntil } from "../server/testing/waitUntil";
 import { PASSWORD, signUpUser } from "./manualPhone";
-import { launchSignedInPhone } from "./runningPhone";
+import { launchPhone, launchSignedInPhone } from "./runningPhone";
 
 /** Returns a phone that is offline, with one hobby in its queue. */
 async function launchPhoneWithQueue() {
@@ -11,6 +11,11 @@ async function launchPhoneWithQueue() {
 	phone.isOnline = false;
 	saveNamedHobby(phone.getStore(), "Guitar", {});
 	return { ...auth, phone };
+}
+
+function readStoredToken(phone) {
+	const [storedToken] = phone.services.secureStorage.values.values();
+	return JSON.parse(storedToken).token;
 }
 
 async function listServerHobbyNames(phone, token) {
@@ -28,17 +33,34 @@ test("the queue is sent on reconnect", async () => {
 	expect(await listServerHobbyNames(phone, token)).toEqual(["Guitar"]);
 });
 
-test("a 401 signs the user out and keeps the queue for the next sign-in", async () => {
-	const { phone, user, token } = await launchPhoneWithQueue();
-	const [storedToken] = phone.services.secureStorage.values.values();
-	await phone.services.api.signOut(JSON.parse(storedToken).token);
-	phone.isOnline = true;
+test.each([
+	["a writable", Infinity],
+	["a full", 0],
+])(
+	"a 401 on %s disk signs the user out and keeps the queue for the next sign-in",
+	async (_description, remainingWriteCount) => {
+		const { user, token } = await signUpUser();
+		const phone = await launchSignedInPhone(user.email);
+		await phone.services.api.signOut(readStoredToken(phone));
+		phone.services.storage.remainingWriteCount = remainingWriteCount;
+		saveNamedHobby(phone.getStore(), "Guitar", {});
 
-	await phone.sync();
-	await waitUntil(() => phone.account.getState().authFailure === "unauthorized");
-	await phone.signIn(user.email);
+		await phone.sync();
+		expect(await phone.account.restoreAccount()).toBeNull();
 
-	expect(await listServerHobbyNames(phone, token)).toEqual(["Guitar"]);
+		phone.services.storage.remainingWriteCount = Infinity;
+		await phone.signIn(user.email);
+		expect(await listServerHobbyNames(phone, token)).toEqual(["Guitar"]);
+	},
+);
+
+test("a failure to erase the local copy still signs the user out for good", async () => {
+	const phone = await launchSignedInPhone((await signUpUser()).user.email);
+	jest.spyOn(phone.services.storage, "multiRemove").mockRejectedValue(new Error("disk I/O error"));
+
+	await expect(phone.account.signOut()).rejects.toThrow("disk I/O error");
+
+	expect((await launchPhone(phone)).getUserRuntime()).toBeNull();
 });
 
 test("another user on the same phone neither sees nor uploads the first one's queue", async () => {
@@ -55,12 +77,12 @@ test("another user on the same phone neither sees nor uploads the first one's qu
 
 test("signing out revokes the phone's token", async () => {
 	const phone = await launchSignedInPhone((await signUpUser()).user.email);
-	const [storedToken] = phone.services.secureStorage.values.values();
+	const token = readStoredToken(phone);
 
 	await phone.account.signOut();
 
 	const error = await waitUntil(() =>
-		listServerHobbyNames(phone, JSON.parse(storedToken).token).then(
+		listServerHobbyNames(phone, token).then(
 			() => null,
 			(reason) => reason,
 		),

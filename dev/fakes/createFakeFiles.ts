@@ -22,6 +22,8 @@ export function createFakeFiles({ blobs, readTemporaryFile, getUri }: Options): 
 		deleteFile: (path) => void blobs.delete(path),
 		deleteDirectory: (directoryPath) =>
 			listPaths(directoryPath).forEach((path) => blobs.delete(path)),
+		deleteTemporaryFile: () => {},
+		clearTemporaryFiles: () => {},
 		async uploadFile({ url, headers, path, fields, signal }) {
 			const body = new FormData();
 			Object.entries(fields).forEach(([name, value]) => body.append(name, value));

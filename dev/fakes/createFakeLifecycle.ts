@@ -8,6 +8,7 @@ export function createFakeLifecycle(): FakeLifecycle {
 	return {
 		subscribeToForeground: foreground.subscribe,
 		enterForeground: foreground.emit,
+		isInForeground: () => true,
 		getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
 		reloadApp: async () => {},
 		openSystemSettings: async () => {},

@@ -14,3 +14,8 @@ input,
 textarea {
 	outline: none;
 }
+
+/* react-native-web ignores a switch's thumbColor while the switch is on. */
+div:has(+ input[role="switch"]) {
+	background-color: #ffffff !important;
+}

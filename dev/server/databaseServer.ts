@@ -21,6 +21,11 @@ export async function runQuery(
 	}
 }
 
+/** Rejects with a one-line message if the server at DATABASE_URL does not answer. */
+export async function checkDatabaseServer(): Promise<void> {
+	await runQuery(SERVER_URL, "SELECT 1");
+}
+
 /** Creates the database `name` on the server at DATABASE_URL if missing, and returns its URL. */
 export async function ensureDatabase(name: string): Promise<string> {
 	const rows = await runQuery(SERVER_URL, "SELECT 1 FROM pg_database WHERE datname = $1", [name]);

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { TAB_ROLE } from "@/navigation/TabButton";
 import { createRuntime } from "@/runtime/createRuntime";
 import type { LocalChanges } from "@/store/actions/recordChanges";
 import App from "../../App";
@@ -56,6 +57,10 @@ export async function pressControl(role: string, name: string | RegExp) {
 
 export function pressButton(name: string | RegExp) {
 	return pressControl("button", name);
+}
+
+export function openTab(name: string) {
+	return pressControl(TAB_ROLE, name);
 }
 
 export async function typeText(label: string, text: string) {

@@ -1,5 +1,5 @@
 import { execSync } from "node:child_process";
-import { readFileSync } from "node:fs";
+import { readdirSync } from "node:fs";
 import { readOutput } from "./nativeOutput";
 
 const manifest = readOutput("android/app/src/main/AndroidManifest.xml");
@@ -47,13 +47,11 @@ test("AsyncStorage may grow past its default of 6 MB", () => {
 	expect(readOutput("android/gradle.properties")).toContain("AsyncStorage_db_size_in_MB=256");
 });
 
-test("expo-camera is built from its patched source", () => {
-	const sourcePath =
-		"node_modules/expo-camera/android/src/main/java/expo/modules/camera/ExpoCameraView.kt";
+test("each patched library is built from source, not from its prebuilt archive", () => {
+	const patchedNames = readdirSync("patches").map((fileName) => fileName.split("+")[0]);
 	const output = execSync("npx expo-modules-autolinking resolve --platform android --json", {
 		encoding: "utf8",
 	});
 
-	expect(readFileSync(sourcePath, "utf8")).toContain("ImplementationMode.COMPATIBLE");
-	expect(JSON.parse(output).configuration.buildFromSource).toEqual(["expo-camera"]);
+	expect(JSON.parse(output).configuration.buildFromSource).toEqual(patchedNames);
 });

@@ -9,6 +9,8 @@ function runExpo(args: string[], cwd: string): void {
 	const env = {
 		...process.env,
 		CI: "1",
+		EXPO_OFFLINE: "1",
+		EXPO_NO_TELEMETRY: "1",
 		NODE_ENV: "production",
 		EXPO_PUBLIC_API_URL: "https://api.example.com",
 	} as const;

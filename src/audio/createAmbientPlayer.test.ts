@@ -59,6 +59,18 @@ test("a suspension silences the track at once and ends by resuming it", () => {
 	expect(output.trackId).toBe("rain");
 });
 
+test("a track that the system refuses to play is deselected", () => {
+	const { output, player } = startRain();
+	jest.spyOn(output, "playTrack").mockImplementation(() => {
+		throw new Error("a call is in progress");
+	});
+
+	player.selectTrack("piano");
+	jest.runAllTimers();
+
+	expect(player.getState().selectedTrackId).toBeNull();
+});
+
 test("a track that the system paused restarts when it is selected again", () => {
 	const { output, player } = startRain();
 	output.emitStatus(false);

@@ -23,7 +23,11 @@ export function createAmbientPlayer(
 	preferences: StoreApi<Preferences>,
 ): AmbientPlayer {
 	const store = createStore<AmbientState>(() => ({ selectedTrackId: null, isInterrupted: false }));
-	const fader = createTrackFader(output, () => preferences.getState().volume);
+	const fader = createTrackFader(
+		output,
+		() => preferences.getState().volume,
+		() => store.setState({ selectedTrackId: null }),
+	);
 	let suspensionCount = 0;
 	let wasPlaying = false;
 

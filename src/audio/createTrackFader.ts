@@ -16,7 +16,11 @@ export type TrackFader = {
 };
 
 /** A fade follows the clock, so it finishes however seldom `updateOutput` is called. */
-export function createTrackFader(output: AmbientOutput, getVolume: () => number): TrackFader {
+export function createTrackFader(
+	output: AmbientOutput,
+	getVolume: () => number,
+	onRefused: () => void,
+): TrackFader {
 	let playingTrackId: TrackId | null = null;
 	let targetTrackId: TrackId | null = null;
 	let gain = 0;
@@ -30,9 +34,14 @@ export function createTrackFader(output: AmbientOutput, getVolume: () => number)
 	function switchToTarget(): void {
 		playingTrackId = targetTrackId;
 		if (playingTrackId === null) {
-			output.stopPlayback();
-		} else {
+			return output.stopPlayback();
+		}
+		try {
 			output.playTrack(playingTrackId, getText(`sounds.tracks.${playingTrackId}`));
+		} catch {
+			playingTrackId = null;
+			targetTrackId = null;
+			onRefused();
 		}
 	}
 

@@ -1,5 +1,6 @@
-import { type ReactNode, useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { SPACING } from "@/theme/metrics";
 import AppText from "./AppText";
 import Icon from "./Icon";
@@ -7,9 +8,7 @@ import Icon from "./Icon";
 type Props = { message: string };
 
 export default function FieldError({ message }: Props): ReactNode {
-	useEffect(() => {
-		AccessibilityInfo.announceForAccessibility(message);
-	}, [message]);
+	useAnnouncement(message);
 
 	return (
 		<View style={styles.row}>

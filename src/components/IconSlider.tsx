@@ -31,7 +31,7 @@ export default function IconSlider({
 				accessibilityLabel={label}
 				value={value}
 				minimumTrackTintColor={colors.primary}
-				maximumTrackTintColor={colors.separator}
+				maximumTrackTintColor={`${colors.textMuted}66`}
 				thumbTintColor={colors.primary}
 				onValueChange={onChange}
 				onSlidingComplete={onRelease}

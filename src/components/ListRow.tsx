@@ -32,7 +32,11 @@ export default function ListRow({
 			{icon && <Icon name={icon} color={isDestructive ? "error" : "textMuted"} />}
 			{leading}
 			<View style={styles.text}>
-				<AppText variant={leading ? "bodyStrong" : "body"} color={isDestructive ? "error" : "text"}>
+				<AppText
+					variant={leading ? "bodyStrong" : "body"}
+					numberOfLines={leading ? 1 : undefined}
+					color={isDestructive ? "error" : "text"}
+				>
 					{title}
 				</AppText>
 				{caption ? (

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { SPACING } from "@/theme/metrics";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
@@ -21,6 +22,7 @@ export default function PeriodPager({
 	hasNext = true,
 	onPage,
 }: Props): ReactNode {
+	useAnnouncement(title);
 	return (
 		<View style={styles.row}>
 			<IconButton
@@ -29,7 +31,7 @@ export default function PeriodPager({
 				label={previousLabel}
 				onPress={() => onPage(-1)}
 			/>
-			<View aria-live="polite" style={styles.text}>
+			<View style={styles.text}>
 				<AppText role="heading" variant="bodyStrong" isCentered>
 					{title}
 				</AppText>

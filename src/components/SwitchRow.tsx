@@ -20,7 +20,7 @@ export default function SwitchRow({ value, onChange, ...rowProps }: Props): Reac
 			{...rowProps}
 			trailing={
 				<Switch
-					aria-label={rowProps.title}
+					accessibilityLabel={rowProps.title}
 					value={value}
 					trackColor={{ false: colors.textMuted, true: colors.primary }}
 					thumbColor={FIXED_COLORS.white}

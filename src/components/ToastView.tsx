@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useStore } from "zustand";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useRuntime } from "@/hooks/useRuntime";
 import { FLOATING_SHADOW, RADIUS, ROW_GAP, SPACING } from "@/theme/metrics";
 import { ThemeContext, THEMES, useTheme } from "@/theme/ThemeContext";
@@ -13,11 +14,7 @@ export default function ToastView(): ReactNode {
 	const { toast } = useStore(toasts);
 	const inverseTheme = useTheme().scheme === "dark" ? THEMES.light : THEMES.dark;
 
-	useEffect(() => {
-		if (toast) {
-			AccessibilityInfo.announceForAccessibility(toast.message);
-		}
-	}, [toast]);
+	useAnnouncement(toast?.message ?? null);
 
 	if (!toast) {
 		return null;

@@ -43,13 +43,15 @@ export function startCountdownObserver(
 	async function setNotificationTime(fireAt: Date | null): Promise<void> {
 		await notifications.cancelNotification(NOTIFICATION_ID);
 		if (fireAt) {
-			await notifications.requestPermission();
 			await notifications.scheduleNotification(buildNotification(fireAt));
 		}
 	}
 
 	function handleCountdownChange(countdown: FocusTimerState, previous: FocusTimerState): void {
 		const now = store.getNow();
+		if (countdown.running && !previous.running) {
+			void enqueueUpdate(notifications.requestPermission);
+		}
 		if (!previous.running || !isFinished(countdown)) {
 			void enqueueUpdate(() => setNotificationTime(getDeadline(countdown)));
 			return checkDeadline();
@@ -72,6 +74,11 @@ export function startCountdownObserver(
 		services.ambientOutput.subscribeToStatus(checkDeadline),
 	];
 	checkDeadline();
+	// A sign-out, or a force-stop on Android, has removed the notification of a running countdown.
+	const initialDeadline = getDeadline(store.getState().focus.countdown);
+	if (initialDeadline) {
+		void enqueueUpdate(() => setNotificationTime(initialDeadline));
+	}
 
 	return () => {
 		clearTimeout(timeout);

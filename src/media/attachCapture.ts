@@ -19,6 +19,7 @@ export async function attachCapture(
 		kind === "photo" ? await services.processPhoto(capture.uri, getFilter(filterId)) : capture.uri;
 	const sizeBytes = await services.files.getSizeBytes(uri);
 	if (sizeBytes > MAX_MEDIA_FILE_BYTES) {
+		services.files.deleteTemporaryFile(uri);
 		throw new FileTooLargeError(
 			`sizeBytes must be at most ${MAX_MEDIA_FILE_BYTES}, received ${sizeBytes}`,
 		);
@@ -33,4 +34,6 @@ export async function attachCapture(
 		durationSec: durationSec === null ? null : Math.round(durationSec),
 		filterId: kind === "video" && filterId !== "original" ? filterId : null,
 	});
+	// A photo's full-size source, with its location data, is still in the cache.
+	services.files.deleteTemporaryFile(capture.uri);
 }

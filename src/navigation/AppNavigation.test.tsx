@@ -8,7 +8,7 @@ import {
 	buildSession,
 	TEST_USER,
 } from "@dev/testing/builders";
-import { pressButton, pressControl, renderApp, typeText } from "@dev/testing/renderApp";
+import { openTab, pressButton, renderApp, typeText } from "@dev/testing/renderApp";
 
 const session = buildDoneSession("2027-02-24", { note: "Slow blues" });
 const records = { hobbies: [buildHobby()], sessions: [session], media: [] };
@@ -48,7 +48,7 @@ test("a link to a deleted session says so", async () => {
 
 test("signing out counts a completion that only the widget holds as not backed up", async () => {
 	const { services } = await renderApp({ hobbies: [buildHobby()] });
-	await pressControl("tab", "Settings");
+	await openTab("Settings");
 	services.widget.recordCompletion(buildSession("2027-03-01").id);
 
 	await pressButton("Sign out");
@@ -58,7 +58,7 @@ test("signing out counts a completion that only the widget holds as not backed u
 
 test("signing out removes the plan from the widget", async () => {
 	const { services } = await renderApp(records);
-	await pressControl("tab", "Settings");
+	await openTab("Settings");
 
 	await pressButton("Sign out");
 

@@ -5,6 +5,7 @@ import {
 	type NavigationContainerRef,
 	useNavigationContainerRef,
 } from "@react-navigation/native";
+import uniqueId from "lodash/uniqueId";
 import { type ReactNode, useEffect, useState } from "react";
 import { useStore } from "zustand";
 import type { Link } from "@/domain/links";
@@ -57,7 +58,7 @@ function openLink(navigation: NavigationContainerRef<StackParams>, link: Link): 
 		case "focus":
 			return navigation.navigate("Tabs", { screen: "Focus" }, { pop: true });
 		case "camera":
-			return navigation.navigate("Camera");
+			return navigation.navigate("Camera", { linkId: uniqueId() });
 		case "session":
 			return navigation.navigate("Record", { sessionId: link.sessionId });
 		case "resetPassword":

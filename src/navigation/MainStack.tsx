@@ -59,7 +59,9 @@ export default function MainStack(): ReactNode {
 					<Stack.Screen name="Backup" component={BackupScreen} />
 				</Stack.Group>
 				<Stack.Group screenOptions={{ presentation: "fullScreenModal" }}>
-					<Stack.Screen name="Camera" component={CameraScreen} />
+					<Stack.Screen name="Camera">
+						{(props) => <CameraScreen key={props.route.params.linkId} {...props} />}
+					</Stack.Screen>
 					<Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
 				</Stack.Group>
 			</Stack.Navigator>

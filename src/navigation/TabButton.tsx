@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { Platform } from "react-native";
 import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
 import AppText from "@/components/AppText";
 import Icon from "@/components/Icon";
@@ -16,6 +17,9 @@ const TAB_ICONS = {
 	Settings: "settings",
 } as const;
 
+/** VoiceOver has no trait for a tab, and would not announce one as a control. */
+export const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
+
 type Props = { name: keyof TabParams; isSelected: boolean; onPress: () => void };
 
 export default function TabButton({ name, isSelected, onPress }: Props): ReactNode {
@@ -28,7 +32,7 @@ export default function TabButton({ name, isSelected, onPress }: Props): ReactNo
 	}));
 
 	return (
-		<Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={styles.tab}>
+		<Touchable role={TAB_ROLE} aria-selected={isSelected} onPress={onPress} style={styles.tab}>
 			<Icon
 				name={`${TAB_ICONS[name]}-outline`}
 				size={24}

@@ -41,6 +41,8 @@ export function createAccount(services: Services, startUserRuntime: StartUserRun
 		authFailure: null,
 	}));
 	const enqueueTransition = createTaskQueue();
+	// Stores with changes that could not be written, kept open for their users' next sign-in.
+	const unwrittenStores = new Map<string, UserStore>();
 
 	function activateStore(store: UserStore): void {
 		const userId = store.getState().user.id;
@@ -59,12 +61,23 @@ export function createAccount(services: Services, startUserRuntime: StartUserRun
 		}
 		account.setState({ userRuntime: null });
 		await userRuntime.stop();
-		const state = userRuntime.store.getState();
-		await userRuntime.store.closeStore();
-		if (shouldErase(state)) {
-			await eraseLocalCopy(services, state.user.id);
+		const { store } = userRuntime;
+		await releaseStore(store, shouldErase(store.getState())).finally(() =>
+			clearSignedInState(services),
+		);
+	}
+
+	async function releaseStore(store: UserStore, shouldErase: boolean): Promise<void> {
+		const userId = store.getState().user.id;
+		if (!shouldErase && !(await store.flushWrites())) {
+			unwrittenStores.set(userId, store);
+			return;
 		}
-		await clearSignedInState(services);
+		unwrittenStores.delete(userId);
+		await store.closeStore();
+		if (shouldErase) {
+			await eraseLocalCopy(services, userId);
+		}
 	}
 
 	function endSession(authFailure: AuthFailure): Promise<void> {
@@ -82,7 +95,8 @@ export function createAccount(services: Services, startUserRuntime: StartUserRun
 		await closeActiveStore(
 			(state) => state.user.id !== response.user.id && !selectHasUnsyncedData(state),
 		);
-		const store = await openUserStore(response.user, services);
+		const store =
+			unwrittenStores.get(response.user.id) ?? (await openUserStore(response.user, services));
 		if (!isNewAccount && store.getState().hobbies.length === 0) {
 			updateSyncCheckpoint(store, { isAwaitingDownload: true });
 		}

@@ -3,6 +3,7 @@ import { type AmbientPlayer, createAmbientPlayer } from "@/audio/createAmbientPl
 import { getText } from "@/i18n/getText";
 import type { Services } from "@/services/services";
 import { createPreferenceStore, type Preferences } from "@/settings/preferenceStore";
+import { reconcilePlan } from "@/store/actions/reconcilePlan";
 import { type Account, createAccount } from "./createAccount";
 import { createLinkStore, type LinkStore } from "./linkStore";
 import { reloadOnTimeZoneChange } from "./reloadOnTimeZoneChange";
@@ -34,6 +35,14 @@ export function createRuntime(services: Services): Runtime {
 			services.setAppearance(appearance);
 		}
 	});
+	// A link arrives before the foreground event, and its screen must start from the current date.
+	const links = createLinkStore(services);
+	links.subscribe(() => {
+		const { userRuntime } = account.getState();
+		if (userRuntime) {
+			reconcilePlan(userRuntime.store);
+		}
+	});
 	// A toast can name a hobby and act on its user's store.
 	account.subscribe(toasts.dismissToast);
 	reloadOnTimeZoneChange(
@@ -48,6 +57,6 @@ export function createRuntime(services: Services): Runtime {
 		preferences,
 		ambientPlayer,
 		toasts,
-		links: createLinkStore(services),
+		links,
 	};
 }

@@ -7,6 +7,7 @@ import { removeAccount } from "./storedAccount";
 /** Erases every record and file of `userId` from this phone. */
 export async function eraseLocalCopy(services: Services, userId: string): Promise<void> {
 	services.files.deleteDirectory(getMediaDirectory(userId));
+	services.files.clearTemporaryFiles();
 	await eraseUserData(services.storage, userId);
 }
 

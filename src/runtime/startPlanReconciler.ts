@@ -1,10 +1,13 @@
 import { addDays } from "date-fns/addDays";
 import { startOfDay } from "date-fns/startOfDay";
+import debounce from "lodash/debounce";
 import type { Lifecycle, Unsubscribe } from "@/services/system";
 import { reconcilePlan } from "@/store/actions/reconcilePlan";
 import type { UserStore } from "@/store/userStore";
 
-/** Reconciles the plan now, at each midnight and on each return to the foreground. */
+const EDIT_DELAY_MS = 500;
+
+/** Reconciles the plan now, at each midnight, on each return to the foreground and after edits. */
 export function startPlanReconciler(store: UserStore, lifecycle: Lifecycle): Unsubscribe {
 	let timeout: ReturnType<typeof setTimeout> | undefined;
 
@@ -19,9 +22,19 @@ export function startPlanReconciler(store: UserStore, lifecycle: Lifecycle): Uns
 	}
 
 	reconcileAndSchedule();
-	const unsubscribe = lifecycle.subscribeToForeground(reconcileAndSchedule);
+	// An edited session counts toward its hobby's weekly count, which can make another one surplus.
+	const reconcileAfterEdits = debounce(() => reconcilePlan(store), EDIT_DELAY_MS);
+	const subscriptions = [
+		lifecycle.subscribeToForeground(reconcileAndSchedule),
+		store.subscribe((state, previous) => {
+			if (state.sessions !== previous.sessions) {
+				reconcileAfterEdits();
+			}
+		}),
+	];
 	return () => {
 		clearTimeout(timeout);
-		unsubscribe();
+		reconcileAfterEdits.cancel();
+		subscriptions.forEach((unsubscribe) => unsubscribe());
 	};
 }

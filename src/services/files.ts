@@ -18,6 +18,10 @@ export type FileService = {
 	importFile: (sourceUri: string, path: string) => Promise<void>;
 	deleteFile: (path: string) => void;
 	deleteDirectory: (directoryPath: string) => void;
+	/** Ignores a `uri` outside the app's cache, which can be the user's own library file. */
+	deleteTemporaryFile: (uri: string) => void;
+	/** Deletes whatever captures, picks, uploads and exports have left in the cache. */
+	clearTemporaryFiles: () => void;
 	/** Streams a file as the multipart part `file`. Resolves for any HTTP status. */
 	uploadFile: (request: UploadRequest) => Promise<UploadResult>;
 	/** A file appears at `path` only when it is complete. */

@@ -14,6 +14,7 @@ export type Unsubscribe = () => void;
 
 export type Lifecycle = {
 	subscribeToForeground: (listener: () => void) => Unsubscribe;
+	isInForeground: () => boolean;
 	getTimeZone: () => string | null;
 	reloadApp: () => Promise<void>;
 	openSystemSettings: () => Promise<void>;
@@ -46,6 +47,6 @@ export type SystemServices = {
 	/** Sets the color scheme of system dialogs and pickers. */
 	setAppearance: (appearance: "system" | "light" | "dark") => void;
 	/** Calls `listener` with the URL that launched the app, if any, and with each later one. */
-	subscribeToUrls: (listener: (url: string) => void) => Unsubscribe;
+	subscribeToUrls: (listener: (url: string) => void) => void;
 	DateTimeField: ComponentType<DateTimeFieldProps>;
 };

@@ -1,15 +1,16 @@
 import type { ChangesResponse } from "@whittle/contract/api";
 import { isLive } from "@/domain/records";
 import { hasErrorCode } from "@/services/api/ApiError";
+import { commitChanges } from "@/store/actions/recordChanges";
 import {
 	adoptServerRecords,
-	discardStaleSessions,
 	requeueAllRecords,
 	updateSyncCheckpoint,
 } from "@/store/actions/syncActions";
 import { selectPendingRecords } from "@/store/selectors/syncSelectors";
 import { markSynced } from "@/store/storedRecords";
 import type { UserStore } from "@/store/userStore";
+import { discardLocalStaleSessions, listRemoteStaleTombstones } from "./staleSessions";
 import type { SyncContext } from "./syncContext";
 
 /** Downloads and applies every change after the stored cursor. */
@@ -17,11 +18,7 @@ export async function pullChanges(context: SyncContext): Promise<void> {
 	let page: ChangesResponse;
 	do {
 		page = await fetchNextPage(context);
-		// Stale sessions are recognizable only until the newer schedule is stored.
-		discardStaleSessions(context.store, page.hobbies);
-		if (page.hobbies.length > 0) {
-			await context.store.flushWrites();
-		}
+		await discardLocalStaleSessions(context.store, page.hobbies);
 		applyPage(context.store, page);
 	} while (page.hasMore);
 }
@@ -59,6 +56,9 @@ function applyPage(store: UserStore, page: ChangesResponse): void {
 		hobbies: page.hobbies.filter((hobby) => !editedIds.has(hobby.id) || !isLive(hobby)),
 		media: page.media.filter((record) => !editedIds.has(record.id) || !isLive(record)),
 		sessions: page.sessions.filter((session) => !editedIds.has(session.id)),
+	});
+	commitChanges(store, {
+		sessions: listRemoteStaleTombstones(state, page.sessions, store.getNow()),
 	});
 	updateSyncCheckpoint(store, { cursor: page.cursor });
 }

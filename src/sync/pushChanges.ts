@@ -4,11 +4,7 @@ import type { Collection, RecordsByCollection } from "@/services/account";
 import { isRefusal } from "@/services/api/ApiError";
 import { reconcilePlan } from "@/store/actions/reconcilePlan";
 import { upsertRecords } from "@/store/actions/recordChanges";
-import {
-	adoptServerRecords,
-	discardStaleSessions,
-	type ServerRecords,
-} from "@/store/actions/syncActions";
+import { adoptServerRecords, type ServerRecords } from "@/store/actions/syncActions";
 import {
 	isQueued,
 	selectQueuedRecords,
@@ -17,6 +13,7 @@ import {
 import { markSynced } from "@/store/storedRecords";
 import { findRecord } from "@/store/tables/shards";
 import type { UserState } from "@/store/userStore";
+import { discardLocalStaleSessions } from "./staleSessions";
 import type { SyncContext } from "./syncContext";
 
 const CONCURRENT_REQUEST_COUNT = 6;
@@ -78,10 +75,7 @@ async function pushRecord(
 		const merged: ServerRecords = {
 			[collection]: [await sendAuthorized((token) => api.pushRecord(token, collection, body))],
 		};
-		if (merged.hobbies) {
-			discardStaleSessions(store, merged.hobbies);
-			await store.flushWrites();
-		}
+		await discardLocalStaleSessions(store, merged.hobbies ?? []);
 		if (isUnchanged()) {
 			adoptServerRecords(store, merged);
 		}

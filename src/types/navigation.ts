@@ -22,7 +22,8 @@ export type StackParams = {
 	Tabs: NavigatorScreenParams<TabParams> | undefined;
 	HobbyEditor: { hobbyId: string } | undefined;
 	Record: { sessionId: string; isLengthRequired?: boolean };
-	Camera: { sessionId: string } | undefined;
+	/** A new `linkId` remounts a camera that is still open, so that it chooses its session again. */
+	Camera: { sessionId?: string; linkId?: string };
 	VoiceMemo: { sessionId: string };
 	MediaViewer: { mediaId: string; sessionId: string; hobbyId?: string };
 	HobbyDetail: { hobbyId: string; month?: CalendarMonth };

@@ -1,7 +1,5 @@
-import type { Unsubscribe } from "@/services/system";
-
 /** Reads links from the page's fragment, as in http://localhost:8082/#whittle://camera. */
-export function subscribeToHashUrls(listener: (url: string) => void): Unsubscribe {
+export function subscribeToHashUrls(listener: (url: string) => void): void {
 	function handleHashChange(): void {
 		listener(window.location.hash.slice(1));
 		window.history.replaceState(null, "", window.location.pathname);
@@ -9,5 +7,4 @@ export function subscribeToHashUrls(listener: (url: string) => void): Unsubscrib
 
 	handleHashChange();
 	window.addEventListener("hashchange", handleHashChange);
-	return () => window.removeEventListener("hashchange", handleHashChange);
 }

@@ -32,13 +32,15 @@ function mergeCompletion(latest: Session, earliest: Session): Completion {
 	const status =
 		winner.status === "done" || latest.status === "done" ? winner.status : latest.status;
 
-	const keepsLoserDuration = loser.status === "done" && isMeasured(loser) && !isMeasured(winner);
-	const { durationSec, durationSource } = keepsLoserDuration ? loser : winner;
+	const {
+		durationSec,
+		durationSource,
+		practiceDate: durationDate,
+	} = isMeasured(loser) && !isMeasured(winner) ? loser : winner;
 
 	// Starting the stopwatch sets practiceDate and leaves completionUpdatedAt equal in both versions.
-	const keepsLoserDate =
-		keepsLoserDuration || winner.completionUpdatedAt === loser.completionUpdatedAt;
-	const practiceDate = winner.practiceDate ?? (keepsLoserDate ? loser.practiceDate : null);
+	const isTied = winner.completionUpdatedAt === loser.completionUpdatedAt;
+	const practiceDate = durationDate ?? winner.practiceDate ?? (isTied ? loser.practiceDate : null);
 
 	const { completedAt, completionUpdatedAt } = winner;
 	return { status, completedAt, practiceDate, durationSec, durationSource, completionUpdatedAt };

@@ -1,15 +1,17 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { FIXED_COLORS } from "@/theme/colors";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import Notices from "../Notices";
 import SheetHeader, { type SheetHeaderProps } from "./SheetHeader";
+import SheetScrollView from "./SheetScrollView";
 import { useSheetDrag } from "./useSheetDrag";
 
 type Props = Omit<SheetHeaderProps, "onClose"> & { footer?: ReactNode; children?: ReactNode };
@@ -20,15 +22,9 @@ type Props = Omit<SheetHeaderProps, "onClose"> & { footer?: ReactNode; children?
  */
 export default function Sheet({ footer, children, ...headerProps }: Props): ReactNode {
 	const styles = useStyles();
-	const navigation = useNavigation();
+	const handleClose = useCloseScreen();
 	const isFocused = useIsFocused();
 	const insets = useSafeAreaInsets();
-
-	function handleClose(): void {
-		if (navigation.isFocused()) {
-			navigation.goBack();
-		}
-	}
 
 	const { dragGesture, panelStyle } = useSheetDrag(handleClose);
 
@@ -56,13 +52,7 @@ export default function Sheet({ footer, children, ...headerProps }: Props): Reac
 						<SheetHeader {...headerProps} onClose={handleClose} />
 					</View>
 				</GestureDetector>
-				<ScrollView
-					keyboardShouldPersistTaps="handled"
-					alwaysBounceVertical={false}
-					contentContainerStyle={styles.content}
-				>
-					{children}
-				</ScrollView>
+				<SheetScrollView contentStyle={styles.content}>{children}</SheetScrollView>
 				<View style={styles.content}>
 					<Notices />
 					{footer}

@@ -7,6 +7,12 @@ import { assignWeekdays } from "./assignWeekdays";
 
 const PLANNING_FIELDS = ["scheduleMode", "weekdays", "perWeek", "archived", "deletedAt"] as const;
 
+/**
+ * Makes an automatic move supersede only the version that it was made on. Any edit that the user
+ * made on another phone since then is newer, and wins.
+ */
+const AUTOMATIC_EDIT_TIME = new Date(0);
+
 type Input = { hobbies: readonly Hobby[]; changedHobby: Hobby; today: CalendarDate; now: Date };
 
 export type HobbyChange = { hobby: Hobby; movedHobbies: Hobby[] };
@@ -26,21 +32,27 @@ export function applyHobbyChange({ hobbies, changedHobby, today, now }: Input): 
 	const getWeekdays = (hobby: Hobby): Hobby["weekdays"] =>
 		weekdaysByHobbyId[hobby.id] ?? hobby.weekdays;
 
-	function startSchedule(hobby: Hobby, scheduleStartDate: CalendarDate): Hobby {
-		const scheduleUpdatedAt = getNextTimestamp(hobby.scheduleUpdatedAt, now);
+	function startSchedule(hobby: Hobby, scheduleStartDate: CalendarDate, editTime: Date): Hobby {
+		const scheduleUpdatedAt = getNextTimestamp(hobby.scheduleUpdatedAt, editTime);
 		return updateRecord(
 			hobby,
 			{ weekdays: getWeekdays(hobby), scheduleStartDate, scheduleUpdatedAt },
-			now,
+			editTime,
 		);
 	}
 
 	// A moved hobby keeps its current week, unless its own schedule only started today.
 	const nextMonday = getWeekStartDate(addWeeks(today, 1));
 	return {
-		hobby: startSchedule(changedHobby, today),
+		hobby: startSchedule(changedHobby, today, now),
 		movedHobbies: otherHobbies
 			.filter((hobby) => !isEqual(getWeekdays(hobby), hobby.weekdays))
-			.map((hobby) => startSchedule(hobby, hobby.scheduleStartDate === today ? today : nextMonday)),
+			.map((hobby) =>
+				startSchedule(
+					hobby,
+					hobby.scheduleStartDate === today ? today : nextMonday,
+					AUTOMATIC_EDIT_TIME,
+				),
+			),
 	};
 }

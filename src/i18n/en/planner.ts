@@ -50,7 +50,7 @@ export const planner = {
 		newTitle: "New hobby",
 		editTitle: "Edit hobby",
 		name: "Name",
-		namePlaceholder: "Guitar, sketching, pottery…",
+		namePlaceholder: "Such as Guitar",
 		nameMissing: "Give your hobby a name.",
 		nameInvalid: "Use up to %{max} characters.",
 		color: "Colour",

@@ -8,7 +8,7 @@ export const recording = {
 	},
 	record: {
 		typeHint: "Tap the time to type it",
-		runningHint: "Keeps running when you leave",
+		runningHint: "Runs while you're away",
 		length: "Minutes, or h:mm",
 		lengthPlaceholder: "45 or 1:30",
 		lengthInvalid: "Type minutes or h:mm, from 1 min to 12 h.",

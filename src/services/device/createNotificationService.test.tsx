@@ -5,7 +5,7 @@ import { buildSessionUrl } from "@/domain/links";
 import { buildHobby, buildSession } from "@dev/testing/builders";
 import { createTestServices } from "@dev/testing/createTestServices";
 import { getSession } from "@dev/testing/openTestStore";
-import { pressButton, pressControl, renderApp, typeText } from "@dev/testing/renderApp";
+import { openTab, pressButton, pressControl, renderApp, typeText } from "@dev/testing/renderApp";
 import { setTimeZone } from "@dev/testing/setTimeZone";
 import { createNotificationService } from "./createNotificationService";
 
@@ -75,7 +75,7 @@ test("Settings shows a banner when permission is denied", async () => {
 	system.status = "denied";
 	await renderWithAdapter({});
 
-	await pressControl("tab", "Settings");
+	await openTab("Settings");
 
 	expect(screen.getByRole("alert")).toHaveTextContent(/^Notifications are off/);
 });
@@ -127,7 +127,7 @@ test("in the foreground a reminder is a quiet banner of the app that names the h
 
 test("signing out cancels every reminder", async () => {
 	await renderWithAdapter({});
-	await pressControl("tab", "Settings");
+	await openTab("Settings");
 
 	await pressButton("Sign out");
 

@@ -15,7 +15,12 @@ import type { Unsubscribe } from "../system";
 const KINDS = ["reminder", "countdown"] as const;
 
 export function createNotificationService(): NotificationService {
-	const registerKinds = once(() => Promise.all(KINDS.map(registerKind)));
+	// One at a time, because on iOS a concurrent registration overwrites the other category.
+	const registerKinds = once(async () => {
+		for (const kind of KINDS) {
+			await registerKind(kind);
+		}
+	});
 
 	// The app draws its own quiet banner for a reminder, because Android shows none without sound.
 	Notifications.setNotificationHandler({

@@ -12,6 +12,7 @@ export const lifecycle: Lifecycle = {
 		});
 		return () => subscription.remove();
 	},
+	isInForeground: () => AppState.currentState === "active",
 	getTimeZone: () => getCalendars()[0].timeZone,
 	reloadApp: () => reloadAppAsync(),
 	openSystemSettings: () => Linking.openSettings(),

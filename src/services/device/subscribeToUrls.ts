@@ -1,16 +1,17 @@
 import { addEventListener, clearInitialURL, getLinkingURL } from "expo-linking";
-import type { Unsubscribe } from "../system";
+import { lifecycle } from "./lifecycle";
 
-export function subscribeToUrls(listener: (url: string) => void): Unsubscribe {
+export function subscribeToUrls(listener: (url: string) => void): void {
 	function handleUrl(url: string | null): void {
 		if (url !== null) {
-			// The native module outlives a reload of the app, which would otherwise open the URL again.
+			// The native module keeps the latest URL, which would otherwise be opened again.
 			clearInitialURL();
 			listener(url);
 		}
 	}
 
 	handleUrl(getLinkingURL());
-	const subscription = addEventListener("url", ({ url }) => handleUrl(url));
-	return () => subscription.remove();
+	addEventListener("url", ({ url }) => handleUrl(url));
+	// Android sends no event for the link that opens an app which a widget task already started.
+	lifecycle.subscribeToForeground(() => handleUrl(getLinkingURL()));
 }

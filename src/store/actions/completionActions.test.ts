@@ -1,5 +1,5 @@
 import { buildDoneSession, buildHobby, buildSession } from "@dev/testing/builders";
-import { getSession, openTestStore } from "@dev/testing/openTestStore";
+import { getSession, openTestStore, saveNamedHobby } from "@dev/testing/openTestStore";
 import { completeSession, reopenSession } from "./completionActions";
 
 const MONDAY = "2027-03-01";
@@ -35,6 +35,15 @@ test("completing a done session changes nothing", async () => {
 	completeSession(store, SESSION_ID);
 
 	expect(store.getState()).toBe(state);
+});
+
+test("completing a session that the planner deleted restores it", async () => {
+	const store = await openTestStore("2027-03-01T10:00", { hobbies });
+	saveNamedHobby(store, "Guitar", { weekdays: [2] });
+
+	completeSession(store, SESSION_ID);
+
+	expect(getSession(store, MONDAY).status).toBe("done");
 });
 
 test("reopening and completing again restores a measured duration", async () => {

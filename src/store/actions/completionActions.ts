@@ -1,17 +1,21 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
+import type { Session } from "@whittle/contract/records";
 import omit from "lodash/omit";
+import { isLive } from "@/domain/records";
 import {
 	applyCompletionEdit,
 	markSessionDone,
 	markSessionReopened,
 } from "@/domain/timing/completion";
+import { selectHobby } from "../selectors/hobbySelectors";
 import { selectSession, selectTimer, selectUsualLengthSec } from "../selectors/sessionSelectors";
-import type { UserStore } from "../userStore";
+import { findRecord } from "../tables/shards";
+import type { UserState, UserStore } from "../userStore";
 import { commitChanges } from "./recordChanges";
 
 /**
  * Marks a session done with its stopwatch time, or else its hobby's usual length, and removes its
- * timer. A done, deleted or unknown `sessionId` changes nothing.
+ * timer. A `sessionId` that is done, unknown or deleted by the user changes nothing.
  */
 export function completeSession(
 	store: UserStore,
@@ -19,7 +23,7 @@ export function completeSession(
 	completedAt: Date = store.getNow(),
 ): void {
 	const state = store.getState();
-	const session = selectSession(state, sessionId);
+	const session = selectCompletableSession(state, sessionId);
 	if (!session || session.status === "done") {
 		return;
 	}
@@ -31,6 +35,17 @@ export function completeSession(
 		now: store.getNow(),
 	});
 	commitChanges(store, { sessions: [doneSession], timers: omit(state.timers, sessionId) });
+}
+
+/** A stale widget can complete a session that the planner has deleted since, which restores it. */
+function selectCompletableSession(state: UserState, sessionId: string): Session | undefined {
+	const session = findRecord(state.sessions.byShard, sessionId);
+	if (!session || isLive(session)) {
+		return session;
+	}
+	return !session.isUserEdited && selectHobby(state, session.hobbyId)
+		? { ...session, deletedAt: null }
+		: undefined;
 }
 
 /** Corrects the date of a done session. A `practiceDate` after today changes nothing. */

@@ -19,12 +19,11 @@ export function storeComputedSession(store: UserStore, session: Session): void {
 	}
 }
 
+/** A `plannedDate` that is taken or outside the move range changes nothing. */
 export function moveSession(store: UserStore, session: Session, plannedDate: CalendarDate): void {
 	const latestSession = getLatestVersion(store, session);
 	if (!selectMoveDates(store.getState(), latestSession).includes(plannedDate)) {
-		throw new RangeError(
-			`plannedDate must be a free date in the move range, received ${plannedDate}`,
-		);
+		return;
 	}
 	commitChanges(store, {
 		sessions: [applyUserEdit(latestSession, { plannedDate }, store.getNow())],

@@ -1,5 +1,5 @@
 import type { Hobby, Media, Session } from "@whittle/contract/records";
-import { createTombstone, isLive, isMissedSession } from "@/domain/records";
+import { isLive } from "@/domain/records";
 import { listRecords } from "@/utils/recordIndex";
 import { selectPendingRecords } from "../selectors/syncSelectors";
 import { markPending, markSynced, type StoredMedia } from "../storedRecords";
@@ -21,30 +21,6 @@ export function adoptServerRecords(
 			media: media?.map((record) => toStoredMedia(state, record)),
 		}),
 	);
-}
-
-/**
- * Deletes the past sessions that this phone generated from a schedule that `serverHobbies` have
- * superseded. They were never really planned, and would break the streak.
- */
-export function discardStaleSessions(store: UserStore, serverHobbies: readonly Hobby[]): void {
-	const state = store.getState();
-	const rescheduledHobbyIds = serverHobbies
-		.filter((hobby) =>
-			state.hobbies.some(
-				({ id, scheduleUpdatedAt }) =>
-					id === hobby.id && scheduleUpdatedAt < hobby.scheduleUpdatedAt,
-			),
-		)
-		.map((hobby) => hobby.id);
-	const sessions = selectPendingRecords(state)
-		.sessions.filter((session) => rescheduledHobbyIds.includes(session.hobbyId))
-		.filter(
-			(session) =>
-				isLive(session) && !session.isUserEdited && isMissedSession(session, state.today),
-		)
-		.map((session) => createTombstone(session, store.getNow()));
-	commitChanges(store, { sessions });
 }
 
 export function requeueRefusedRecords(store: UserStore): void {

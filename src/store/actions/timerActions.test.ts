@@ -107,6 +107,21 @@ test("the stopwatch time becomes the duration of a session that another phone co
 	});
 });
 
+test("a stopwatch left running ends when another phone completed its session", async () => {
+	const store = await openSundayStore("10:00");
+	startStopwatch(store, SESSION_ID);
+	store.setNow(`${SUNDAY}T21:00`);
+	adoptServerRecords(store, {
+		sessions: [
+			buildDoneSession(SUNDAY, { completedAt: new Date(`${SUNDAY}T10:40`).toISOString() }),
+		],
+	});
+
+	removeObsoleteTimers(store);
+
+	expect(getSession(store, SUNDAY).durationSec).toBe(2400);
+});
+
 test("any series of runs and pauses adds up to the sum of the runs", () => {
 	const intervalsArbitrary = fc.array(
 		fc.record({ runMs: fc.nat(600_000), pauseMs: fc.nat(600_000) }),

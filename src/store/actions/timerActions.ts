@@ -1,3 +1,4 @@
+import type { Instant } from "@whittle/contract/primitives";
 import mapValues from "lodash/mapValues";
 import omit from "lodash/omit";
 import { toCalendarDate } from "@/domain/calendar/calendarDate";
@@ -64,7 +65,10 @@ export function removeObsoleteTimers(store: UserStore): void {
 	for (const timer of Object.values(store.getState().timers)) {
 		const session = selectSession(store.getState(), timer.sessionId);
 		if (!session || session.status === "done") {
-			const duration = getMeasuredDuration(timer, now);
+			const duration = getMeasuredDuration(
+				timer,
+				getStopTime(timer, session?.completedAt ?? null, now),
+			);
 			commitChanges(store, {
 				sessions:
 					session && duration && !isMeasuredSession(session)
@@ -74,6 +78,11 @@ export function removeObsoleteTimers(store: UserStore): void {
 			});
 		}
 	}
+}
+
+/** A stopwatch that was running when its session was completed ends at that completion. */
+function getStopTime({ startedAt }: TimerState, completedAt: Instant | null, now: Date): Date {
+	return startedAt && completedAt && completedAt > startedAt ? new Date(completedAt) : now;
 }
 
 /** A done session has no timer: the change corrects its duration, and a result of 0 is ignored. */

@@ -31,12 +31,12 @@ export function createAmbientOutput(): AmbientOutput {
 			player.replace(TRACK_ASSETS[trackId]);
 			player.loop = true;
 			player.volume = volume;
+			player.play();
 			player.setActiveForLockScreen(
 				true,
 				{ title, artist: getText("common.appName") },
 				{ isLiveStream: true },
 			);
-			player.play();
 		},
 		stopPlayback() {
 			player?.pause();

@@ -1,4 +1,5 @@
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from "expo-audio";
+import attempt from "lodash/attempt";
 import { useEffect } from "react";
 import type { Playback } from "../../media";
 import { PLAYBACK_MODE } from "./audioModes";
@@ -23,7 +24,8 @@ export function useAudioPlayback(uri: string): Playback {
 		isPlaying: playing,
 		positionSec: currentTime,
 		durationSec: duration,
-		togglePlayback: () => (playing ? player.pause() : player.play()),
+		// During a call, play throws on iOS and the memo stays paused.
+		togglePlayback: () => (playing ? player.pause() : attempt(() => player.play())),
 		seekTo: (positionSec) => void player.seekTo(positionSec),
 	};
 }

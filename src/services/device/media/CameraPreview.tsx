@@ -11,6 +11,9 @@ const RECORDING_OPTIONS = {
 	maxFileSize: Math.floor(MAX_MEDIA_FILE_BYTES * 0.95),
 };
 
+/** A recording starts asynchronously, and a stop before its first frame is lost or fails it. */
+const MIN_RECORDING_MS = 1000;
+
 export default function CameraPreview({
 	ref,
 	mode,
@@ -20,13 +23,22 @@ export default function CameraPreview({
 	onError,
 }: CameraPreviewProps): ReactNode {
 	const cameraRef = useRef<CameraView>(null);
+	const earliestStopMs = useRef(0);
 	// An automatic screen lock would end a recording.
 	useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
 	useImperativeHandle(ref, () => ({
 		takePhoto: async () => getCaptureUri(await cameraRef.current?.takePictureAsync()),
-		recordVideo: async () => getCaptureUri(await cameraRef.current?.recordAsync(RECORDING_OPTIONS)),
-		stopRecording: () => cameraRef.current?.stopRecording(),
+		async recordVideo() {
+			earliestStopMs.current = Date.now() + MIN_RECORDING_MS;
+			return getCaptureUri(await cameraRef.current?.recordAsync(RECORDING_OPTIONS));
+		},
+		stopRecording() {
+			setTimeout(
+				() => cameraRef.current?.stopRecording(),
+				Math.max(0, earliestStopMs.current - Date.now()),
+			);
+		},
 	}));
 
 	return (

@@ -2,6 +2,19 @@ import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths, UploadType } from "expo-file-system";
 import type { FileService } from "../../files";
 
+export const EXPORT_DIRECTORY_NAME = "Exports";
+
+/** The cache directories in which this app and its Expo modules write a user's content. */
+const TEMPORARY_DIRECTORY_NAMES = [
+	EXPORT_DIRECTORY_NAME,
+	"Camera",
+	"ImagePicker",
+	"ImageManipulator",
+	"Audio",
+	"ExpoAudio",
+	"uploads",
+];
+
 function getFile(path: string): File {
 	return new File(Paths.document, path);
 }
@@ -32,6 +45,13 @@ export const fileService: FileService = {
 	importFile,
 	deleteFile: (path) => deleteIfPresent(getFile(path)),
 	deleteDirectory: (directoryPath) => deleteIfPresent(new Directory(Paths.document, directoryPath)),
+	deleteTemporaryFile(uri) {
+		if (uri.startsWith(Paths.cache.uri)) {
+			deleteIfPresent(new File(uri));
+		}
+	},
+	clearTemporaryFiles: () =>
+		TEMPORARY_DIRECTORY_NAMES.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name))),
 	// axios would buffer the whole file in memory on iOS.
 	uploadFile: ({ url, headers, path, fields, signal }) =>
 		getFile(path).upload(url, {

@@ -6,6 +6,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import EmptyState from "@/components/EmptyState";
 import IconSlider from "@/components/IconSlider";
 import FilteredView from "@/components/media/FilteredView";
+import FittedFrame from "@/components/media/FittedFrame";
 import { FILTERS } from "@/domain/media/filters";
 import { useServices } from "@/hooks/useRuntime";
 import { getText } from "@/i18n/getText";
@@ -17,6 +18,9 @@ import ViewfinderOverlay from "./ViewfinderOverlay";
 
 /** The zoom that is added when the distance between the fingers doubles. */
 const ZOOM_PER_DOUBLING = 0.25;
+
+/** The preview has the shape of the capture, so that it crops nothing that will be saved. */
+const ASPECT_RATIOS = { photo: 3 / 4, video: 9 / 16 };
 
 type Props = CameraPartProps & {
 	cameraRef: Ref<CameraHandle>;
@@ -62,19 +66,21 @@ export default function Viewfinder({
 		<>
 			<GestureDetector gesture={pinchGesture}>
 				<View collapsable={false} style={StyleSheet.absoluteFill}>
-					<FilteredView filter={FILTERS[filterId]} style={StyleSheet.absoluteFill}>
-						{isActive && (
-							<CameraPreview
-								ref={cameraRef}
-								mode={mode}
-								facing={facing}
-								zoom={zoom}
-								onReady={() => onReadyChange(true)}
-								onError={() => setHasFailed(true)}
-							/>
-						)}
-					</FilteredView>
-					<ViewfinderOverlay hasGrid={hasGrid} shutter={shutter} />
+					<FittedFrame aspectRatio={ASPECT_RATIOS[mode]}>
+						<FilteredView filter={FILTERS[filterId]} style={StyleSheet.absoluteFill}>
+							{isActive && (
+								<CameraPreview
+									ref={cameraRef}
+									mode={mode}
+									facing={facing}
+									zoom={zoom}
+									onReady={() => onReadyChange(true)}
+									onError={() => setHasFailed(true)}
+								/>
+							)}
+						</FilteredView>
+						<ViewfinderOverlay hasGrid={hasGrid} shutter={shutter} />
+					</FittedFrame>
 				</View>
 			</GestureDetector>
 			<View style={styles.zoom}>
@@ -93,9 +99,9 @@ export default function Viewfinder({
 const styles = StyleSheet.create({
 	zoom: {
 		position: "absolute",
-		bottom: SPACING.md,
-		left: "16%",
-		right: "16%",
+		bottom: SPACING.lg,
+		left: "20%",
+		right: "20%",
 		paddingHorizontal: SPACING.xs,
 		borderRadius: RADIUS.full,
 		backgroundColor: FIXED_COLORS.scrim,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Icon from "@/components/Icon";
 import ClockText from "@/components/timer/ClockText";
 import ElapsedClock from "@/components/timer/ElapsedClock";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { FIXED_COLORS } from "@/theme/colors";
 import { RADIUS, ROW_GAP, SPACING } from "@/theme/metrics";
 import type { Shutter } from "../hooks/useShutter";
@@ -13,6 +14,7 @@ type Props = { hasGrid: boolean; shutter: Shutter };
 
 export default function ViewfinderOverlay({ hasGrid, shutter }: Props): ReactNode {
 	const { countdownSec, recordingTimer } = shutter;
+	useAnnouncement(countdownSec === null ? null : String(countdownSec));
 	return (
 		<View style={styles.overlay}>
 			{hasGrid && (
@@ -22,7 +24,7 @@ export default function ViewfinderOverlay({ hasGrid, shutter }: Props): ReactNod
 				</View>
 			)}
 			{countdownSec !== null && (
-				<View aria-live="assertive" style={styles.countdown}>
+				<View style={styles.countdown}>
 					<ClockText text={String(countdownSec)} fontSize={72} />
 				</View>
 			)}

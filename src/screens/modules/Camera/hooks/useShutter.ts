@@ -25,7 +25,7 @@ export function useShutter(
 	{ mode, filterId, selfTimerSec }: CameraSettings,
 	resolveSessionId: () => string,
 ): Shutter {
-	const { getNow } = useServices();
+	const { getNow, lifecycle } = useServices();
 	const attachCaptures = useAttachCapture();
 	const [recordingTimer, setRecordingTimer] = useState<Timer | null>(null);
 	const [isCapturing, setIsCapturing] = useState(false);
@@ -43,7 +43,8 @@ export function useShutter(
 
 	function startCapture(): void {
 		const camera = cameraRef.current;
-		if (camera) {
+		// On iOS the self-timer keeps counting in the background, where the camera is stopped.
+		if (camera && lifecycle.isInForeground()) {
 			setIsCapturing(true);
 			activeCapture.current = attachCaptures(async () => [
 				{ capture: await captureMedia(camera), filterId, sessionId: resolveSessionId() },

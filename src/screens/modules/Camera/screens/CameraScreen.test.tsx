@@ -122,6 +122,15 @@ describe("the self-timer", () => {
 		expect(listMedia(store)).toHaveLength(1);
 	});
 
+	test("takes no photo once the app is in the background", async () => {
+		const { store, services } = await startSelfTimer();
+		jest.spyOn(services.lifecycle, "isInForeground").mockReturnValue(false);
+
+		await advanceSeconds(1);
+
+		expect(listMedia(store)).toEqual([]);
+	});
+
 	test("can be cancelled", async () => {
 		const { store } = await startSelfTimer();
 
@@ -155,6 +164,17 @@ describe("from the widget, on a cold start", () => {
 		await pressButton("Take photo");
 
 		expect(listMedia(store)).toMatchObject([{ sessionId: SESSION_ID }]);
+	});
+
+	test("a camera left open since Monday attaches to Wednesday's session on Wednesday", async () => {
+		const { store, services } = await renderApp({ hobbies, launchUrl: CAMERA_URL });
+		jest.setSystemTime(new Date("2027-03-03T10:00"));
+		await act(async () => services.openUrl(CAMERA_URL));
+		await act(async () => services.lifecycle.enterForeground());
+
+		await pressButton("Take photo");
+
+		expect(listMedia(store)).toMatchObject([{ sessionId: buildSession("2027-03-03").id }]);
 	});
 
 	test("photos attach to one new session of the hobby that the user picks", async () => {

@@ -12,7 +12,7 @@ import TargetPicker, { type CaptureTarget } from "../components/TargetPicker";
 
 /** Without a `sessionId`, as from the widget, the user can choose what the captures attach to. */
 export default function CameraScreen({ route }: ScreenProps<"Camera">): ReactNode {
-	const fixedSessionId = route.params?.sessionId;
+	const fixedSessionId = route.params.sessionId;
 	const store = useUserStore();
 	const [target, setTarget] = useState(() => selectInitialTarget(store.getState(), fixedSessionId));
 	const hobby = useUserState((state) => target && selectHobby(state, target.hobbyId));

@@ -1,5 +1,6 @@
+import clamp from "lodash/clamp";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 import AppText from "@/components/AppText";
 import ClockText from "@/components/timer/ClockText";
@@ -12,6 +13,8 @@ import { getText } from "@/i18n/getText";
 import { useTheme } from "@/theme/ThemeContext";
 
 const SIZE = 256;
+/** In a shorter window the ring shrinks, so that the sound tiles stay in view. */
+const FULL_SIZE_WINDOW_HEIGHT = 840;
 const STROKE_WIDTH = 12;
 const CIRCLE = {
 	cx: SIZE / 2,
@@ -27,14 +30,15 @@ type Props = { timer: FocusTimerState };
 export default function FocusRing({ timer }: Props): ReactNode {
 	const { colors } = useTheme();
 	const elapsedSec = useElapsedSec(timer);
+	const size = SIZE * clamp(useWindowDimensions().height / FULL_SIZE_WINDOW_HEIGHT, 0.7, 1);
 	const isCountdown = timer.mode === "countdown";
 	const shownSec = isCountdown ? Math.max(0, timer.targetSec - elapsedSec) : elapsedSec;
 	const arcFraction = isCountdown ? shownSec / timer.targetSec : (shownSec % 60) / 60;
 
 	return (
-		<View style={styles.container}>
+		<View style={[styles.container, { width: size, height: size }]}>
 			<View aria-hidden style={styles.ring}>
-				<Svg width={SIZE} height={SIZE}>
+				<Svg width={size} height={size} viewBox={`0 0 ${SIZE} ${SIZE}`}>
 					<Circle {...CIRCLE} fill={colors.surface} stroke={colors.primaryContainer} />
 					{arcFraction > 0 && (
 						<Circle
@@ -47,7 +51,7 @@ export default function FocusRing({ timer }: Props): ReactNode {
 					)}
 				</Svg>
 			</View>
-			<ClockText text={formatClock(shownSec)} fontSize={64} />
+			<ClockText text={formatClock(shownSec)} fontSize={size / 4} />
 			<AppText variant="caption" color="textMuted" isCompact>
 				{formatStatus(timer)}
 			</AppText>
@@ -68,8 +72,6 @@ const styles = StyleSheet.create({
 		alignItems: "center",
 		alignSelf: "center",
 		justifyContent: "center",
-		width: SIZE,
-		height: SIZE,
 	},
 	ring: { position: "absolute", transform: [{ rotate: "-90deg" }] },
 });

@@ -1,11 +1,11 @@
 import { act, screen } from "@testing-library/react-native";
 import { buildHobby } from "@dev/testing/builders";
 import { listRerenderedComponents } from "@dev/testing/listRerenderedComponents";
-import { advanceTime, pressButton, pressControl, renderApp } from "@dev/testing/renderApp";
+import { advanceTime, openTab, pressButton, pressControl, renderApp } from "@dev/testing/renderApp";
 
 async function startCountdown() {
 	const app = await renderApp({ now: "2027-03-01T10:00", hobbies: [buildHobby()] });
-	await pressControl("tab", "Focus");
+	await openTab("Focus");
 	await pressButton("Start");
 	return app;
 }
@@ -54,9 +54,17 @@ test("a running countdown survives a restart", async () => {
 	const { restartApp } = await startCountdown();
 
 	await restartApp("2027-03-01T10:07");
-	await pressControl("tab", "Focus");
+	await openTab("Focus");
 
 	expect(screen.getByRole("timer")).toHaveTextContent("18:00");
+});
+
+test("a restart schedules a running countdown's notification again", async () => {
+	const { restartApp } = await startCountdown();
+
+	const { services } = await restartApp("2027-03-01T10:07");
+
+	expect(listNotificationTimes(services)).toEqual([new Date("2027-03-01T10:25")]);
 });
 
 test("a playback report after the deadline stops the sound while JS timers are suspended", async () => {

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useServices } from "@/hooks/useRuntime";
 import { getText } from "@/i18n/getText";
 
@@ -10,6 +11,7 @@ import { getText } from "@/i18n/getText";
 export function useDiscardPrompt(hasUnsavedChanges: boolean): () => void {
 	const navigation = useNavigation();
 	const { requestConfirmation } = useServices();
+	const closeScreen = useCloseScreen();
 	const isPromptSuppressed = useRef(false);
 
 	usePreventRemove(hasUnsavedChanges, async ({ data }) => {
@@ -28,6 +30,6 @@ export function useDiscardPrompt(hasUnsavedChanges: boolean): () => void {
 
 	return () => {
 		isPromptSuppressed.current = true;
-		navigation.goBack();
+		closeScreen();
 	};
 }

@@ -26,7 +26,9 @@ export function useHobbyForm(hobby: Hobby | undefined): UseFormReturn<HobbyFormV
 
 	return useForm({
 		resolver: zodResolver(hobbyFormSchema),
-		defaultValues: {
+		// A change from another phone reaches the fields that the user has not edited.
+		resetOptions: { keepDirtyValues: true },
+		values: {
 			name: hobby?.name ?? "",
 			color: hobby?.color ?? unusedColor ?? HOBBY_COLORS.orange,
 			icon: hobby?.icon ?? HOBBY_ICONS[0],

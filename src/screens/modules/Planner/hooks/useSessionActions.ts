@@ -57,7 +57,7 @@ export function useSessionActions(): (session: Session, hobby: Hobby) => Session
 			),
 			onPress: () => {
 				storeComputedSession(store, session);
-				completeSession(session.id, hobby);
+				completeSession(session, hobby);
 			},
 		},
 		reopen: {

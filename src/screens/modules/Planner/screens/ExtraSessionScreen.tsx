@@ -5,6 +5,7 @@ import ListCard from "@/components/ListCard";
 import ListRow from "@/components/ListRow";
 import PastDateRow from "@/components/PastDateRow";
 import Sheet from "@/components/sheet/Sheet";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useRuntime } from "@/hooks/useRuntime";
 import { useToday, useUserState, useUserStore } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
@@ -20,6 +21,7 @@ export default function ExtraSessionScreen({
 }: ScreenProps<"ExtraSession">): ReactNode {
 	const { services, toasts } = useRuntime();
 	const store = useUserStore();
+	const closeScreen = useCloseScreen();
 	const today = useToday();
 	const hobbies = useUserState(selectHobbies);
 	const [hobbyId, setHobbyId] = useState<string>();
@@ -30,16 +32,21 @@ export default function ExtraSessionScreen({
 	}
 
 	const handleStartPress = (): void => {
+		if (!navigation.isFocused()) {
+			return;
+		}
 		const sessionId = addUnscheduledSession(store, hobby.id, date);
 		startStopwatch(store, sessionId);
 		navigation.replace("Record", { sessionId });
 	};
 
 	const handleLogPress = (): void => {
+		if (!closeScreen()) {
+			return;
+		}
 		const sessionId = addUnscheduledSession(store, hobby.id, date);
 		completeSession(store, sessionId);
 		services.playHaptic();
-		navigation.goBack();
 		toasts.showToast({
 			message: getText("extraSession.logged", { name: hobby.name }),
 			action: { label: getText("common.undo"), onPress: () => deleteSession(store, sessionId) },

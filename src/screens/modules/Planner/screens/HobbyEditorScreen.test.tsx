@@ -1,7 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { range } from "lodash";
+import { adoptServerRecords } from "@/store/actions/syncActions";
 import { buildDoneSession, buildHobby, buildMedia } from "@dev/testing/builders";
-import { pressButton, pressControl, renderApp, typeText } from "@dev/testing/renderApp";
+import { openTab, pressButton, pressControl, renderApp, typeText } from "@dev/testing/renderApp";
 
 async function openNewHobby(options = {}) {
 	const app = await renderApp(options);
@@ -11,7 +12,7 @@ async function openNewHobby(options = {}) {
 
 async function openGuitar(options = {}) {
 	const app = await renderApp({ hobbies: [buildHobby()], ...options });
-	await pressControl("tab", "Plan");
+	await openTab("Plan");
 	await pressButton(/^Edit Guitar/);
 	return app;
 }
@@ -79,6 +80,42 @@ test("Daily time asks for the account's daily time when none is set", async () =
 	await pressButton("Save");
 
 	expect(store.getState().user.dailyReminderTime).toBe("19:15");
+});
+
+describe("when another phone's schedule arrives during a rename", () => {
+	async function renameDuringSync() {
+		const app = await openGuitar();
+		await typeText("Name", "Bass");
+		await act(async () =>
+			adoptServerRecords(app.store, { hobbies: [buildHobby({ weekdays: [2, 6] })] }),
+		);
+		return app;
+	}
+
+	test("Save keeps both", async () => {
+		const { store } = await renameDuringSync();
+
+		await pressButton("Save");
+
+		expect(store.getState().hobbies).toMatchObject([{ name: "Bass", weekdays: [2, 6] }]);
+	});
+
+	test("Cancel still asks before discarding", async () => {
+		const { services } = await renameDuringSync();
+
+		await pressButton("Cancel");
+
+		expect(services.requestConfirmation).toHaveBeenCalled();
+	});
+});
+
+test("a rename leaves a daily reminder off", async () => {
+	const { store } = await openGuitar({ hobbies: [buildHobby({ reminderMode: "daily" })] });
+	await typeText("Name", "Bass");
+
+	await pressButton("Save");
+
+	expect(store.getState().user.dailyReminderTime).toBeNull();
 });
 
 test("declining the discard prompt keeps the edits", async () => {

@@ -29,10 +29,14 @@ export default function HobbyEditorScreen({
 	const hobby = useUserState((state) => selectHobby(state, hobbyId));
 	const isOverLimit = useUserState((state) => !hobby && !selectHasHobbyCapacity(state));
 	const form = useHobbyForm(hobby);
-	const closeEditor = useDiscardPrompt(form.formState.isDirty);
+	const { isDirty, dirtyFields } = form.formState;
+	const closeEditor = useDiscardPrompt(isDirty);
 
 	function saveValues({ dailyReminderTime, ...draft }: HobbyFormValues): void {
-		if (draft.reminderMode === "daily") {
+		if (
+			draft.reminderMode === "daily" &&
+			(dirtyFields.reminderMode || dirtyFields.dailyReminderTime)
+		) {
 			setDailyReminderTime(store, dailyReminderTime);
 		}
 		saveHobby(store, hobbyId, draft);

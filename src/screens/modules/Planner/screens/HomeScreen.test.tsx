@@ -82,6 +82,18 @@ test("Undo reverts a completion", async () => {
 	expect(screen.getByRole("checkbox", { name: MONDAY_CHECKBOX })).not.toBeChecked();
 });
 
+test("Undo returns a skipped session to skipped", async () => {
+	await renderApp({
+		hobbies,
+		sessions: [buildSession("2027-03-01", { status: "skipped", isUserEdited: true })],
+	});
+	await pressControl("checkbox", MONDAY_CHECKBOX);
+
+	await pressButton("Undo");
+
+	expect(listCards()[0]).toBe("Guitar, Monday 1 March, Skipped");
+});
+
 test("expanding a card collapses the previous one", async () => {
 	await renderApp({ hobbies });
 	await pressButton("Actions for Guitar, Monday 1 March");

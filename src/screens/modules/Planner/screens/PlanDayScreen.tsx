@@ -40,8 +40,6 @@ export default function PlanDayScreen({ route }: ScreenProps<"PlanDay">): ReactN
 						leading={<SessionMarker hobby={hobby} session={session} today={today} />}
 						title={formatSessionStatus(session, today)}
 						caption={session.plannedDate === null ? getText("plan.extraSession") : undefined}
-						hasChevron
-						onPress={getActions(session, hobby).open.onPress}
 					/>
 					<ButtonRow buttons={listButtons(session, getActions(session, hobby))} />
 				</Card>

@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { buildHobby, buildSession } from "@dev/testing/builders";
-import { pressButton, pressControl, renderApp, typeText } from "@dev/testing/renderApp";
+import { openTab, pressButton, pressControl, renderApp, typeText } from "@dev/testing/renderApp";
 
 async function openPlan(options = {}) {
 	await renderApp({ hobbies: [buildHobby({ weekdays: [1, 3] })], ...options });
-	await pressControl("tab", "Plan");
+	await openTab("Plan");
 }
 
 function listCells() {

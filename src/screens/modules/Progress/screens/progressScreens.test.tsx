@@ -3,7 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { listDates } from "@/domain/calendar/calendarDate";
 import * as progressSummary from "@/domain/progress/summarizeProgress";
 import { buildDoneSession, buildHobby, buildId, buildMedia } from "@dev/testing/builders";
-import { advanceTime, pressButton, pressControl, renderApp } from "@dev/testing/renderApp";
+import { advanceTime, openTab, pressButton, pressControl, renderApp } from "@dev/testing/renderApp";
 
 const hobbies = [buildHobby(), buildHobby({ name: "Pottery", weekdays: [6] })];
 const guitarSession = buildDoneSession("2027-02-24", { durationSec: 1800, note: "Slow blues" });
@@ -15,7 +15,7 @@ const potterySession = buildDoneSession("2027-02-24", {
 
 async function openProgress(options) {
 	const app = await renderApp({ hobbies, ...options });
-	await pressControl("tab", "Progress");
+	await openTab("Progress");
 	return app;
 }
 
@@ -125,7 +125,7 @@ describe("Progress", () => {
 
 	test("is not recalculated while a completion on Home updates the streak there", async () => {
 		await openProgress({ sessions: [guitarSession] });
-		await pressControl("tab", "Home");
+		await openTab("Home");
 		const summarizeProgress = jest.spyOn(progressSummary, "summarizeProgress");
 
 		await pressControl("checkbox", "Guitar, Monday 1 March, done");

@@ -5,6 +5,7 @@ import ButtonRow from "@/components/ButtonRow";
 import Card from "@/components/Card";
 import TextField from "@/components/TextField";
 import { parseDurationSec } from "@/domain/timing/parseDurationSec";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useServices } from "@/hooks/useRuntime";
 import { useUserState } from "@/hooks/useUserStore";
 import { formatDuration } from "@/i18n/formatDuration";
@@ -19,6 +20,8 @@ export default function DurationEditor({ sessionId, draft }: Props): ReactNode {
 	const { getNow } = useServices();
 	const isRequired = useUserState((state) => selectExceedsMaxDuration(state, sessionId, getNow()));
 	const text = draft.text ?? "";
+	const durationSec = parseDurationSec(text);
+	useAnnouncement(durationSec === null ? null : formatDuration(durationSec));
 	return (
 		<Card style={styles.card}>
 			{isRequired && (
@@ -40,8 +43,8 @@ export default function DurationEditor({ sessionId, draft }: Props): ReactNode {
 				onChangeText={draft.setText}
 				onSubmitEditing={draft.submitDraft}
 			/>
-			<AppText aria-live="polite" variant="title" isCentered>
-				{formatDuration(parseDurationSec(text))}
+			<AppText variant="title" isCentered>
+				{formatDuration(durationSec)}
 			</AppText>
 			<ButtonRow
 				buttons={[

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { Hobby, Session } from "@whittle/contract/records";
 import { type ReactNode, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
@@ -6,6 +5,7 @@ import Button from "@/components/Button";
 import ListCard from "@/components/ListCard";
 import PastDateRow from "@/components/PastDateRow";
 import Sheet from "@/components/sheet/Sheet";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useCompleteSession } from "@/hooks/useCompleteSession";
 import { useRuntime } from "@/hooks/useRuntime";
 import { useUserStore } from "@/hooks/useUserStore";
@@ -25,7 +25,7 @@ import StopwatchCard from "./StopwatchCard";
 type Props = { session: Session; hobby: Hobby; isLengthRequired: boolean };
 
 export default function RecordSheet({ session, hobby, isLengthRequired }: Props): ReactNode {
-	const navigation = useNavigation();
+	const closeScreen = useCloseScreen();
 	const { ambientPlayer } = useRuntime();
 	const store = useUserStore();
 	const completeSession = useCompleteSession();
@@ -41,8 +41,8 @@ export default function RecordSheet({ session, hobby, isLengthRequired }: Props)
 		if (selectExceedsMaxDuration(store.getState(), session.id, store.getNow())) {
 			return draft.setText("");
 		}
-		completeSession(session.id, hobby);
-		navigation.goBack();
+		completeSession(session, hobby);
+		closeScreen();
 	}
 
 	const footer = isDone ? (

@@ -2,11 +2,11 @@ import { act, screen } from "@testing-library/react-native";
 import { ApiError } from "@/services/api/ApiError";
 import { DARK_COLORS } from "@/theme/colors";
 import { buildHobby, TEST_USER } from "@dev/testing/builders";
-import { pressButton, pressControl, renderApp, typeText } from "@dev/testing/renderApp";
+import { openTab, pressButton, pressControl, renderApp, typeText } from "@dev/testing/renderApp";
 
 async function openSettings(options = {}) {
 	const app = await renderApp(options);
-	await pressControl("tab", "Settings");
+	await openTab("Settings");
 	return app;
 }
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { FlatList, useWindowDimensions, View } from "react-native";
 import type { StoredMedia } from "@/store/storedRecords";
@@ -12,6 +13,9 @@ type Props = {
 export default function MediaPager({ mediaList, index, onIndexChange }: Props): ReactNode {
 	const { width } = useWindowDimensions();
 	const [initialIndex] = useState(index);
+	const [height, setHeight] = useState<number>();
+	// Only the visible page holds a player, or downloads a video.
+	const activeIndex = useIsFocused() ? index : null;
 	return (
 		<FlatList
 			testID="media-pager"
@@ -27,11 +31,11 @@ export default function MediaPager({ mediaList, index, onIndexChange }: Props): 
 				length: width,
 				offset: width * itemIndex,
 			})}
+			onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
 			onScroll={({ nativeEvent }) => onIndexChange(Math.round(nativeEvent.contentOffset.x / width))}
 			renderItem={({ item, index: itemIndex }) => (
-				// Only the visible page holds a player, or downloads a video.
-				<View style={{ width }}>
-					{(itemIndex === index || item.kind === "photo") && <MediaPage media={item} />}
+				<View style={{ width, height }}>
+					{(itemIndex === activeIndex || item.kind === "photo") && <MediaPage media={item} />}
 				</View>
 			)}
 		/>

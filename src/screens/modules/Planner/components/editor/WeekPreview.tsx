@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import AppText from "@/components/AppText";
 import Icon from "@/components/Icon";
 import { WEEKDAYS } from "@/domain/calendar/calendarDate";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useToday, useUserState, useUserStore } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
 import { previewHobby } from "@/store/actions/hobbyActions";
@@ -40,6 +41,9 @@ export default function WeekPreview({ hobbyId }: Props): ReactNode {
 		return { ...change, otherHobbies: hobbies.filter(({ id }) => id !== hobbyId) };
 	}, [store, hobbyId, activeHobbies, getValues, scheduleMode, weekdays, perWeek]);
 
+	const moves = formatMovedHobbies(movedHobbies, today);
+	useAnnouncement(moves);
+
 	if (hobby.archived) {
 		return (
 			<AppText variant="caption" color="textMuted">
@@ -49,7 +53,7 @@ export default function WeekPreview({ hobbyId }: Props): ReactNode {
 	}
 
 	const editedHobby = { ...hobby, name: name.trim() || getText("editor.newTitle"), color, icon };
-	const moves = formatMovedHobbies(movedHobbies, today);
+
 	return (
 		<View style={styles.preview}>
 			<AppText variant="caption" color="textMuted">
@@ -70,7 +74,7 @@ export default function WeekPreview({ hobbyId }: Props): ReactNode {
 			{moves !== null && (
 				<View style={styles.notice}>
 					<Icon name="swap-horizontal" size={18} color="primary" />
-					<AppText aria-live="polite" variant="caption" color="textMuted" style={styles.noticeText}>
+					<AppText variant="caption" color="textMuted" style={styles.noticeText}>
 						{moves}
 					</AppText>
 				</View>

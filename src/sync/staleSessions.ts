@@ -1,0 +1,66 @@
+import type { CalendarDate } from "@whittle/contract/primitives";
+import type { Hobby, Session } from "@whittle/contract/records";
+import { createTombstone, isLive, isMissedSession } from "@/domain/records";
+import { commitChanges } from "@/store/actions/recordChanges";
+import { selectPendingRecords } from "@/store/selectors/syncSelectors";
+import { findRecord } from "@/store/tables/shards";
+import type { UserState, UserStore } from "@/store/userStore";
+
+// A phone that has not heard of a schedule change keeps planning the old schedule. The sessions
+// that it generates were never really planned, and once in the past they would break the streak.
+
+/** Deletes this phone's stale sessions, for schedules that `serverHobbies` supersede. */
+export async function discardLocalStaleSessions(
+	store: UserStore,
+	serverHobbies: readonly Hobby[],
+): Promise<void> {
+	const state = store.getState();
+	const rescheduledHobbies = serverHobbies.filter((hobby) =>
+		state.hobbies.some(
+			({ id, scheduleUpdatedAt }) => id === hobby.id && scheduleUpdatedAt < hobby.scheduleUpdatedAt,
+		),
+	);
+	const sessions = filterUneditedPast(
+		selectPendingRecords(state).sessions,
+		rescheduledHobbies,
+		state.today,
+	);
+	if (sessions.length > 0) {
+		commitChanges(store, {
+			sessions: sessions.map((session) => createTombstone(session, store.getNow())),
+		});
+		// They are recognizable only until the newer schedule is stored, so they are written first.
+		await store.flushWrites();
+	}
+}
+
+/** Returns tombstones for another phone's stale sessions, for schedules changed on this one. */
+export function listRemoteStaleTombstones(
+	state: UserState,
+	serverSessions: readonly Session[],
+	now: Date,
+): Session[] {
+	const { lastSyncedAt } = state.syncCheckpoint;
+	const rescheduledHobbies = state.hobbies.filter(
+		({ isPending, scheduleUpdatedAt }) =>
+			isPending && lastSyncedAt !== null && scheduleUpdatedAt > lastSyncedAt,
+	);
+	return filterUneditedPast(serverSessions, rescheduledHobbies, state.today)
+		.filter(({ id }) => !findRecord(state.sessions.byShard, id))
+		.map((session) => createTombstone(session, now));
+}
+
+function filterUneditedPast(
+	sessions: readonly Session[],
+	hobbies: readonly Hobby[],
+	today: CalendarDate,
+): Session[] {
+	const hobbyIds = new Set(hobbies.map(({ id }) => id));
+	return sessions.filter(
+		(session) =>
+			hobbyIds.has(session.hobbyId) &&
+			isLive(session) &&
+			!session.isUserEdited &&
+			isMissedSession(session, today),
+	);
+}
