@@ -1,5 +1,6 @@
 import type { CalendarDate, Instant } from "@whittle/contract/primitives";
 import type { Hobby, Session, SyncedRecord } from "@whittle/contract/records";
+import type { CalendarMonth } from "./calendar/calendarDate";
 
 export function isLive(record: SyncedRecord): boolean {
 	return record.deletedAt === null;
@@ -12,6 +13,10 @@ export function isActiveHobby(hobby: Hobby): boolean {
 /** Returns the date that the plan lists a session on. An unscheduled one has no plannedDate. */
 export function getListedDate(session: Session): CalendarDate | null {
 	return session.plannedDate ?? session.practiceDate;
+}
+
+export function getListedMonth(session: Session): CalendarMonth | null {
+	return getListedDate(session)?.slice(0, 7) ?? null;
 }
 
 export function isMissedSession(session: Session, today: CalendarDate): boolean {

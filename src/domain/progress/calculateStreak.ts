@@ -1,16 +1,15 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Session } from "@whittle/contract/records";
-import { buildIndex, getGroup } from "@/utils/recordIndex";
 
 export type Streak = { currentStreakDays: number; longestStreakDays: number };
 
 /** A streak, with what is needed to continue it on the next day or to join it to an earlier one. */
-export type StreakCounter = Streak & {
-	lastCompletedDate: CalendarDate | null;
-	hasMissedDay: boolean;
-};
+type Counter = Streak & { lastCompletedDate: CalendarDate | null; hasMissedDay: boolean };
 
-export type Streaks = { overall: StreakCounter; byHobbyId: ReadonlyMap<string, StreakCounter> };
+export type Streaks = { overall: Counter; byHobbyId: ReadonlyMap<string, Counter> };
+
+/** For each session of one day, the counter of its hobby. `unscheduled` holds done ones only. */
+type Day = Record<Session["status"] | "unscheduled", Counter[]>;
 
 type Input = { sessions: readonly Session[]; today: CalendarDate };
 
@@ -20,54 +19,65 @@ export function calculateStreak(input: Input): Streak {
 	return { currentStreakDays, longestStreakDays };
 }
 
-/**
- * Returns the overall streak and each hobby's, in one pass. A planned day is completed if one of its
- * sessions is done, missed if it is over and one is still planned, and otherwise neutral.
- */
+/** Returns the overall streak and each hobby's. */
 export function calculateStreaks({ sessions, today }: Input): Streaks {
-	const sessionsByDate = buildIndex(sessions, getStreakDate);
 	const overall = createCounter();
-	const byHobbyId = new Map<string, StreakCounter>();
+	const byHobbyId = new Map<string, Counter>();
+	const days: Record<CalendarDate, Day> = {};
 
-	function addHobbyCounter(hobbyId: string): StreakCounter {
-		const counter = createCounter();
-		byHobbyId.set(hobbyId, counter);
-		return counter;
+	for (const { hobbyId, plannedDate, practiceDate, status, deletedAt } of sessions) {
+		const date = plannedDate ?? (status === "done" ? practiceDate : null);
+		if (date === null || deletedAt !== null) {
+			continue;
+		}
+		let counter = byHobbyId.get(hobbyId);
+		if (!counter) {
+			counter = createCounter();
+			byHobbyId.set(hobbyId, counter);
+		}
+		const day = (days[date] ??= { done: [], planned: [], skipped: [], unscheduled: [] });
+		day[plannedDate === null ? "unscheduled" : status].push(counter);
 	}
 
-	for (const date of [...sessionsByDate.keys()].filter((date) => date <= today).sort()) {
-		const daySessions = getGroup(sessionsByDate, date);
-		const extraSessions = daySessions.filter((session) => session.plannedDate === null);
-		const missingCounters: StreakCounter[] = [];
-
-		daySessions.forEach(({ hobbyId, plannedDate, status }) => {
-			if (plannedDate === null) {
-				return;
-			}
-			const counter = byHobbyId.get(hobbyId) ?? addHobbyCounter(hobbyId);
-			if (status === "done" || extraSessions.length > 0) {
-				countCompletedDay(overall, date);
-			}
-			if (status === "done" || extraSessions.some((session) => session.hobbyId === hobbyId)) {
-				countCompletedDay(counter, date);
-			} else if (status === "planned" && date < today) {
-				missingCounters.push(counter, overall);
-			}
-		});
-		missingCounters.forEach((counter) => resetUnlessCompleted(counter, date));
+	for (const date of Object.keys(days).sort()) {
+		const day = days[date];
+		if (day && date <= today) {
+			countDay(day, overall, date, date < today);
+		}
 	}
 	return { overall, byHobbyId };
 }
 
-/** A planned session counts for its planned day, and a done unscheduled one for its own day. */
-function getStreakDate(session: Session): CalendarDate | null {
-	if (session.deletedAt !== null) {
-		return null;
+/**
+ * A planned day is completed by a done session, scheduled or not. Otherwise it is missed if it is
+ * over with a session still planned, and neutral in any other case.
+ */
+function countDay(
+	{ done, planned, skipped, unscheduled }: Day,
+	overall: Counter,
+	date: CalendarDate,
+	isOver: boolean,
+): void {
+	for (const counter of done) {
+		countCompletion(counter, date);
 	}
-	return session.plannedDate ?? (session.status === "done" ? session.practiceDate : null);
+	for (const counter of unscheduled) {
+		if (planned.includes(counter) || skipped.includes(counter)) {
+			countCompletion(counter, date);
+		}
+	}
+	if (done.length > 0 || (unscheduled.length > 0 && planned.length + skipped.length > 0)) {
+		countCompletion(overall, date);
+	}
+	if (isOver) {
+		for (const counter of planned) {
+			resetUnlessCompleted(counter, date);
+			resetUnlessCompleted(overall, date);
+		}
+	}
 }
 
-function createCounter(): StreakCounter {
+function createCounter(): Counter {
 	return {
 		currentStreakDays: 0,
 		longestStreakDays: 0,
@@ -76,15 +86,18 @@ function createCounter(): StreakCounter {
 	};
 }
 
-function countCompletedDay(counter: StreakCounter, date: CalendarDate): void {
-	if (counter.lastCompletedDate !== date) {
-		counter.lastCompletedDate = date;
-		counter.currentStreakDays += 1;
-		counter.longestStreakDays = Math.max(counter.longestStreakDays, counter.currentStreakDays);
+function countCompletion(counter: Counter, date: CalendarDate): void {
+	if (counter.lastCompletedDate === date) {
+		return;
+	}
+	counter.lastCompletedDate = date;
+	counter.currentStreakDays += 1;
+	if (counter.currentStreakDays > counter.longestStreakDays) {
+		counter.longestStreakDays = counter.currentStreakDays;
 	}
 }
 
-function resetUnlessCompleted(counter: StreakCounter, date: CalendarDate): void {
+function resetUnlessCompleted(counter: Counter, date: CalendarDate): void {
 	if (counter.lastCompletedDate !== date) {
 		counter.currentStreakDays = 0;
 		counter.hasMissedDay = true;

@@ -1,7 +1,6 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Session } from "@whittle/contract/records";
 import range from "lodash/range";
-import { buildIndex } from "@/utils/recordIndex";
 import { addMonths, type CalendarMonth, getMonth } from "../calendar/calendarDate";
 import { calculateStreaks, type Streaks } from "./calculateStreak";
 import { type DoneSession, isDoneSession, sumDurationSec } from "./practice";
@@ -9,6 +8,7 @@ import { type DoneSession, isDoneSession, sumDurationSec } from "./practice";
 const CALENDAR_MONTH_COUNT = 12;
 
 export type ProgressSummary = {
+	hasHistory: boolean;
 	streaks: Streaks;
 	totalSec: number | null;
 	totalSecByHobbyId: ReadonlyMap<string, number | null>;
@@ -22,16 +22,29 @@ type Input = { sessions: readonly Session[]; today: CalendarDate };
 
 /** Returns every figure of the Progress tab. */
 export function summarizeProgress({ sessions, today }: Input): ProgressSummary {
-	const doneSessions = sessions.filter(isDoneSession);
-	const totals = [...buildIndex(doneSessions, (session) => session.hobbyId)].map(
-		([hobbyId, hobbySessions]) => ({ hobbyId, durationSec: sumDurationSec(hobbySessions) }),
-	);
 	const firstMonth = addMonths(getMonth(today), 1 - CALENDAR_MONTH_COUNT);
+	const totals = new Map<string, { durationSec: number }>();
+	const recentSessions: DoneSession[] = [];
+	for (const session of sessions.filter(isDoneSession)) {
+		const total = totals.get(session.hobbyId);
+		if (total) {
+			total.durationSec += session.durationSec ?? 0;
+		} else {
+			totals.set(session.hobbyId, { durationSec: session.durationSec ?? 0 });
+		}
+		if (session.practiceDate >= firstMonth) {
+			recentSessions.push(session);
+		}
+	}
+
 	return {
+		hasHistory: totals.size > 0,
 		streaks: calculateStreaks({ sessions, today }),
-		totalSec: sumDurationSec(totals),
-		totalSecByHobbyId: new Map(totals.map(({ hobbyId, durationSec }) => [hobbyId, durationSec])),
+		totalSec: sumDurationSec([...totals.values()]),
+		totalSecByHobbyId: new Map(
+			[...totals].map(([hobbyId, total]) => [hobbyId, sumDurationSec([total])]),
+		),
 		months: range(CALENDAR_MONTH_COUNT).map((index) => addMonths(getMonth(today), -index)),
-		recentSessions: doneSessions.filter((session) => session.practiceDate >= firstMonth),
+		recentSessions,
 	};
 }

@@ -13,6 +13,11 @@ export function isMeasuredSession({ deletedAt, status, durationSource }: Session
 	);
 }
 
+/** Returns the id of the hobby whose usual length `session` counts toward, or null. */
+export function getMeasuredHobbyId(session: Session): string | null {
+	return isMeasuredSession(session) ? session.hobbyId : null;
+}
+
 /** Returns the median duration of the latest 20 measured `sessions`, or null if there are none. */
 export function calculateUsualLengthSec(sessions: readonly Session[]): number | null {
 	const sample = sortBy(sessions.filter(isMeasuredSession), "practiceDate", "completedAt").slice(

@@ -2,8 +2,8 @@ import type { CalendarDate } from "@whittle/contract/primitives";
 import uniq from "lodash/uniq";
 import { getMonth, listDates } from "@/domain/calendar/calendarDate";
 import { type DateRange, isInRange } from "@/domain/planning/planWindow";
-import { getListedDate } from "@/domain/records";
-import { isMeasuredSession } from "@/domain/timing/calculateUsualLengthSec";
+import { getListedDate, getListedMonth } from "@/domain/records";
+import { getMeasuredHobbyId } from "@/domain/timing/calculateUsualLengthSec";
 import {
 	buildIndex,
 	getGroup,
@@ -25,26 +25,17 @@ export type SessionTable = {
 	measuredByHobbyId: RecordIndex<StoredSession>;
 };
 
-function getMonthKey(session: StoredSession): string | null {
-	const date = getListedDate(session);
-	return date === null ? null : getMonth(date);
-}
-
-function getMovedKey({ originalDate, plannedDate }: StoredSession): string | null {
+function getMovedMonth({ originalDate, plannedDate }: StoredSession): string | null {
 	return originalDate === plannedDate || originalDate === null ? null : getMonth(originalDate);
-}
-
-function getMeasuredKey(session: StoredSession): string | null {
-	return isMeasuredSession(session) ? session.hobbyId : null;
 }
 
 export function createSessionTable(byShard: RecordIndex<StoredSession>): SessionTable {
 	const sessions = listRecords(byShard);
 	return {
 		byShard,
-		byMonth: buildIndex(sessions, getMonthKey),
-		movedByMonth: buildIndex(sessions, getMovedKey),
-		measuredByHobbyId: buildIndex(sessions, getMeasuredKey),
+		byMonth: buildIndex(sessions, getListedMonth),
+		movedByMonth: buildIndex(sessions, getMovedMonth),
+		measuredByHobbyId: buildIndex(sessions, getMeasuredHobbyId),
 	};
 }
 
@@ -58,9 +49,9 @@ export function upsertSessions(
 	const replacement = buildReplacement(table.byShard, sessions);
 	return {
 		byShard: updateIndex(table.byShard, replacement, getShardKey),
-		byMonth: updateIndex(table.byMonth, replacement, getMonthKey),
-		movedByMonth: updateIndex(table.movedByMonth, replacement, getMovedKey),
-		measuredByHobbyId: updateIndex(table.measuredByHobbyId, replacement, getMeasuredKey),
+		byMonth: updateIndex(table.byMonth, replacement, getListedMonth),
+		movedByMonth: updateIndex(table.movedByMonth, replacement, getMovedMonth),
+		measuredByHobbyId: updateIndex(table.measuredByHobbyId, replacement, getMeasuredHobbyId),
 	};
 }
 

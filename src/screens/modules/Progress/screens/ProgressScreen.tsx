@@ -23,7 +23,7 @@ export default function ProgressScreen(): ReactNode {
 	const { sessions, today } = state;
 	const hobbies = selectHobbies(state);
 	const summary = useMemo(
-		() => summarizeProgress({ sessions: listRecords(sessions.byMonth), today }),
+		() => summarizeProgress({ sessions: listRecords(sessions.byShard), today }),
 		[sessions, today],
 	);
 
@@ -34,7 +34,7 @@ export default function ProgressScreen(): ReactNode {
 				<NoHobbiesState />
 			) : (
 				<ScrollContent>
-					{summary.totalSecByHobbyId.size === 0 && (
+					{!summary.hasHistory && (
 						<Banner icon="sparkles-outline" message={getText("progress.noHistory")} />
 					)}
 					<View style={styles.figures}>
