@@ -27,7 +27,11 @@ export default defineConfig({
 		permissions: ["camera", "microphone"],
 		launchOptions: {
 			executablePath: findChromium(),
-			args: ["--use-fake-device-for-media-stream", "--use-fake-ui-for-media-stream"],
+			args: [
+				"--use-fake-device-for-media-stream",
+				"--use-fake-ui-for-media-stream",
+				"--use-file-for-fake-video-capture=e2e/camera.mjpeg",
+			],
 		},
 	},
 	webServer: {

@@ -6,6 +6,13 @@ import { clickControl, submitLogin, test } from "./fixtures";
 
 const ANIMATION_MS = 600;
 const LONG_NAME = "Botanical watercolour illustration study";
+const README_SCREENS = [
+	"light-390/home",
+	"dark-390/plan-next-week",
+	"light-390/record-running",
+	"dark-390/camera",
+	"light-390/progress",
+];
 const VARIANTS = [
 	{ colorScheme: "light", viewport: { width: 390, height: 844 } },
 	{ colorScheme: "dark", viewport: { width: 390, height: 844 } },
@@ -21,6 +28,9 @@ for (const variant of VARIANTS) {
 		async function capture(name) {
 			await page.waitForTimeout(ANIMATION_MS);
 			await page.screenshot({ path: `.cache/screenshots/${variantName}/${name}.png` });
+			if (README_SCREENS.includes(`${variantName}/${name}`)) {
+				await page.screenshot({ path: `docs/images/${name}.png` });
+			}
 		}
 		async function visit(controlName, screenName, exitName?) {
 			await click(controlName);

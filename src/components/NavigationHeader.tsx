@@ -8,21 +8,27 @@ import IconButton from "./IconButton";
 
 type Props = {
 	title?: string;
-	/** Replaces the back button. */
+	exit?: "back" | "close";
+	/** Replaces the exit button. */
 	leading?: ReactNode;
 	trailing?: ReactNode;
 };
 
-export default function NavigationHeader({ title, leading, trailing }: Props): ReactNode {
+export default function NavigationHeader({
+	title,
+	exit = "back",
+	leading,
+	trailing,
+}: Props): ReactNode {
 	const navigation = useNavigation();
 	return (
 		<View style={styles.row}>
 			<View style={styles.leading}>
 				{leading ?? (
 					<IconButton
-						icon="chevron-back"
+						icon={exit === "back" ? "chevron-back" : "close"}
 						variant="plain"
-						label={getText("common.back")}
+						label={getText(`common.${exit}`)}
 						onPress={navigation.goBack}
 					/>
 				)}

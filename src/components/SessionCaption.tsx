@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useUserState } from "@/hooks/useUserStore";
 import { formatSessionDuration, formatUsualLength } from "@/i18n/formatSession";
 import { selectUsualLengthSec } from "@/store/selectors/sessionSelectors";
+import { SPACING } from "@/theme/metrics";
 import AppText from "./AppText";
 import TimeFigure from "./TimeFigure";
 
@@ -23,7 +24,12 @@ export default function SessionCaption({ session, text }: Props): ReactNode {
 				{duration === null ? text : `${text} ·`}
 			</AppText>
 			{duration !== null && (
-				<TimeFigure hobbyId={session.hobbyId} date={session.practiceDate ?? undefined}>
+				<TimeFigure
+					// A tap near the usual length of a planned session is meant for its card.
+					hitSlop={isDone ? SPACING.md : 0}
+					hobbyId={session.hobbyId}
+					date={session.practiceDate ?? undefined}
+				>
 					<AppText
 						variant={isDone ? "captionStrong" : "caption"}
 						color={isDone ? "primary" : "textMuted"}

@@ -11,18 +11,25 @@ type Props = {
 	hobbyId?: string;
 	/** Any date of the week to open. Defaults to today. */
 	date?: CalendarDate;
+	hitSlop?: number;
 	style?: StyleProp<ViewStyle>;
 	children: ReactNode;
 };
 
 /** Wraps every time figure in the app but a live timer, and opens the Week chart for it. */
-export default function TimeFigure({ hobbyId, date, style, children }: Props): ReactNode {
+export default function TimeFigure({
+	hobbyId,
+	date,
+	hitSlop = SPACING.sm,
+	style,
+	children,
+}: Props): ReactNode {
 	const navigation = useNavigation();
 	return (
 		<Touchable
 			role="link"
 			accessibilityHint={getText("chart.openHint")}
-			hitSlop={SPACING.sm}
+			hitSlop={hitSlop}
 			onPress={() => navigation.navigate("WeekChart", { hobbyId, date })}
 			style={style}
 		>

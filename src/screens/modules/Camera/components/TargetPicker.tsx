@@ -1,7 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import HobbyRow from "@/components/HobbyRow";
-import IconButton from "@/components/IconButton";
 import ListCard from "@/components/ListCard";
 import NavigationHeader from "@/components/NavigationHeader";
 import NoHobbiesState from "@/components/NoHobbiesState";
@@ -18,7 +16,6 @@ export type CaptureTarget = { hobbyId: string; sessionId: string | null };
 type Props = { onSelect: (target: CaptureTarget) => void };
 
 export default function TargetPicker({ onSelect }: Props): ReactNode {
-	const navigation = useNavigation();
 	const hobbies = useUserState(selectHobbies);
 	const sessions = useUserState(selectTodaySessions);
 
@@ -37,17 +34,7 @@ export default function TargetPicker({ onSelect }: Props): ReactNode {
 
 	return (
 		<>
-			<NavigationHeader
-				title={getText("camera.attachTo")}
-				leading={
-					<IconButton
-						icon="close"
-						variant="muted"
-						label={getText("common.close")}
-						onPress={navigation.goBack}
-					/>
-				}
-			/>
+			<NavigationHeader title={getText("camera.attachTo")} exit="close" />
 			{hobbies.length === 0 ? (
 				<NoHobbiesState />
 			) : (

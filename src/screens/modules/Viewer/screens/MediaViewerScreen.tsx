@@ -2,7 +2,6 @@ import clamp from "lodash/clamp";
 import { type ReactNode, useState } from "react";
 import Banner from "@/components/Banner";
 import DarkScreen from "@/components/DarkScreen";
-import IconButton from "@/components/IconButton";
 import NavigationHeader from "@/components/NavigationHeader";
 import { useUserState } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
@@ -35,14 +34,7 @@ export default function MediaViewerScreen({
 		<DarkScreen>
 			<NavigationHeader
 				title={media && getText("media.position", { number: index + 1, count: mediaList.length })}
-				leading={
-					<IconButton
-						icon="close"
-						variant="muted"
-						label={getText("common.close")}
-						onPress={navigation.goBack}
-					/>
-				}
+				exit="close"
 			/>
 			{media && (
 				<>
