@@ -23,25 +23,25 @@ const VARIANTS = [
 for (const variant of VARIANTS) {
 	const variantName = `${variant.colorScheme}-${variant.viewport.width}`;
 
-	function createTour(page) {
-		const click = (name, role?) => clickControl(page, name, role);
-		async function capture(name) {
+	function createScreenshotHelpers(page) {
+		const clickNamedControl = (name, role?) => clickControl(page, name, role);
+		async function saveScreenshot(name) {
 			await page.waitForTimeout(ANIMATION_MS);
 			await page.screenshot({ path: `.cache/screenshots/${variantName}/${name}.png` });
 			if (README_SCREENS.includes(`${variantName}/${name}`)) {
 				await page.screenshot({ path: `docs/images/${name}.png` });
 			}
 		}
-		async function visit(controlName, screenName, exitName?) {
-			await click(controlName);
-			await capture(screenName);
-			return exitName && click(exitName);
+		async function captureScreen(controlName, screenName, exitName?) {
+			await clickNamedControl(controlName);
+			await saveScreenshot(screenName);
+			return exitName && clickNamedControl(exitName);
 		}
-		async function visitTab(tabName, screenName = tabName.toLowerCase()) {
-			await click(tabName, "tab");
-			await capture(screenName);
+		async function captureTab(tabName, screenName = tabName.toLowerCase()) {
+			await clickNamedControl(tabName, "tab");
+			await saveScreenshot(screenName);
 		}
-		return { click, capture, visit, visitTab };
+		return { clickNamedControl, saveScreenshot, captureScreen, captureTab };
 	}
 
 	async function signInWithHistory(page, server, name, size?) {
@@ -56,109 +56,112 @@ for (const variant of VARIANTS) {
 		test.use(variant);
 
 		test("a new user", async ({ page, context }) => {
-			const { click, capture, visit, visitTab } = createTour(page);
+			const { clickNamedControl, saveScreenshot, captureScreen, captureTab } =
+				createScreenshotHelpers(page);
 			const login = { email: `new@${variantName}.example`, password: "correct horse" };
 			await page.goto("/#whittle://reset-password?token=expired");
 			await page.getByRole("textbox", { name: "New password" }).fill(login.password);
-			await capture("new-password");
-			await visit("Save password", "link-expired");
-			await visit("Get a new link", "forgot-password", "Back");
+			await saveScreenshot("new-password");
+			await captureScreen("Save password", "link-expired");
+			await captureScreen("Get a new link", "forgot-password", "Back");
 			await submitLogin(page, login);
-			await capture("sign-in");
-			await visit("Create an account", "sign-up");
+			await saveScreenshot("sign-in");
+			await captureScreen("Create an account", "sign-up");
 			await submitLogin(page, login, "Create account");
-			await visitTab("Home", "home-empty");
-			await click("Add a hobby");
-			await visit("Save", "editor-error");
+			await captureTab("Home", "home-empty");
+			await clickNamedControl("Add a hobby");
+			await captureScreen("Save", "editor-error");
 			await page.getByRole("textbox", { name: "Name" }).fill(LONG_NAME);
-			await click("Save");
-			await visitTab("Progress", "progress-empty");
-			await visitTab("Plan", "plan-long-name");
-			await click("Home", "tab");
+			await clickNamedControl("Save");
+			await captureTab("Progress", "progress-empty");
+			await captureTab("Plan", "plan-long-name");
+			await clickNamedControl("Home", "tab");
 			await page.getByRole("checkbox").first().click();
-			await capture("home-long-name");
-			await click("—", "link");
-			await capture("chart-untimed");
-			await visit(/1 without a time/, "record-untimed", "Close");
-			await click("Back");
-			await visitTab("Progress", "progress-untimed");
-			await visit(/^Botanical/, "detail-untimed", "Back");
+			await saveScreenshot("home-long-name");
+			await clickNamedControl("—", "link");
+			await saveScreenshot("chart-untimed");
+			await captureScreen(/1 without a time/, "record-untimed", "Close");
+			await clickNamedControl("Back");
+			await captureTab("Progress", "progress-untimed");
+			await captureScreen(/^Botanical/, "detail-untimed", "Back");
 			await context.setOffline(true);
-			await click("Settings", "tab");
-			await click("Daily reminder", "switch");
-			await visit(/^Waiting to back up/, "backup-offline", "Close");
-			await visit("Delete account", "delete-account");
+			await clickNamedControl("Settings", "tab");
+			await clickNamedControl("Daily reminder", "switch");
+			await captureScreen(/^Waiting to back up/, "backup-offline", "Close");
+			await captureScreen("Delete account", "delete-account");
 		});
 
 		test("planning and recording", async ({ page, server }) => {
-			const { click, capture, visit, visitTab } = createTour(page);
+			const { clickNamedControl, saveScreenshot, captureScreen, captureTab } =
+				createScreenshotHelpers(page);
 			await signInWithHistory(page, server, "plan");
 			await page
 				.getByRole("button", { name: /^Actions for/ })
 				.first()
 				.click();
-			await capture("home");
-			await click("Start");
-			await click("Rain", "switch");
+			await saveScreenshot("home");
+			await clickNamedControl("Start");
+			await clickNamedControl("Rain", "switch");
 			await page
 				.getByRole("textbox", { name: "Note" })
 				.fill("Slow and even. The bridge is coming together.");
-			await click("Camera");
-			await click("Warm", "radio");
-			await click("Grid", "switch");
-			await visit("Take photo", "camera");
-			await click("Mono", "radio");
-			await click("Video", "radio");
-			await visit("Start recording", "camera-recording", "Close");
-			await click("Voice memo");
-			await visit("Start recording", "voice-memo", "Stop and save");
-			await capture("record-running");
-			await visit("Close", "home-stopwatch", /stopwatch running/);
-			await click("Pause");
-			await visit(/Tap the time/, "record-typing", "Close");
-			await visitTab("Plan");
-			await visit("Next week", "plan-next-week");
-			await visit(/^Pottery, .*Planned/, "plan-day");
-			await visit("Move", "move", /^Sunday/);
-			await visit("Extra session", "extra-session", "Close");
-			await click(/^Edit Pottery/);
-			await click("Thursday", "checkbox");
-			await click("Custom", "radio");
-			await capture("editor");
+			await clickNamedControl("Camera");
+			await clickNamedControl("Warm", "radio");
+			await clickNamedControl("Grid", "switch");
+			await captureScreen("Take photo", "camera");
+			await clickNamedControl("Mono", "radio");
+			await clickNamedControl("Video", "radio");
+			await captureScreen("Start recording", "camera-recording", "Close");
+			await clickNamedControl("Voice memo");
+			await captureScreen("Start recording", "voice-memo", "Stop and save");
+			await saveScreenshot("record-running");
+			await captureScreen("Close", "home-stopwatch", /stopwatch running/);
+			await clickNamedControl("Pause");
+			await captureScreen(/Tap the time/, "record-typing", "Close");
+			await captureTab("Plan");
+			await captureScreen("Next week", "plan-next-week");
+			await captureScreen(/^Pottery, .*Planned/, "plan-day");
+			await captureScreen("Move", "move", /^Sunday/);
+			await captureScreen("Extra session", "extra-session", "Close");
+			await clickNamedControl(/^Edit Pottery/);
+			await clickNamedControl("Thursday", "checkbox");
+			await clickNamedControl("Custom", "radio");
+			await saveScreenshot("editor");
 			await page.clock.setSystemTime(Date.now() + 3 * 86_400_000);
 			await page.reload();
-			await visit(/missed session/, "home-missed");
+			await captureScreen(/missed session/, "home-missed");
 			await page.goto("/#whittle://camera");
-			await visit(/^Attaching to/, "camera-target");
+			await captureScreen(/^Attaching to/, "camera-target");
 		});
 
 		test("progress, focus and settings", async ({ page, server }) => {
-			const { click, capture, visit, visitTab } = createTour(page);
+			const { clickNamedControl, saveScreenshot, captureScreen, captureTab } =
+				createScreenshotHelpers(page);
 			await signInWithHistory(page, server, "you");
-			await visitTab("Progress");
-			await click(/Total practice/, "link");
-			await visit("Previous week", "chart");
-			await visit(/^Friday/, "chart-picker", "Close");
-			await click("Back");
-			await click(/^Pottery/);
-			await visit("Previous month", "detail");
-			await visit("See all", "journal");
-			await visit(/^Video/, "viewer-video", "Close");
-			await visit("Photo", "viewer-photo");
-			await visit("Open session", "record-done");
+			await captureTab("Progress");
+			await clickNamedControl(/Total practice/, "link");
+			await captureScreen("Previous week", "chart");
+			await captureScreen(/^Friday/, "chart-picker", "Close");
+			await clickNamedControl("Back");
+			await clickNamedControl(/^Pottery/);
+			await captureScreen("Previous month", "detail");
+			await captureScreen("See all", "journal");
+			await captureScreen(/^Video/, "viewer-video", "Close");
+			await captureScreen("Photo", "viewer-photo");
+			await captureScreen("Open session", "record-done");
 			await page.reload();
-			await click("Focus", "tab");
-			await click("Lo-fi", "switch");
-			await click("Start");
+			await clickNamedControl("Focus", "tab");
+			await clickNamedControl("Lo-fi", "switch");
+			await clickNamedControl("Start");
 			await page.clock.setSystemTime(Date.now() + 378_000);
 			await page.getByText(/^18:/).waitFor();
-			await capture("focus");
-			await visitTab("Settings");
+			await saveScreenshot("focus");
+			await captureTab("Settings");
 		});
 
 		if (variant === VARIANTS[0]) {
 			test("ten years of twelve hobbies", async ({ page, server }) => {
-				const { click, visit, visitTab } = createTour(page);
+				const { clickNamedControl, captureScreen, captureTab } = createScreenshotHelpers(page);
 				// A browser's localStorage holds 5 MB, which is less than this history.
 				await page.addInitScript(() => {
 					const { setItem } = Storage.prototype;
@@ -166,15 +169,15 @@ for (const variant of VARIANTS) {
 						key.includes("/sessions/") || setItem.call(localStorage, key, value);
 				});
 				await signInWithHistory(page, server, "large", { hobbyCount: 12, dayCount: 3685 });
-				await visitTab("Progress", "large-progress");
+				await captureTab("Progress", "large-progress");
 				await page
 					.getByRole("button", { name: /practised on/ })
 					.last()
 					.scrollIntoViewIfNeeded();
-				await visit(/practised on/, "large-month-picker");
-				await visit("Close", "large-calendar");
-				await click(/Total practice/, "link");
-				await visit("Previous week", "large-chart");
+				await captureScreen(/practised on/, "large-month-picker");
+				await captureScreen("Close", "large-calendar");
+				await clickNamedControl(/Total practice/, "link");
+				await captureScreen("Previous week", "large-chart");
 			});
 		}
 	});

@@ -24,7 +24,7 @@ async function listServerHobbyNames(phone, token) {
 
 test("the queue is sent on reconnect", async () => {
 	const { phone, token } = await launchPhoneWithQueue();
-	await phone.sync();
+	await phone.syncRecords();
 
 	phone.isOnline = true;
 	phone.services.emitReconnect();
@@ -45,7 +45,7 @@ test.each([
 		phone.services.storage.remainingWriteCount = remainingWriteCount;
 		saveNamedHobby(phone.getStore(), "Guitar", {});
 
-		await phone.sync();
+		await phone.syncRecords();
 		expect(await phone.account.restoreAccount()).toBeNull();
 
 		phone.services.storage.remainingWriteCount = Infinity;
@@ -95,7 +95,7 @@ test("a phone erases its copy of an account that was deleted elsewhere", async (
 	await phone.services.api.deleteAccount(token, PASSWORD);
 	phone.isOnline = true;
 
-	await phone.sync();
+	await phone.syncRecords();
 	await phone.account.restoreAccount();
 
 	expect([...phone.services.storage.values.keys()]).toEqual([]);

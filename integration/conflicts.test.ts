@@ -138,6 +138,22 @@ describe.each([
 		);
 	});
 
+	test("the other phone's past sessions on the old days of an automatic move are deleted", async () => {
+		const [first, second] = await createPhonePair({ perWeek: 3 });
+		first.setNow("2027-03-02T10:00");
+		saveNamedHobby(first.store, "Pottery", { weekdays: [1, 3, 5] });
+
+		for (const date of ["2027-03-08", "2027-03-22"]) {
+			[first, second].forEach((phone) => phone.setNow(`${date}T10:00`));
+		}
+
+		await expectOnBothAfterSync(
+			[first, second],
+			(store) => listPlannedDates(store, "2027-03-15", "Guitar"),
+			["2027-03-16", "2027-03-18", "2027-03-20"],
+		);
+	});
+
 	test("a pause survives an automatic move on the other phone", async () => {
 		const [first, second] = await createPhonePair({ perWeek: 3 });
 
@@ -205,7 +221,7 @@ test("a refused record stays on the phone with its reason, and the rest syncs", 
 test("an edit made while its record is being sent is kept", async () => {
 	const [first, second] = await createPhonePair();
 	setTypedDuration(first.store, session.id, 600);
-	const sync = first.sync();
+	const sync = first.syncRecords();
 	const interval = setInterval(
 		() => setSessionNote(first.store, session.id, `${getSession(first.store, MONDAY).note}x`),
 		0,

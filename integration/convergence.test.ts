@@ -39,13 +39,13 @@ const PHONE_STEPS = {
 		const { id, archived } = pickItem(selectHobbies(store.getState()), index);
 		return archived ? resumeHobby(store, id) : pauseHobby(store, id);
 	},
-	sync: (phone) => phone.sync(),
-	loseRequest: (phone, { index }) => phone.sync({ index: index % 6, lostPart: "request" }),
-	loseResponse: (phone, { index }) => phone.sync({ index: index % 6, lostPart: "response" }),
+	sync: (phone) => phone.syncRecords(),
+	loseRequest: (phone, { index }) => phone.syncRecords({ index: index % 6, lostPart: "request" }),
+	loseResponse: (phone, { index }) => phone.syncRecords({ index: index % 6, lostPart: "response" }),
 	async killDuringSync(phone, { index }) {
 		phone.storage.remainingWriteCount = index % 8;
-		await phone.sync();
-		await phone.restart();
+		await phone.syncRecords();
+		await phone.restartStore();
 	},
 };
 

@@ -27,7 +27,7 @@ export async function createManualPhone({ user, token }, now: string | Date) {
 			reconcilePlan(phone.store);
 		},
 		/** Opens a new store on what has been written. */
-		async restart() {
+		async restartStore() {
 			await phone.store?.closeStore();
 			phone.storage = createFakeStorage(phone.storage.values);
 			phone.store = await openUserStore(user, {
@@ -38,7 +38,7 @@ export async function createManualPhone({ user, token }, now: string | Date) {
 			reconcilePlan(phone.store);
 		},
 		/** With `fault`, the request at `fault.index` or its response is lost. */
-		async sync(fault?: { index: number; lostPart: "request" | "response" }) {
+		async syncRecords(fault?: { index: number; lostPart: "request" | "response" }) {
 			let requestCount = 0;
 			async function sendAuthorized(send) {
 				const lostPart = requestCount++ === fault?.index ? fault.lostPart : null;
@@ -55,13 +55,13 @@ export async function createManualPhone({ user, token }, now: string | Date) {
 			});
 		},
 	};
-	await phone.restart();
+	await phone.restartStore();
 	return phone;
 }
 
 /** Syncs each phone twice, so that each has seen every other's changes. */
 export async function syncPhones(phones) {
 	for (const phone of [...phones, ...phones]) {
-		await phone.sync();
+		await phone.syncRecords();
 	}
 }

@@ -17,7 +17,7 @@ async function launchPhoneWithSession() {
 	const { user } = await signUpUser();
 	const phone = await launchSignedInPhone(user.email);
 	saveNamedHobby(phone.getStore(), "Guitar", {});
-	await phone.sync();
+	await phone.syncRecords();
 	return { phone, user };
 }
 
@@ -47,7 +47,7 @@ test("a lost upload response leaves one record and one file after the retry", as
 		);
 
 	await attachPhoto(phone);
-	await phone.backUp();
+	await phone.waitUntilSynced();
 
 	expect(listMedia(await launchSignedInPhone(user.email))).toHaveLength(1);
 	expect(await listServerFiles(user)).toHaveLength(1);
@@ -60,7 +60,7 @@ test("a photo attached offline opens and uploads after a restart in another docu
 	await phone.getStore().flushWrites();
 
 	const restartedPhone = await launchPhone(phone, "file:///updated");
-	await restartedPhone.backUp();
+	await restartedPhone.waitUntilSynced();
 
 	const [{ id, localPath }] = listMedia(restartedPhone);
 	expect(await restartedPhone.getUserRuntime().mediaTransfer.loadFile(id)).toBe(
@@ -76,11 +76,11 @@ test("a done session keeps its photo when another phone's schedule change delete
 	await attachPhoto(phone);
 	completeSession(phone.getStore(), sessionId);
 	saveNamedHobby(otherPhone.getStore(), "Guitar", { weekdays: [2] });
-	await otherPhone.backUp();
+	await otherPhone.waitUntilSynced();
 
 	phone.isOnline = true;
-	await phone.backUp();
-	await otherPhone.sync();
+	await phone.waitUntilSynced();
+	await otherPhone.syncRecords();
 
 	expect(listMedia(otherPhone)).toHaveLength(1);
 });
@@ -94,14 +94,14 @@ test.each([
 	async (_name, deleteRecord) => {
 		const { phone, user } = await launchPhoneWithSession();
 		await attachPhoto(phone);
-		await phone.backUp();
+		await phone.waitUntilSynced();
 		const otherPhone = await launchSignedInPhone(user.email);
 		const [{ id }] = listMedia(otherPhone);
 		await otherPhone.getUserRuntime().mediaTransfer.loadThumbnail(id);
 
 		deleteRecord(phone.getStore(), id);
-		await phone.backUp();
-		await otherPhone.sync();
+		await phone.waitUntilSynced();
+		await otherPhone.syncRecords();
 
 		await waitUntil(async () => (await listServerFiles(user)).length === 0);
 		expect([phone, otherPhone].flatMap(({ services }) => [...services.blobs.keys()])).toEqual([]);
@@ -111,7 +111,7 @@ test.each([
 test("all of 250 photos open on a new phone although one download is interrupted", async () => {
 	const { phone, user } = await launchPhoneWithSession();
 	await Promise.all(range(250).map(() => attachPhoto(phone)));
-	await phone.backUp();
+	await phone.waitUntilSynced();
 	const newPhone = await launchSignedInPhone(user.email);
 	const { loadFile } = newPhone.getUserRuntime().mediaTransfer;
 	jest

@@ -53,13 +53,13 @@ export async function launchPhone(previous?, documentsUri = "file:///documents")
 		getStore: () => phone.getUserRuntime().store,
 		async signIn(email: string) {
 			await account.signIn(await api.signIn({ email, password: PASSWORD }));
-			await phone.sync();
+			await phone.syncRecords();
 		},
-		sync: () => phone.getUserRuntime().sync.syncNow(),
+		syncRecords: () => phone.getUserRuntime().sync.syncNow(),
 		/** Syncs and uploads until the server has everything. */
-		backUp: () =>
+		waitUntilSynced: () =>
 			waitUntil(async () => {
-				await phone.sync();
+				await phone.syncRecords();
 				await phone.getUserRuntime().mediaTransfer.uploadNow();
 				return !selectHasUnsyncedData(phone.getStore().getState());
 			}),

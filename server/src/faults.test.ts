@@ -115,7 +115,7 @@ describe("SIGTERM", () => {
 		const upload = await startPartialUpload();
 
 		const exitCode = server.kill("SIGTERM");
-		await waitUntil(async () => !(await client.send("GET", "/health").catch(() => null)));
+		await waitUntil(async () => !(await client.sendRequest("GET", "/health").catch(() => null)));
 
 		expect((await upload.finish()).status).toBe(200);
 		expect(await exitCode).toBe(0);

@@ -56,7 +56,7 @@ test("closing waits for a pending reset mail, and logs its failure", async () =>
 		logStream: { write: (line) => logLines.push(line) },
 	});
 	const client = await createInjectClient(app).signUp();
-	await client.send("POST", "/auth/forgot", { email: client.user.email });
+	await client.sendRequest("POST", "/auth/forgot", { email: client.user.email });
 
 	await app.close();
 

@@ -23,7 +23,12 @@ export function createHttpClient(baseUrl: string) {
 
 export function createApiClient(transport: Transport) {
 	/** Sends a string or FormData `payload` as it is, and any other as JSON. */
-	async function send(method: Method, path: string, payload?: unknown, headers: Headers = {}) {
+	async function sendRequest(
+		method: Method,
+		path: string,
+		payload?: unknown,
+		headers: Headers = {},
+	) {
 		const isRaw =
 			payload === undefined || typeof payload === "string" || payload instanceof FormData;
 		const response = await transport(path, {
@@ -41,8 +46,8 @@ export function createApiClient(transport: Transport) {
 	}
 
 	function createUserClient({ token, user }: AuthResponse) {
-		const sendAsUser: typeof send = (method, path, payload, headers) =>
-			send(method, path, payload, { authorization: `Bearer ${token}`, ...headers });
+		const sendAsUser: typeof sendRequest = (method, path, payload, headers) =>
+			sendRequest(method, path, payload, { authorization: `Bearer ${token}`, ...headers });
 
 		async function pullPage(cursor = 0): Promise<ChangesResponse> {
 			return requireSuccess(await sendAsUser("GET", `/changes?cursor=${cursor}`));
@@ -51,7 +56,7 @@ export function createApiClient(transport: Transport) {
 		return {
 			token,
 			user,
-			send: sendAsUser,
+			sendRequest: sendAsUser,
 			pullPage,
 			async pullAllPages(cursor = 0) {
 				let page = await pullPage(cursor);
@@ -78,16 +83,16 @@ export function createApiClient(transport: Transport) {
 	}
 
 	return {
-		send,
+		sendRequest,
 		createUserClient,
 		async signUp(email = `${randomUUID()}@example.com`, password = PASSWORD) {
 			return createUserClient(
-				requireSuccess(await send("POST", "/auth/signup", { email, password })),
+				requireSuccess(await sendRequest("POST", "/auth/signup", { email, password })),
 			);
 		},
 		async logIn(email: string, password = PASSWORD) {
 			return createUserClient(
-				requireSuccess(await send("POST", "/auth/login", { email, password })),
+				requireSuccess(await sendRequest("POST", "/auth/login", { email, password })),
 			);
 		},
 	};

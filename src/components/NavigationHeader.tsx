@@ -1,6 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { getText } from "@/i18n/getText";
 import { SPACING } from "@/theme/metrics";
 import AppText from "./AppText";
@@ -20,7 +20,7 @@ export default function NavigationHeader({
 	leading,
 	trailing,
 }: Props): ReactNode {
-	const navigation = useNavigation();
+	const closeScreen = useCloseScreen();
 	return (
 		<View style={styles.row}>
 			<View style={styles.leading}>
@@ -29,7 +29,7 @@ export default function NavigationHeader({
 						icon={exit === "back" ? "chevron-back" : "close"}
 						variant="plain"
 						label={getText(`common.${exit}`)}
-						onPress={navigation.goBack}
+						onPress={closeScreen}
 					/>
 				)}
 			</View>

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { SPACING } from "@/theme/metrics";
@@ -22,14 +22,21 @@ export default function PeriodPager({
 	hasNext = true,
 	onPage,
 }: Props): ReactNode {
-	useAnnouncement(title);
+	const [hasPaged, setHasPaged] = useState(false);
+	useAnnouncement(hasPaged ? title : null);
+
+	function handlePage(offset: -1 | 1): void {
+		setHasPaged(true);
+		onPage(offset);
+	}
+
 	return (
 		<View style={styles.row}>
 			<IconButton
 				icon="chevron-back"
 				variant="tonalAccent"
 				label={previousLabel}
-				onPress={() => onPage(-1)}
+				onPress={() => handlePage(-1)}
 			/>
 			<View style={styles.text}>
 				<AppText role="heading" variant="bodyStrong" isCentered>
@@ -44,7 +51,7 @@ export default function PeriodPager({
 				variant="tonalAccent"
 				label={nextLabel}
 				isDisabled={!hasNext}
-				onPress={() => onPage(1)}
+				onPress={() => handlePage(1)}
 			/>
 		</View>
 	);

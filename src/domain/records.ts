@@ -15,6 +15,7 @@ export function getListedDate(session: Session): CalendarDate | null {
 	return session.plannedDate ?? session.practiceDate;
 }
 
+/** Runs for every session at launch, so it repeats `getMonth` to save a call. */
 export function getListedMonth(session: Session): CalendarMonth | null {
 	return getListedDate(session)?.slice(0, 7) ?? null;
 }

@@ -1,13 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 
-/** Returns a function that closes the screen. It returns false, and does nothing, on a repeat. */
-export function useCloseScreen(): () => boolean {
+/** Returns a function that closes the screen. A repeated call leaves the screen beneath it open. */
+export function useCloseScreen(): () => void {
 	const navigation = useNavigation();
 	return () => {
-		const isOpen = navigation.isFocused();
-		if (isOpen) {
+		if (navigation.isFocused()) {
 			navigation.goBack();
 		}
-		return isOpen;
 	};
 }

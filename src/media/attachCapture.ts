@@ -1,4 +1,5 @@
 import { MAX_MEDIA_FILE_BYTES } from "@whittle/contract/limits";
+import attempt from "lodash/attempt";
 import { type FilterId, getFilter } from "@/domain/media/filters";
 import { buildMediaPath } from "@/domain/media/mediaPaths";
 import type { Capture } from "@/services/media";
@@ -9,9 +10,21 @@ export type Attachment = { sessionId: string; capture: Capture; filterId?: Filte
 
 export class FileTooLargeError extends RangeError {}
 
-/** Moves a capture into the documents directory, and only then writes its record. */
-export async function attachCapture(
-	{ store, services }: Omit<MediaContext, "sendAuthorized">,
+type Context = Omit<MediaContext, "sendAuthorized">;
+
+/** Attaches a capture to its session, and deletes its temporary file whether or not that works. */
+export async function attachCapture(context: Context, attachment: Attachment): Promise<void> {
+	try {
+		await storeCapture(context, attachment);
+	} finally {
+		// A photo's source holds its location. A failure to delete it does not undo the attachment.
+		attempt(() => context.services.files.deleteTemporaryFile(attachment.capture.uri));
+	}
+}
+
+/** Moves the file into the documents directory, and only then writes its record. */
+async function storeCapture(
+	{ store, services }: Context,
 	{ sessionId, capture, filterId = "original" }: Attachment,
 ): Promise<void> {
 	const { kind, durationSec } = capture;
@@ -19,7 +32,6 @@ export async function attachCapture(
 		kind === "photo" ? await services.processPhoto(capture.uri, getFilter(filterId)) : capture.uri;
 	const sizeBytes = await services.files.getSizeBytes(uri);
 	if (sizeBytes > MAX_MEDIA_FILE_BYTES) {
-		services.files.deleteTemporaryFile(uri);
 		throw new FileTooLargeError(
 			`sizeBytes must be at most ${MAX_MEDIA_FILE_BYTES}, received ${sizeBytes}`,
 		);
@@ -34,6 +46,4 @@ export async function attachCapture(
 		durationSec: durationSec === null ? null : Math.round(durationSec),
 		filterId: kind === "video" && filterId !== "original" ? filterId : null,
 	});
-	// A photo's full-size source, with its location data, is still in the cache.
-	services.files.deleteTemporaryFile(capture.uri);
 }

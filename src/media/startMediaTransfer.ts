@@ -7,7 +7,7 @@ import { uploadQueuedMedia } from "./uploadMedia";
 
 export type MediaTransfer = MediaLoader & { uploadNow: () => Promise<void>; stop: () => void };
 
-/** Keeps the media files in step with their records. Uploads never delay the sync of records. */
+/** Synchronizes the media files with their records. Uploads never delay the sync of records. */
 export function startMediaTransfer(context: MediaContext): MediaTransfer {
 	const { store, services } = context;
 	const downloadController = new AbortController();

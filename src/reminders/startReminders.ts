@@ -25,7 +25,7 @@ export type ReminderController = StoreApi<ReminderState> & {
 	stop: () => Promise<void>;
 };
 
-/** Keeps the phone's scheduled reminders in step with the plan. */
+/** Keeps the phone's scheduled reminders synchronized with the plan. */
 export function startReminders(
 	store: UserStore,
 	{ notifications, lifecycle }: Pick<Services, "notifications" | "lifecycle">,

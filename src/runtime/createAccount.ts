@@ -6,7 +6,11 @@ import { updateSyncCheckpoint } from "@/store/actions/syncActions";
 import { openUserStore } from "@/store/openUserStore";
 import { selectHasUnsyncedData } from "@/store/selectors/syncSelectors";
 import type { UserState, UserStore } from "@/store/userStore";
-import { type AuthFailure, createAuthorizedSender, type SendAuthorized } from "@/sync/connection";
+import {
+	type AuthFailure,
+	createAuthorizedSender,
+	type SendAuthorized,
+} from "@/sync/createAuthorizedSender";
 import { createTaskQueue } from "@/utils/createTaskQueue";
 import { clearSignedInState, eraseLocalCopy } from "./deviceCleanup";
 import type { UserRuntime } from "./startUserRuntime";

@@ -4,7 +4,7 @@ import { type MediaTransfer, startMediaTransfer } from "@/media/startMediaTransf
 import { type ReminderController, startReminders } from "@/reminders/startReminders";
 import type { Services } from "@/services/services";
 import type { UserStore } from "@/store/userStore";
-import type { SendAuthorized } from "@/sync/connection";
+import type { SendAuthorized } from "@/sync/createAuthorizedSender";
 import { startSync, type SyncController } from "@/sync/startSync";
 import { startWidget, type WidgetController } from "@/widget/startWidget";
 import { startPlanReconciler } from "./startPlanReconciler";

@@ -1,4 +1,4 @@
-import { range, sortBy } from "lodash";
+import { pick, range, sortBy } from "lodash";
 import { listRecords } from "@/utils/recordIndex";
 import { createFakeStorage } from "@dev/fakes/createFakeStorage";
 import {
@@ -14,6 +14,7 @@ import { completeSession } from "./actions/completionActions";
 import { deleteHobby } from "./actions/hobbyActions";
 import { setSessionNote } from "./actions/sessionActions";
 import { openUserStore } from "./openUserStore";
+import formatVersion1 from "./persistence/formatVersion1.fixture.json";
 import { getStorageKey } from "./persistence/storageKeys";
 import { selectSessionMedia } from "./selectors/mediaSelectors";
 import { selectHobbySessions, selectTimer } from "./selectors/sessionSelectors";
@@ -39,6 +40,30 @@ test("a restart restores every record with its pending flag", async () => {
 
 	expect(restartedStore.getState().hobbies).toEqual(store.getState().hobbies);
 	expect(listSessions(restartedStore)).toEqual(listSessions(store));
+});
+
+test("what format version 1 stored opens whole", async () => {
+	const entries = Object.entries(formatVersion1).map(([name, value]) => [
+		`whittle/users/${TEST_USER.id}/${name}`,
+		JSON.stringify(value),
+	]);
+	const listShardRecords = (prefix) =>
+		Object.entries(formatVersion1).flatMap(([name, records]) =>
+			name.startsWith(prefix) ? records : [],
+		);
+
+	const state = (
+		await openUserStore(TEST_USER, {
+			storage: createFakeStorage(entries),
+			getNow: () => new Date(NOW),
+		})
+	).getState();
+
+	expect(state).toMatchObject(
+		pick(formatVersion1, "user", "hobbies", "timers", "focus", "syncCheckpoint"),
+	);
+	expect(listRecords(state.sessions.byShard)).toEqual(listShardRecords("sessions/"));
+	expect(listRecords(state.media.byShard)).toEqual(listShardRecords("media/"));
 });
 
 test("a change to one session writes only its shard", async () => {

@@ -21,7 +21,7 @@ const LOCAL_FIELDS = ["isPending", "syncError", "localPath", "uploadState"];
 
 type StoredRecord = StoredByCollection[Collection];
 
-/** Sends the queued records, parents first. Rejects at the first failure that a retry can cure. */
+/** Sends the queued records, parents first. Rejects at the first retryable failure. */
 export async function pushChanges(context: SyncContext): Promise<void> {
 	await pushUser(context);
 	await pushCollection(context, "hobbies");

@@ -1,13 +1,14 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Hobby, Session } from "@whittle/contract/records";
+import { toCalendarDate } from "@/domain/calendar/calendarDate";
 import { createTombstone, isLive, isMissedSession } from "@/domain/records";
 import { commitChanges } from "@/store/actions/recordChanges";
 import { selectPendingRecords } from "@/store/selectors/syncSelectors";
 import { findRecord } from "@/store/tables/shards";
 import type { UserState, UserStore } from "@/store/userStore";
 
-// A phone that has not heard of a schedule change keeps planning the old schedule. The sessions
-// that it generates were never really planned, and once in the past they would break the streak.
+// A phone that has not pulled a schedule change keeps planning the old schedule. The sessions
+// that it generates are stale, and once in the past they would break the streak.
 
 /** Deletes this phone's stale sessions, for schedules that `serverHobbies` supersede. */
 export async function discardLocalStaleSessions(
@@ -23,7 +24,7 @@ export async function discardLocalStaleSessions(
 	const sessions = filterUneditedPast(
 		selectPendingRecords(state).sessions,
 		rescheduledHobbies,
-		state.today,
+		state,
 	);
 	if (sessions.length > 0) {
 		commitChanges(store, {
@@ -40,20 +41,26 @@ export function listRemoteStaleTombstones(
 	serverSessions: readonly Session[],
 	now: Date,
 ): Session[] {
-	const { lastSyncedAt } = state.syncCheckpoint;
 	const rescheduledHobbies = state.hobbies.filter(
-		({ isPending, scheduleUpdatedAt }) =>
-			isPending && lastSyncedAt !== null && scheduleUpdatedAt > lastSyncedAt,
+		({ isPending, scheduleStartDate }) => isPending && isSinceLastSync(scheduleStartDate, state),
 	);
-	return filterUneditedPast(serverSessions, rescheduledHobbies, state.today)
+	return filterUneditedPast(serverSessions, rescheduledHobbies, state)
 		.filter(({ id }) => !findRecord(state.sessions.byShard, id))
 		.map((session) => createTombstone(session, now));
 }
 
+function isSinceLastSync(
+	date: CalendarDate | null,
+	{ syncCheckpoint: { lastSyncedAt } }: UserState,
+): boolean {
+	return date !== null && lastSyncedAt !== null && date >= toCalendarDate(new Date(lastSyncedAt));
+}
+
+/** Up to the last sync every phone had the same schedule, so no earlier session is stale. */
 function filterUneditedPast(
 	sessions: readonly Session[],
 	hobbies: readonly Hobby[],
-	today: CalendarDate,
+	state: UserState,
 ): Session[] {
 	const hobbyIds = new Set(hobbies.map(({ id }) => id));
 	return sessions.filter(
@@ -61,6 +68,7 @@ function filterUneditedPast(
 			hobbyIds.has(session.hobbyId) &&
 			isLive(session) &&
 			!session.isUserEdited &&
-			isMissedSession(session, today),
+			isMissedSession(session, state.today) &&
+			isSinceLastSync(session.plannedDate, state),
 	);
 }

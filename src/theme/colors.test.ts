@@ -18,7 +18,7 @@ test.each([
 	["light", LIGHT_COLORS],
 	["dark", DARK_COLORS],
 ])("every %s text color has a contrast of 4.5 on every background", (_scheme, colors) => {
-	for (const foreground of ["text", "textMuted", "primary", "success", "warning", "error"]) {
+	for (const foreground of ["text", "textMuted", "primary", "warning", "error"]) {
 		for (const background of ["background", "surface", "fill", "primaryContainer"]) {
 			expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(4.5);
 		}

@@ -8,7 +8,6 @@ export const LIGHT_COLORS = {
 	primary: "#BC3C0D",
 	primaryContainer: "#FDEBE3",
 	onPrimary: "#FFFFFF",
-	success: "#1B7544",
 	warning: "#8A5A00",
 	error: "#C0262D",
 };
@@ -26,7 +25,6 @@ export const DARK_COLORS: Palette = {
 	primary: "#FF9566",
 	primaryContainer: "#46302F",
 	onPrimary: "#1D1C2C",
-	success: "#6FD69A",
 	warning: "#F5C451",
 	error: "#FF8A8A",
 };

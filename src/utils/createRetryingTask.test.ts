@@ -38,6 +38,17 @@ test("calls during a run share one following run", async () => {
 	expect(task).toHaveBeenCalledTimes(2);
 });
 
+test("scheduling a run does not postpone a pending retry", async () => {
+	const task = jest.fn().mockRejectedValueOnce(new Error());
+	const { runNow, scheduleRun } = createRetryingTask(task);
+	await runNow();
+
+	scheduleRun(60_000);
+	await jest.advanceTimersByTimeAsync(2000);
+
+	expect(task).toHaveBeenCalledTimes(2);
+});
+
 test("a stopped task is not retried", async () => {
 	const task = jest.fn().mockRejectedValue(new Error());
 	const { runNow, stop } = createRetryingTask(task);

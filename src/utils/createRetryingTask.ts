@@ -24,6 +24,7 @@ export function createRetryingTask(task: (signal: AbortSignal) => Promise<void>)
 	const { signal } = abortController;
 	let timeout: ReturnType<typeof setTimeout> | undefined;
 	let failureCount = 0;
+	let isBackingOff = false;
 
 	function setRunTimeout(delayMs: number): void {
 		clearTimeout(timeout);
@@ -34,6 +35,7 @@ export function createRetryingTask(task: (signal: AbortSignal) => Promise<void>)
 
 	const runNow = createSerialTask(async () => {
 		clearTimeout(timeout);
+		isBackingOff = false;
 		if (signal.aborted) {
 			return;
 		}
@@ -42,14 +44,18 @@ export function createRetryingTask(task: (signal: AbortSignal) => Promise<void>)
 			failureCount = 0;
 		} catch {
 			failureCount += 1;
+			isBackingOff = true;
 			setRunTimeout(getBackoffMs(failureCount));
 		}
 	});
 
 	return {
 		runNow,
-		scheduleRun: (delayMs) =>
-			setRunTimeout(failureCount === 0 ? delayMs : getBackoffMs(failureCount)),
+		scheduleRun(delayMs) {
+			if (!isBackingOff) {
+				setRunTimeout(delayMs);
+			}
+		},
 		stop() {
 			abortController.abort();
 			clearTimeout(timeout);

@@ -2,6 +2,7 @@ import isEqual from "lodash/isEqual";
 import type { Lifecycle } from "@/services/system";
 import type { WidgetService } from "@/services/widget";
 import type { UserStore } from "@/store/userStore";
+import { createSerialTask } from "@/utils/createSerialTask";
 import { buildWidgetTimeline } from "./buildWidgetTimeline";
 import { importCompletions } from "./importCompletions";
 import { selectWidgetPlan, type WidgetPlan } from "./selectWidgetPlan";
@@ -35,11 +36,13 @@ export function startWidget(
 		}
 	}
 
+	const runRefresh = createSerialTask(importAndPublish);
+
 	function refreshWidget(): Promise<void> {
 		if (!isStopped) {
-			lastRefresh = lastRefresh
-				.then(importAndPublish)
-				.catch((error: unknown) => console.warn("refreshWidget failed", error));
+			lastRefresh = runRefresh().catch((error: unknown) =>
+				console.warn("refreshWidget failed", error),
+			);
 		}
 		return lastRefresh;
 	}

@@ -44,7 +44,7 @@ export function getDrawnWidget({ size = "medium", colorScheme = "light" } = {}) 
 	const root = drawnTrees.get(WIDGET_INFOS[size].widgetId)[colorScheme];
 	const nodeProps = listNodes(root).map(({ props }) => props);
 
-	function press(label) {
+	function pressControl(label) {
 		const { clickAction, clickActionData } = nodeProps.find(
 			(props) => props.accessibilityLabel === label && props.clickAction !== "OPEN_URI",
 		);
@@ -66,6 +66,6 @@ export function getDrawnWidget({ size = "medium", colorScheme = "light" } = {}) 
 				]),
 		),
 		backgroundColor: root.props.backgroundColor,
-		press,
+		pressControl,
 	};
 }

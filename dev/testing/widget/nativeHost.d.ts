@@ -9,7 +9,7 @@ export type DisplayedWidget = {
 	urls: Record<string, string>;
 	backgroundColor: string;
 	/** Presses the control with the accessibility label `label`, which must not be a link. */
-	press: (label: string) => Promise<void>;
+	pressControl: (label: string) => Promise<void>;
 };
 
 /** Returns what the home screen shows at the current time. */

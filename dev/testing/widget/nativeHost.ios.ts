@@ -28,7 +28,7 @@ export async function displayWidget({
 	const nodes = listNodes(root);
 	const findNodes = (type) => nodes.filter((node) => node.type === type);
 
-	async function press(label) {
+	async function pressControl(label) {
 		const { target } = findNodes("Button").find((node) => getLabel(node) === label).props;
 		const changes = extension.__expoWidgetHandlePress(entry.props, { ...environment, target });
 		Object.assign(entry.props, toPropertyList(changes ?? {}));
@@ -42,7 +42,7 @@ export async function displayWidget({
 			findNodes("LinkView").map((node) => [getLabel(node), node.props.destination]),
 		),
 		backgroundColor: getModifier(root, "containerBackground")?.style.color,
-		press,
+		pressControl,
 	};
 }
 

@@ -23,7 +23,7 @@ export function createWidgetApp() {
 	}
 
 	/** Opens the app at the local time `now`, adds `records` and returns its store. */
-	async function open(now: string, records: LocalChanges = {}) {
+	async function openApp(now: string, records: LocalChanges = {}) {
 		jest.setSystemTime(new Date(now));
 		const { store, widget } = await getUserRuntime();
 		commitChanges(store, records);
@@ -33,7 +33,7 @@ export function createWidgetApp() {
 	}
 
 	/** Ends the process: the next store has only what is in storage at the time of the call. */
-	async function kill() {
+	async function killProcess() {
 		services.storage = createFakeStorage(services.storage.values);
 		await userRuntime?.widget.stop();
 		userRuntime = null;
@@ -41,7 +41,7 @@ export function createWidgetApp() {
 
 	/** Stores `records` as a process does that is killed before it updates the widget. */
 	async function writeWithoutPublishing(records: LocalChanges) {
-		await kill();
+		await killProcess();
 		const store = await openUserStore(TEST_USER, services);
 		commitChanges(store, records);
 		await store.closeStore();
@@ -49,18 +49,18 @@ export function createWidgetApp() {
 
 	async function signOut() {
 		isSignedIn = false;
-		await kill();
+		await killProcess();
 		await clearWidget(services.widget);
 	}
 
 	registerWidgetHandler(getUserRuntime);
-	return { open, kill, writeWithoutPublishing, signOut };
+	return { openApp, killProcess, writeWithoutPublishing, signOut };
 }
 
 /** Creates an app that was last open at the local time `now`, with `records`. */
 export async function createClosedApp(now: string, records: LocalChanges = {}) {
 	const app = createWidgetApp();
-	await app.open(now, records);
-	await app.kill();
+	await app.openApp(now, records);
+	await app.killProcess();
 	return app;
 }

@@ -6,11 +6,11 @@ import { issueResetToken } from "../passwordReset/repository";
 const server = setUpTestApp();
 
 function putReminderTime(client: UserClient, dailyReminderTime: string | null, updatedAt: string) {
-	return client.send("PUT", "/account", { dailyReminderTime, updatedAt });
+	return client.sendRequest("PUT", "/account", { dailyReminderTime, updatedAt });
 }
 
 function deleteAccount(client: UserClient, password = PASSWORD) {
-	return client.send("DELETE", "/account", { password });
+	return client.sendRequest("DELETE", "/account", { password });
 }
 
 async function dumpDatabase() {
@@ -76,7 +76,7 @@ test("another phone gets account_deleted, even after the address signs up again"
 	await deleteAccount(firstPhone);
 	await server.api.signUp(firstPhone.user.email);
 
-	const response = await secondPhone.send("GET", "/changes");
+	const response = await secondPhone.sendRequest("GET", "/changes");
 
 	expect(response).toMatchObject({ status: 410, body: { code: "account_deleted" } });
 });

@@ -14,7 +14,12 @@ beforeEach(() => server.runQuery("DELETE FROM rate_limits"));
 function attemptLogin(remoteAddress: string, forwardedFor = remoteAddress, app = server.app) {
 	const credentials = { email: "user@example.com", password: "wrong" };
 	const headers = { "x-forwarded-for": forwardedFor };
-	return createInjectClient(app, remoteAddress).send("POST", "/auth/login", credentials, headers);
+	return createInjectClient(app, remoteAddress).sendRequest(
+		"POST",
+		"/auth/login",
+		credentials,
+		headers,
+	);
 }
 
 test.each([
@@ -25,9 +30,9 @@ test.each([
 	["DELETE", "/account"],
 ] as const)("limits %s %s", async (method, path) => {
 	const client = await server.api.signUp();
-	await client.send(method, path, {});
+	await client.sendRequest(method, path, {});
 
-	const response = await client.send(method, path, {});
+	const response = await client.sendRequest(method, path, {});
 
 	expect(response).toMatchObject({ status: 429, body: { code: "rate_limited" } });
 	expect(Number(response.headers.get("retry-after"))).toBeGreaterThan(0);
@@ -37,7 +42,7 @@ test("does not limit sync", async () => {
 	const client = await server.api.signUp();
 	await client.pullPage();
 
-	expect((await client.send("GET", "/changes")).status).toBe(200);
+	expect((await client.sendRequest("GET", "/changes")).status).toBe(200);
 });
 
 test("accepts requests again after the window", async () => {

@@ -5,7 +5,7 @@ import { setUpTestApp } from "../../testing/setUpTestApp";
 const server = setUpTestApp();
 
 function sendCredentials(route: string, email: string, password = PASSWORD) {
-	return server.api.send("POST", `/auth/${route}`, { email, password });
+	return server.api.sendRequest("POST", `/auth/${route}`, { email, password });
 }
 
 test("sign-up returns the user and a token for that account", async () => {
@@ -65,10 +65,10 @@ test("logout revokes only its own token", async () => {
 	const firstPhone = await server.api.signUp();
 	const secondPhone = await server.api.logIn(firstPhone.user.email);
 
-	await firstPhone.send("POST", "/auth/logout");
+	await firstPhone.sendRequest("POST", "/auth/logout");
 
-	expect((await firstPhone.send("GET", "/changes")).status).toBe(401);
-	expect((await secondPhone.send("GET", "/changes")).status).toBe(200);
+	expect((await firstPhone.sendRequest("GET", "/changes")).status).toBe(401);
+	expect((await secondPhone.sendRequest("GET", "/changes")).status).toBe(200);
 });
 
 test.each([
@@ -88,6 +88,6 @@ test.each([
 	const expected = { status: 401, body: { code: "unauthorized" } };
 	const headers = { authorization: "Bearer unknown" };
 
-	expect(await server.api.send(method, path)).toMatchObject(expected);
-	expect(await server.api.send(method, path, undefined, headers)).toMatchObject(expected);
+	expect(await server.api.sendRequest(method, path)).toMatchObject(expected);
+	expect(await server.api.sendRequest(method, path, undefined, headers)).toMatchObject(expected);
 });

@@ -3,11 +3,11 @@ import { setUpTestApp } from "../../testing/setUpTestApp";
 const server = setUpTestApp();
 
 test("reports whether the database answers", async () => {
-	expect((await server.api.send("GET", "/health")).status).toBe(200);
+	expect((await server.api.sendRequest("GET", "/health")).status).toBe(200);
 
 	await server.dropDatabase();
 
-	expect(await server.api.send("GET", "/health")).toMatchObject({
+	expect(await server.api.sendRequest("GET", "/health")).toMatchObject({
 		status: 503,
 		body: { code: "unavailable" },
 	});

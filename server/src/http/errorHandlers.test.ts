@@ -27,7 +27,7 @@ test.each([
 	["params.id", "GET", "/media/1/file", undefined],
 	["querystring.cursor", "GET", "/changes?cursor=1e30", undefined],
 ] as const)("names an invalid %s", async (field, method, path, payload) => {
-	expect(await client.send(method, path, payload)).toMatchObject({
+	expect(await client.sendRequest(method, path, payload)).toMatchObject({
 		status: 400,
 		body: { code: "invalid_request", message: expect.stringContaining(`${field}:`) },
 	});
@@ -39,7 +39,9 @@ test.each([
 	["an oversized body", "payload_too_large", "application/json", " ".repeat(2 ** 21)],
 	["an XML body", "unsupported_media_type", "application/xml", "<session/>"],
 ] as const)("answers %s with %s", async (_name, code, contentType, payload) => {
-	const response = await client.send("PUT", SESSION_PATH, payload, { "content-type": contentType });
+	const response = await client.sendRequest("PUT", SESSION_PATH, payload, {
+		"content-type": contentType,
+	});
 
 	expect(response).toMatchObject({ status: ERROR_STATUS_CODES[code], body: { code } });
 });
@@ -48,7 +50,10 @@ test.each([
 	["/unknown", "not_found"],
 	["/media/%E0/file", "invalid_request"],
 ])("answers the path %s with %s", async (path, code) => {
-	expect((await client.send("GET", path)).body).toEqual({ code, message: expect.any(String) });
+	expect((await client.sendRequest("GET", path)).body).toEqual({
+		code,
+		message: expect.any(String),
+	});
 });
 
 const valueArbitrary = fc.oneof(
@@ -74,7 +79,7 @@ test.each([
 			const id = buildId();
 			const payload = { ...validBody, id, [field]: value };
 
-			const { status } = await client.send(method, route.replace(":id", id), payload);
+			const { status } = await client.sendRequest(method, route.replace(":id", id), payload);
 
 			expect(status).toBeLessThan(500);
 		}),
@@ -95,7 +100,7 @@ test("a failed query reveals its values in neither the response nor the log", as
 });
 
 test("a refusal is logged without the query string or the bearer token", async () => {
-	await client.send("GET", "/reset-password/?token=reset-token");
+	await client.sendRequest("GET", "/reset-password/?token=reset-token");
 
 	expect(server.logLines.at(-1)).toContain('"url":"/reset-password/"');
 	expect(server.logLines.join()).not.toMatch(new RegExp(`reset-token|${client.token}`));

@@ -60,7 +60,7 @@ test("accepts the fields after the file", async () => {
 		form.append(name, value);
 	}
 
-	expect((await client.send("POST", "/media", form)).status).toBe(200);
+	expect((await client.sendRequest("POST", "/media", form)).status).toBe(200);
 });
 
 describe("formats", () => {
@@ -186,7 +186,7 @@ describe("malformed forms", () => {
 		const form = buildUploadForm(PHOTO, PHOTO_FILE);
 		form.set(field, "../invalid");
 
-		const response = await client.send("POST", "/media", form);
+		const response = await client.sendRequest("POST", "/media", form);
 
 		await expectRefusal(response, "invalid_request", `body.${field}:`);
 	});
@@ -195,11 +195,18 @@ describe("malformed forms", () => {
 		const form = buildUploadForm(PHOTO, PHOTO_FILE);
 		form.append("file", PHOTO_FILE);
 
-		await expectRefusal(await client.send("POST", "/media", form), "invalid_request", "files");
+		await expectRefusal(
+			await client.sendRequest("POST", "/media", form),
+			"invalid_request",
+			"files",
+		);
 	});
 
 	test("refuses a JSON body", async () => {
-		await expectRefusal(await client.send("POST", "/media", PHOTO), "unsupported_media_type");
+		await expectRefusal(
+			await client.sendRequest("POST", "/media", PHOTO),
+			"unsupported_media_type",
+		);
 	});
 
 	test("refuses a body that is truncated at any offset", async () => {
@@ -208,7 +215,7 @@ describe("malformed forms", () => {
 		const body = await encodedForm.text();
 		await fc.assert(
 			fc.asyncProperty(fc.nat(body.lastIndexOf("--") - 1), async (length) => {
-				const response = await client.send("POST", "/media", body.slice(0, length), headers);
+				const response = await client.sendRequest("POST", "/media", body.slice(0, length), headers);
 
 				await expectRefusal(response, "invalid_request", "body");
 			}),

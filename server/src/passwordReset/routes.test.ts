@@ -8,11 +8,11 @@ const INVALID_TOKEN_RESPONSE = { status: 410, body: { code: "reset_token_invalid
 const server = setUpTestApp({ hasInbox: true });
 
 function sendForgot(email: string) {
-	return server.api.send("POST", "/auth/forgot", { email });
+	return server.api.sendRequest("POST", "/auth/forgot", { email });
 }
 
 function sendReset(token: string) {
-	return server.api.send("POST", "/auth/reset", { token, password: NEW_PASSWORD });
+	return server.api.sendRequest("POST", "/auth/reset", { token, password: NEW_PASSWORD });
 }
 
 async function requestReset() {
@@ -62,7 +62,7 @@ test("a reset signs out the other phones", async () => {
 
 	await sendReset(token);
 
-	expect((await client.send("GET", "/changes")).status).toBe(401);
+	expect((await client.sendRequest("GET", "/changes")).status).toBe(401);
 });
 
 test("a reset is sent to the push gateway", async () => {
@@ -115,7 +115,7 @@ test("the token is stored as a hash", async () => {
 
 describe("the reset page", () => {
 	async function loadPage(token: string) {
-		const { body } = await server.api.send(
+		const { body } = await server.api.sendRequest(
 			"GET",
 			`/reset-password?token=${encodeURIComponent(token)}`,
 		);

@@ -56,7 +56,7 @@ test("refuses a cursor above the user's counter", async () => {
 	const client = await signUpWithPhoto(server.api);
 	const { cursor } = await client.pullPage();
 
-	const response = await client.send("GET", `/changes?cursor=${cursor + 1}`);
+	const response = await client.sendRequest("GET", `/changes?cursor=${cursor + 1}`);
 
 	expect(response).toMatchObject({ status: 409, body: { code: "cursor_ahead" } });
 });

@@ -4,12 +4,12 @@ import type { Session } from "@whittle/contract/records";
 export type Streak = { currentStreakDays: number; longestStreakDays: number };
 
 /** A streak, with what is needed to continue it on the next day or to join it to an earlier one. */
-type Counter = Streak & { lastCompletedDate: CalendarDate | null; hasMissedDay: boolean };
+type StreakCounter = Streak & { lastCompletedDate: CalendarDate | null; hasMissedDay: boolean };
 
-export type Streaks = { overall: Counter; byHobbyId: ReadonlyMap<string, Counter> };
+export type Streaks = { overall: StreakCounter; byHobbyId: ReadonlyMap<string, StreakCounter> };
 
 /** For each session of one day, the counter of its hobby. `unscheduled` holds done ones only. */
-type Day = Record<Session["status"] | "unscheduled", Counter[]>;
+type CountersByStatus = Record<Session["status"] | "unscheduled", StreakCounter[]>;
 
 type Input = { sessions: readonly Session[]; today: CalendarDate };
 
@@ -22,8 +22,8 @@ export function calculateStreak(input: Input): Streak {
 /** Returns the overall streak and each hobby's. */
 export function calculateStreaks({ sessions, today }: Input): Streaks {
 	const overall = createCounter();
-	const byHobbyId = new Map<string, Counter>();
-	const days: Record<CalendarDate, Day> = {};
+	const byHobbyId = new Map<string, StreakCounter>();
+	const days: Record<CalendarDate, CountersByStatus> = {};
 
 	for (const { hobbyId, plannedDate, practiceDate, status, deletedAt } of sessions) {
 		const date = plannedDate ?? (status === "done" ? practiceDate : null);
@@ -53,8 +53,8 @@ export function calculateStreaks({ sessions, today }: Input): Streaks {
  * over with a session still planned, and neutral in any other case.
  */
 function countDay(
-	{ done, planned, skipped, unscheduled }: Day,
-	overall: Counter,
+	{ done, planned, skipped, unscheduled }: CountersByStatus,
+	overall: StreakCounter,
 	date: CalendarDate,
 	isOver: boolean,
 ): void {
@@ -77,7 +77,7 @@ function countDay(
 	}
 }
 
-function createCounter(): Counter {
+function createCounter(): StreakCounter {
 	return {
 		currentStreakDays: 0,
 		longestStreakDays: 0,
@@ -86,7 +86,7 @@ function createCounter(): Counter {
 	};
 }
 
-function countCompletion(counter: Counter, date: CalendarDate): void {
+function countCompletion(counter: StreakCounter, date: CalendarDate): void {
 	if (counter.lastCompletedDate === date) {
 		return;
 	}
@@ -97,7 +97,7 @@ function countCompletion(counter: Counter, date: CalendarDate): void {
 	}
 }
 
-function resetUnlessCompleted(counter: Counter, date: CalendarDate): void {
+function resetUnlessCompleted(counter: StreakCounter, date: CalendarDate): void {
 	if (counter.lastCompletedDate !== date) {
 		counter.currentStreakDays = 0;
 		counter.hasMissedDay = true;

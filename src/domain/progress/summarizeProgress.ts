@@ -23,6 +23,7 @@ type Input = { sessions: readonly Session[]; today: CalendarDate };
 /** Returns every figure of the Progress tab. */
 export function summarizeProgress({ sessions, today }: Input): ProgressSummary {
 	const firstMonth = addMonths(getMonth(today), 1 - CALENDAR_MONTH_COUNT);
+	// A mutable total takes one lookup for each session, where a number would take two.
 	const totals = new Map<string, { durationSec: number }>();
 	const recentSessions: DoneSession[] = [];
 	for (const session of sessions.filter(isDoneSession)) {
@@ -42,7 +43,7 @@ export function summarizeProgress({ sessions, today }: Input): ProgressSummary {
 		streaks: calculateStreaks({ sessions, today }),
 		totalSec: sumDurationSec([...totals.values()]),
 		totalSecByHobbyId: new Map(
-			[...totals].map(([hobbyId, total]) => [hobbyId, sumDurationSec([total])]),
+			[...totals].map(([hobbyId, total]) => [hobbyId, total.durationSec || null]),
 		),
 		months: range(CALENDAR_MONTH_COUNT).map((index) => addMonths(getMonth(today), -index)),
 		recentSessions,

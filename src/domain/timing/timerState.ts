@@ -3,5 +3,5 @@ import type { Instant } from "@whittle/contract/primitives";
 /** A wall-clock timer. `startedAt` is the start of the running interval, or null while paused. */
 export type Timer = { startedAt: Instant | null; accumulatedSec: number; running: boolean };
 
-/** A session's stopwatch. `source` is the durationSource that completing the session files. */
+/** A session's stopwatch. `source` is the durationSource that completing the session stores. */
 export type TimerState = Timer & { sessionId: string; source: "timed" | "typed" };

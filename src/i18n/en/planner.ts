@@ -69,6 +69,8 @@ export const planner = {
 		dailyReminderTime: "Daily reminder",
 		dailyReminderShared: "Shared by every hobby that uses the daily time.",
 		dailyReminderMissing: "You have no daily time yet. Choose one for every hobby that uses it.",
+		dailyReminderOff: "Your daily reminder is off.",
+		turnOn: "Turn on",
 		pause: "Pause hobby",
 		resume: "Resume hobby",
 		delete: "Delete hobby",
@@ -82,7 +84,6 @@ export const planner = {
 		keepEditing: "Keep editing",
 		deleteTitle: "Delete %{name}?",
 		deleteMessage: "This also deletes %{sessions} and %{media}. It can't be undone.",
-		mediaCount: { one: "1 media file", other: "%{count} media files" },
 	},
 	hobbyColors: {
 		orange: "Orange",

@@ -6,7 +6,7 @@ const MONDAY = "2027-03-01";
 const SESSION_ID = buildSession(MONDAY).id;
 const hobbies = [buildHobby()];
 
-test("a missed session is filed on its planned date", async () => {
+test("a missed session gets the practiceDate of its planned date", async () => {
 	const store = await openTestStore("2027-03-04T10:00", {
 		hobbies,
 		sessions: [buildSession(MONDAY)],
@@ -17,7 +17,7 @@ test("a missed session is filed on its planned date", async () => {
 	expect(getSession(store, MONDAY).practiceDate).toBe(MONDAY);
 });
 
-test("a future session is filed today", async () => {
+test("a future session gets today as its practiceDate", async () => {
 	const store = await openTestStore("2027-02-27T10:00", { hobbies });
 
 	completeSession(store, SESSION_ID);
@@ -77,7 +77,7 @@ test("reopening discards a usual length", async () => {
 	});
 });
 
-test("a stopwatch past 12 hours files the session as untimed", async () => {
+test("a stopwatch past 12 hours stores the session as untimed", async () => {
 	const timer = {
 		sessionId: SESSION_ID,
 		startedAt: "2027-03-01T09:00:00.000Z",

@@ -57,7 +57,7 @@ test("subtracting 5 min from 3 min gives 0", async () => {
 	expect(readElapsedSec(store)).toBe(0);
 });
 
-test("a session that crosses midnight is filed on the day that it started", async () => {
+test("a session that crosses midnight gets the practiceDate of the day that it started", async () => {
 	const store = await openSundayStore("23:40");
 	startStopwatch(store, SESSION_ID);
 	store.setNow("2027-03-29T00:20");

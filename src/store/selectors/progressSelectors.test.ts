@@ -28,7 +28,7 @@ test("a schedule change keeps the streak", async () => {
 	expect(selectUpcomingSessions(store.getState())[0].plannedDate).toBe("2027-03-13");
 });
 
-test("doing a missed session today keeps the streak, and files it today", async () => {
+test("doing a missed session today keeps the streak, and counts it for today", async () => {
 	const sessions = [buildDoneSession("2027-03-01"), buildSession("2027-03-03")];
 	const store = await openTestStore("2027-03-04T10:00", { hobbies: [buildHobby()], sessions });
 

@@ -75,7 +75,7 @@ test("deleteTemporaryFile deletes only inside the cache", () => {
 });
 
 test("clearTemporaryFiles deletes captures and exports, and keeps the app's own assets", () => {
-	const files = ["ImagePicker/picked.jpg", "Exports/sessions.csv", "ExponentAsset-font.ttf"].map(
+	const files = ["ImagePicker/picked.jpg", "Whittle/sessions.csv", "ExponentAsset-font.ttf"].map(
 		(path) => createFile(Paths.cache, path),
 	);
 

@@ -2,11 +2,11 @@ import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths, UploadType } from "expo-file-system";
 import type { FileService } from "../../files";
 
-export const EXPORT_DIRECTORY_NAME = "Exports";
+const OWN_DIRECTORY_NAME = "Whittle";
 
 /** The cache directories in which this app and its Expo modules write a user's content. */
 const TEMPORARY_DIRECTORY_NAMES = [
-	EXPORT_DIRECTORY_NAME,
+	OWN_DIRECTORY_NAME,
 	"Camera",
 	"ImagePicker",
 	"ImageManipulator",
@@ -14,6 +14,13 @@ const TEMPORARY_DIRECTORY_NAMES = [
 	"ExpoAudio",
 	"uploads",
 ];
+
+/** Returns a file, not yet written, in a cache directory that `clearTemporaryFiles` deletes. */
+export function getTemporaryFile(fileName: string): File {
+	const directory = new Directory(Paths.cache, OWN_DIRECTORY_NAME);
+	directory.create({ idempotent: true });
+	return new File(directory, fileName);
+}
 
 function getFile(path: string): File {
 	return new File(Paths.document, path);
@@ -62,7 +69,7 @@ export const fileService: FileService = {
 			signal,
 		}),
 	async downloadFile({ url, headers, path, signal }) {
-		const temporaryFile = new File(Paths.cache, randomUUID());
+		const temporaryFile = getTemporaryFile(randomUUID());
 		try {
 			await File.downloadFileAsync(url, temporaryFile, { headers, signal });
 			await importFile(temporaryFile.uri, path);

@@ -1,10 +1,11 @@
 import type { MediaKind } from "@whittle/contract/records";
 import { randomUUID } from "expo-crypto";
-import { File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from "expo-video";
 import { type Filter, FILTERS } from "@/domain/media/filters";
 import { bakeFilter } from "./bakeFilter";
+import { getTemporaryFile } from "./fileService";
 
 const MAX_PHOTO_SIZE_PX = 2560;
 const MAX_THUMBNAIL_SIZE_PX = 480;
@@ -18,7 +19,7 @@ export async function processPhoto(uri: string, filter: Filter): Promise<string>
 		return resizedUri;
 	}
 	try {
-		const bakedFile = new File(Paths.cache, `${randomUUID()}.jpg`);
+		const bakedFile = getTemporaryFile(`${randomUUID()}.jpg`);
 		const resizedFile = new File(resizedUri);
 		bakedFile.write(bakeFilter(await resizedFile.bytes(), filter));
 		resizedFile.delete();

@@ -16,14 +16,14 @@ const hobbies = buildHobbies({ Guitar: [1, 2], Sketching: [1], Pottery: [1] });
 beforeEach(() => jest.useFakeTimers());
 
 test("the open app draws each widget in the layout for its height", async () => {
-	await createWidgetApp().open(MONDAY_MORNING, { hobbies });
+	await createWidgetApp().openApp(MONDAY_MORNING, { hobbies });
 
 	expect(getDrawnWidget({ size: "medium" }).texts[0]).toBe("Today · 0 of 3");
 	expect(getDrawnWidget({ size: "large" }).texts[0]).toBe("Next few days");
 });
 
 test("a widget added while the plan is unchanged is drawn", async () => {
-	await createWidgetApp().open(MONDAY_MORNING, { hobbies });
+	await createWidgetApp().openApp(MONDAY_MORNING, { hobbies });
 	clearDrawnWidgets();
 
 	await runWidgetTask("WIDGET_ADDED");
@@ -47,7 +47,7 @@ test("the medium widget shows the date and all of today's sessions", async () =>
 test("a completion in one widget redraws the other", async () => {
 	await createClosedApp(MONDAY_MORNING, { hobbies });
 
-	await getDrawnWidget({ size: "large" }).press("Mark Guitar done");
+	await getDrawnWidget({ size: "large" }).pressControl("Mark Guitar done");
 
 	expect(getDrawnWidget({ size: "medium" }).texts[0]).toBe("Today · 1 of 3");
 });

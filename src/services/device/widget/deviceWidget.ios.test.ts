@@ -30,7 +30,7 @@ describe("with three sessions today and the app closed", () => {
 	});
 
 	test("a completed row makes room for a row that did not fit", async () => {
-		await (await displayWidget()).press("Mark Guitar done");
+		await (await displayWidget()).pressControl("Mark Guitar done");
 
 		expect((await displayWidget()).texts).toEqual([
 			"Today · 1 of 3",
@@ -43,23 +43,23 @@ describe("with three sessions today and the app closed", () => {
 	test("a double press does not complete the row that moved into its position", async () => {
 		const widget = await displayWidget();
 
-		await widget.press("Mark Guitar done");
-		await widget.press("Mark Guitar done");
+		await widget.pressControl("Mark Guitar done");
+		await widget.pressControl("Mark Guitar done");
 
 		expect(Object.keys(await createWidgetService().readCompletions())).toEqual([SESSION_ID]);
 	});
 
 	test("a second completion keeps the first", async () => {
-		await (await displayWidget()).press("Mark Guitar done");
-		await (await displayWidget()).press("Mark Pottery done");
+		await (await displayWidget()).pressControl("Mark Guitar done");
+		await (await displayWidget()).pressControl("Mark Pottery done");
 
 		expect((await displayWidget()).texts[0]).toBe("Today · 2 of 3");
 	});
 
 	test("opening the app removes the imported completions from the timeline", async () => {
-		await (await displayWidget()).press("Mark Guitar done");
+		await (await displayWidget()).pressControl("Mark Guitar done");
 
-		await app.open(`${MONDAY}T12:00`);
+		await app.openApp(`${MONDAY}T12:00`);
 
 		expect(await createWidgetService().readCompletions()).toEqual({});
 	});

@@ -15,9 +15,9 @@ test("acceptance check 11: a session completed in the widget is done when the ap
 	const app = await createClosedApp(MONDAY_MORNING, { hobbies });
 	const widget = await displayWidget();
 
-	await widget.press("Mark Guitar done");
-	await app.kill();
-	const store = await app.open(`${MONDAY}T12:00`);
+	await widget.pressControl("Mark Guitar done");
+	await app.killProcess();
+	const store = await app.openApp(`${MONDAY}T12:00`);
 
 	expect(getSession(store, MONDAY, "Guitar").status).toBe("done");
 	expect(getSession(store, MONDAY, "Sketching").status).toBe("planned");
@@ -29,8 +29,8 @@ test("completing a stale row of a session done in 42 timed minutes changes nothi
 	const doneSession = buildDoneSession(MONDAY, { durationSec: 42 * 60 });
 	await app.writeWithoutPublishing({ sessions: [doneSession] });
 
-	await staleWidget.press("Mark Guitar done");
-	const store = await app.open(`${MONDAY}T12:00`);
+	await staleWidget.pressControl("Mark Guitar done");
+	const store = await app.openApp(`${MONDAY}T12:00`);
 
 	expect(getSession(store, MONDAY)).toMatchObject(doneSession);
 });
@@ -42,8 +42,8 @@ describe("when Monday's row is completed and the app stays closed", () => {
 		app = await createClosedApp(MONDAY_MORNING, { hobbies });
 		const widget = await displayWidget();
 		jest.setSystemTime(new Date(`${MONDAY}T20:30`));
-		await widget.press("Mark Guitar done");
-		await app.kill();
+		await widget.pressControl("Mark Guitar done");
+		await app.killProcess();
 	});
 
 	test("the widget starts on Tuesday after midnight", async () => {
@@ -56,7 +56,7 @@ describe("when Monday's row is completed and the app stays closed", () => {
 	});
 
 	test("the session is done on Monday when the app opens on Wednesday", async () => {
-		const store = await app.open("2027-03-03T08:00");
+		const store = await app.openApp("2027-03-03T08:00");
 
 		expect(getSession(store, MONDAY)).toMatchObject({
 			status: "done",
@@ -68,11 +68,11 @@ describe("when Monday's row is completed and the app stays closed", () => {
 
 test("completions made on several days with the app closed all reach the store", async () => {
 	const app = await createClosedApp(MONDAY_MORNING, { hobbies });
-	await (await displayWidget()).press("Mark Guitar done");
+	await (await displayWidget()).pressControl("Mark Guitar done");
 	jest.setSystemTime(new Date("2027-03-02T18:00"));
-	await (await displayWidget()).press("Mark Pottery done");
+	await (await displayWidget()).pressControl("Mark Pottery done");
 
-	const store = await app.open("2027-03-03T08:00");
+	const store = await app.openApp("2027-03-03T08:00");
 
 	expect(getSession(store, MONDAY, "Guitar").status).toBe("done");
 	expect(getSession(store, "2027-03-02", "Pottery").status).toBe("done");
@@ -81,7 +81,7 @@ test("completions made on several days with the app closed all reach the store",
 test("a completion shows in the widget before the app opens", async () => {
 	await createClosedApp(MONDAY_MORNING, { hobbies });
 
-	await (await displayWidget({ size: "large" })).press("Mark Guitar done");
+	await (await displayWidget({ size: "large" })).pressControl("Mark Guitar done");
 
 	const { texts, urls } = await displayWidget();
 	expect(texts[0]).toBe("Today · 1 of 2");

@@ -1,10 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/components/AppText";
 import Button from "@/components/Button";
 import IconButton from "@/components/IconButton";
 import Touchable from "@/components/Touchable";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { formatDuration } from "@/i18n/formatDuration";
 import { getText } from "@/i18n/getText";
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
@@ -21,7 +21,7 @@ export default function CameraHeader({
 	onChange,
 	onChangeTarget,
 }: Props): ReactNode {
-	const navigation = useNavigation();
+	const closeScreen = useCloseScreen();
 	const { selfTimerSec, hasGrid } = settings;
 	const delay = selfTimerSec === 0 ? getText("camera.selfTimerOff") : formatDuration(selfTimerSec);
 	const title = (
@@ -32,7 +32,7 @@ export default function CameraHeader({
 
 	return (
 		<View style={styles.row}>
-			<IconButton icon="close" label={getText("common.close")} onPress={navigation.goBack} />
+			<IconButton icon="close" label={getText("common.close")} onPress={closeScreen} />
 			{onChangeTarget ? (
 				<Touchable
 					aria-label={getText("camera.changeTarget", { name: hobbyName })}

@@ -45,7 +45,7 @@ export function useHobbyActions(): HobbyActions {
 			title: getText("editor.deleteTitle", { name }),
 			message: getText("editor.deleteMessage", {
 				sessions: getText("session.count", { count: selectHobbySessions(state, id).length }),
-				media: getText("editor.mediaCount", { count: selectHobbyMedia(state, id).length }),
+				media: getText("backup.mediaCount", { count: selectHobbyMedia(state, id).length }),
 			}),
 			confirmLabel: getText("common.delete"),
 			cancelLabel: getText("common.cancel"),

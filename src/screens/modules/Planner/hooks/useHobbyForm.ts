@@ -13,7 +13,7 @@ const DEFAULT_PER_WEEK = 3;
 
 const hobbyFormSchema = hobbyDraftSchema.safeExtend({
 	reminderTime: timeOfDaySchema,
-	dailyReminderTime: timeOfDaySchema,
+	dailyReminderTime: timeOfDaySchema.nullable(),
 });
 
 export type HobbyFormValues = z.infer<typeof hobbyFormSchema>;
@@ -37,7 +37,7 @@ export function useHobbyForm(hobby: Hobby | undefined): UseFormReturn<HobbyFormV
 			perWeek: hobby?.perWeek ?? hobby?.weekdays.length ?? DEFAULT_PER_WEEK,
 			reminderMode: hobby?.reminderMode ?? "off",
 			reminderTime: hobby?.reminderTime ?? DEFAULT_REMINDER_TIME,
-			dailyReminderTime: dailyReminderTime ?? DEFAULT_REMINDER_TIME,
+			dailyReminderTime,
 		},
 	});
 }

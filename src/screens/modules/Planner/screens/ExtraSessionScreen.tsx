@@ -5,7 +5,6 @@ import ListCard from "@/components/ListCard";
 import ListRow from "@/components/ListRow";
 import PastDateRow from "@/components/PastDateRow";
 import Sheet from "@/components/sheet/Sheet";
-import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useRuntime } from "@/hooks/useRuntime";
 import { useToday, useUserState, useUserStore } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
@@ -21,7 +20,6 @@ export default function ExtraSessionScreen({
 }: ScreenProps<"ExtraSession">): ReactNode {
 	const { services, toasts } = useRuntime();
 	const store = useUserStore();
-	const closeScreen = useCloseScreen();
 	const today = useToday();
 	const hobbies = useUserState(selectHobbies);
 	const [hobbyId, setHobbyId] = useState<string>();
@@ -31,6 +29,7 @@ export default function ExtraSessionScreen({
 		return <Sheet title={getText("plan.extraSession")} caption={getText("home.emptyMessage")} />;
 	}
 
+	// Each handler closes this sheet, so the focus check keeps a double tap from adding two sessions.
 	const handleStartPress = (): void => {
 		if (!navigation.isFocused()) {
 			return;
@@ -41,9 +40,10 @@ export default function ExtraSessionScreen({
 	};
 
 	const handleLogPress = (): void => {
-		if (!closeScreen()) {
+		if (!navigation.isFocused()) {
 			return;
 		}
+		navigation.goBack();
 		const sessionId = addUnscheduledSession(store, hobby.id, date);
 		completeSession(store, sessionId);
 		services.playHaptic();

@@ -118,6 +118,15 @@ test("a rename leaves a daily reminder off", async () => {
 	expect(store.getState().user.dailyReminderTime).toBeNull();
 });
 
+test("a daily reminder that is off can be turned on", async () => {
+	const { store } = await openGuitar({ hobbies: [buildHobby({ reminderMode: "daily" })] });
+
+	await pressButton("Turn on");
+	await pressButton("Save");
+
+	expect(store.getState().user.dailyReminderTime).toBe("18:00");
+});
+
 test("declining the discard prompt keeps the edits", async () => {
 	const { services } = await openNewHobby();
 	services.requestConfirmation.mockResolvedValue(false);

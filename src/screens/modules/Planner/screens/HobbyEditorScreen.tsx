@@ -6,6 +6,7 @@ import Button from "@/components/Button";
 import NavigationHeader from "@/components/NavigationHeader";
 import Screen from "@/components/Screen";
 import ScrollContent from "@/components/ScrollContent";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useUserState, useUserStore } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
 import { saveHobby } from "@/store/actions/hobbyActions";
@@ -19,10 +20,7 @@ import ScheduleFields from "../components/editor/ScheduleFields";
 import { useDiscardPrompt } from "../hooks/useDiscardPrompt";
 import { type HobbyFormValues, useHobbyForm } from "../hooks/useHobbyForm";
 
-export default function HobbyEditorScreen({
-	navigation,
-	route,
-}: ScreenProps<"HobbyEditor">): ReactNode {
+export default function HobbyEditorScreen({ route }: ScreenProps<"HobbyEditor">): ReactNode {
 	const store = useUserStore();
 	// The id breaks ties between equal assignments, so the preview and the save must share it.
 	const [hobbyId] = useState(() => route.params?.hobbyId ?? store.createId());
@@ -30,13 +28,11 @@ export default function HobbyEditorScreen({
 	const isOverLimit = useUserState((state) => !hobby && !selectHasHobbyCapacity(state));
 	const form = useHobbyForm(hobby);
 	const { isDirty, dirtyFields } = form.formState;
+	const handleCancelPress = useCloseScreen();
 	const closeEditor = useDiscardPrompt(isDirty);
 
 	function saveValues({ dailyReminderTime, ...draft }: HobbyFormValues): void {
-		if (
-			draft.reminderMode === "daily" &&
-			(dirtyFields.reminderMode || dirtyFields.dailyReminderTime)
-		) {
+		if (draft.reminderMode === "daily" && dirtyFields.dailyReminderTime) {
 			setDailyReminderTime(store, dailyReminderTime);
 		}
 		saveHobby(store, hobbyId, draft);
@@ -52,7 +48,7 @@ export default function HobbyEditorScreen({
 						variant="plain"
 						isCompact
 						label={getText("common.cancel")}
-						onPress={navigation.goBack}
+						onPress={handleCancelPress}
 					/>
 				}
 				trailing={

@@ -60,6 +60,15 @@ describe("attaching", () => {
 		expect(services.ambientOutput.trackId).toBeNull();
 	});
 
+	test("a picked photo's source is deleted from the cache", async () => {
+		const { services } = await openSession();
+		const deleteTemporaryFile = jest.spyOn(services.files, "deleteTemporaryFile");
+
+		await pickCaptures(services, [PHOTO]);
+
+		expect(deleteTemporaryFile).toHaveBeenCalledWith(PHOTO.uri);
+	});
+
 	test("a file over 1 GiB is refused, and the others are attached", async () => {
 		const { services } = await openSession();
 		jest.spyOn(services.files, "getSizeBytes").mockResolvedValueOnce(1024 ** 3 + 1);

@@ -43,7 +43,7 @@ describe("the stopwatch", () => {
 		expect(screen.getByRole("timer")).toHaveTextContent("2:00");
 	});
 
-	test("acceptance check 4: +5 at 10:00 reads 15:00, and typing 45 files 45 min", async () => {
+	test("acceptance check 4: +5 at 10:00 reads 15:00, and typing 45 stores 45 min", async () => {
 		const { store } = await openMonday();
 		await pressButton("Start");
 		await suspendApp(10 * MINUTE_MS);
@@ -90,7 +90,7 @@ describe("the stopwatch", () => {
 		expect(screen.getByRole("timer")).toHaveTextContent("5:00");
 	});
 
-	test("asks for the real length after 14 hours, and files it on the day that it started", async () => {
+	test("asks for the real length after 14 hours, and counts it for the day that it started", async () => {
 		const { store } = await openMonday({ now: "2027-03-01T19:00" });
 		await pressButton("Start");
 		await suspendApp(14 * 60 * MINUTE_MS);
@@ -137,7 +137,7 @@ describe("the stopwatch", () => {
 });
 
 describe("Done", () => {
-	test("acceptance check 5: files the usual length of 40 min after sessions of 30, 40 and 50 min", async () => {
+	test("acceptance check 5: stores the usual length of 40 min after sessions of 30, 40 and 50 min", async () => {
 		const sessions = [30, 40, 50].map((minutes, index) =>
 			buildDoneSession(`2027-02-0${index + 1}`, { durationSec: minutes * 60 }),
 		);
@@ -164,7 +164,7 @@ describe("a done session", () => {
 	test.each([
 		["2027-02-28", "2027-02-28"],
 		["2027-03-02", MONDAY],
-	])("corrected to the date %s is filed on %s", async (date, expected) => {
+	])("corrected to the date %s gets the practiceDate %s", async (date, expected) => {
 		const { store } = await openMonday({ sessions });
 
 		await typeText("Practised on", date);

@@ -2,10 +2,12 @@ import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import AppText from "@/components/AppText";
+import Banner from "@/components/Banner";
 import Card from "@/components/Card";
 import SectionTitle from "@/components/SectionTitle";
 import SegmentedControl from "@/components/SegmentedControl";
 import TimeOfDayRow from "@/components/TimeOfDayRow";
+import { DEFAULT_REMINDER_TIME } from "@/domain/calendar/timeOfDay";
 import { useUserState } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
 import { SPACING } from "@/theme/metrics";
@@ -19,8 +21,20 @@ export default function ReminderFields(): ReactNode {
 		name: "dailyReminderTime",
 	}).field;
 
+	function enableDailyTime(): void {
+		dailyTime.onChange(dailyTime.value ?? DEFAULT_REMINDER_TIME);
+	}
+
+	function handleModeChange(reminderMode: HobbyFormValues["reminderMode"]): void {
+		mode.onChange(reminderMode);
+		if (reminderMode === "daily") {
+			enableDailyTime();
+		}
+	}
+
 	return (
 		<>
+			{" "}
 			<SectionTitle title={getText("editor.reminder")} />
 			<Card style={styles.card}>
 				<SegmentedControl
@@ -28,7 +42,7 @@ export default function ReminderFields(): ReactNode {
 					options={["off", "daily", "custom"]}
 					value={mode.value}
 					getOptionLabel={(option) => getText(`editor.reminderMode.${option}`)}
-					onChange={mode.onChange}
+					onChange={handleModeChange}
 				/>
 				{mode.value === "custom" && (
 					<TimeOfDayRow
@@ -37,7 +51,14 @@ export default function ReminderFields(): ReactNode {
 						onChange={customTime.onChange}
 					/>
 				)}
-				{mode.value === "daily" && (
+				{mode.value === "daily" && dailyTime.value === null && (
+					<Banner
+						icon="notifications-off-outline"
+						message={getText("editor.dailyReminderOff")}
+						action={{ label: getText("editor.turnOn"), onPress: enableDailyTime }}
+					/>
+				)}
+				{mode.value === "daily" && dailyTime.value !== null && (
 					<>
 						<TimeOfDayRow
 							label={getText("editor.dailyReminderTime")}
