@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
-import { FlatList, useWindowDimensions, View } from "react-native";
+import { FlatList, type LayoutRectangle, useWindowDimensions, View } from "react-native";
 import type { StoredMedia } from "@/store/storedRecords";
 import MediaPage from "./MediaPage";
 
@@ -11,13 +11,17 @@ type Props = {
 };
 
 export default function MediaPager({ mediaList, index, onIndexChange }: Props): ReactNode {
-	const { width } = useWindowDimensions();
+	const windowSize = useWindowDimensions();
+	const [layout, setLayout] = useState<LayoutRectangle>();
+	const { width, height } = layout ?? windowSize;
 	const [initialIndex] = useState(index);
-	const [height, setHeight] = useState<number>();
+
 	// Only the visible page holds a player, or downloads a video.
 	const activeIndex = useIsFocused() ? index : null;
 	return (
 		<FlatList
+			// The list applies initialScrollIndex once, at the page width that it is mounted with.
+			key={width}
 			testID="media-pager"
 			horizontal
 			pagingEnabled
@@ -31,7 +35,7 @@ export default function MediaPager({ mediaList, index, onIndexChange }: Props): 
 				length: width,
 				offset: width * itemIndex,
 			})}
-			onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+			onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setLayout(nativeEvent.layout)}
 			onScroll={({ nativeEvent }) => onIndexChange(Math.round(nativeEvent.contentOffset.x / width))}
 			renderItem={({ item, index: itemIndex }) => (
 				<View style={{ width, height }}>
