@@ -1,3 +1,4 @@
+import { homedir } from "node:os";
 import path from "node:path";
 import { parseConfig } from "../../server/src/config";
 import { startServer } from "../../server/src/startServer";
@@ -9,7 +10,8 @@ const LOOPBACK_ADDRESS = "127.0.0.1";
 const API_PORT = 3000;
 const SMTP_PORT = 1025;
 const INBOX_PORT = 1080;
-const CACHE_DIRECTORY = path.join(__dirname, "../../.cache");
+/** Outside the checkout, because the dev database that refers to these files outlives it. */
+const DATA_DIRECTORY = path.join(homedir(), ".whittle-dev");
 
 export type DevServer = { apiUrl: string; inboxUrl: string; stop: () => Promise<void> };
 
@@ -29,7 +31,7 @@ async function startServices(): Promise<DevServer> {
 			DATABASE_URL: await ensureDatabase("whittle_dev"),
 			SMTP_URL: `smtp://${LOOPBACK_ADDRESS}:${SMTP_PORT}`,
 			MAIL_FROM: "Whittle <no-reply@whittle.example>",
-			MEDIA_DIRECTORY: path.join(CACHE_DIRECTORY, "media"),
+			MEDIA_DIRECTORY: path.join(DATA_DIRECTORY, "media"),
 			PUBLIC_URL: apiUrl,
 			HOST: "0.0.0.0",
 			PORT: API_PORT,
@@ -47,7 +49,7 @@ async function startServices(): Promise<DevServer> {
 		smtp: SMTP_PORT,
 		webIp: LOOPBACK_ADDRESS,
 		web: INBOX_PORT,
-		mailDirectory: path.join(CACHE_DIRECTORY, "mail"),
+		mailDirectory: path.join(DATA_DIRECTORY, "mail"),
 		silent: true,
 	});
 	await inbox.start();
