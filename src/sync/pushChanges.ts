@@ -82,7 +82,7 @@ async function pushRecord(
 	} catch (error) {
 		const syncError = getRefusalMessage(error);
 		if (isUnchanged()) {
-			store.setState((state) => upsertRecords(state, { [collection]: [{ ...record, syncError }] }));
+			upsertRecords(store, { [collection]: [{ ...record, syncError }] });
 		}
 	}
 }

@@ -21,6 +21,9 @@ export async function discardLocalStaleSessions(
 			({ id, scheduleUpdatedAt }) => id === hobby.id && scheduleUpdatedAt < hobby.scheduleUpdatedAt,
 		),
 	);
+	if (rescheduledHobbies.length === 0) {
+		return;
+	}
 	const sessions = filterUneditedPast(
 		selectPendingRecords(state).sessions,
 		rescheduledHobbies,

@@ -1,7 +1,7 @@
 import type { SyncedRecord } from "@whittle/contract/records";
 import { isLive } from "@/domain/records";
 import { listRecords } from "@/utils/recordIndex";
-import { markSynced } from "../storedRecords";
+import { markSynced, type StoredMedia, type StoredSession } from "../storedRecords";
 import { findRecord } from "../tables/shards";
 import type { UserState, UserStore } from "../userStore";
 import { upsertRecords } from "./recordChanges";
@@ -12,7 +12,10 @@ import { removeObsoleteTimers } from "./timerActions";
  * these tombstones are not queued for sync.
  */
 export function cascadeDeletions(store: UserStore): void {
-	store.setState((state) => deleteOrphanedMedia(deleteOrphanedSessions(state)));
+	upsertRecords(store, {
+		sessions: selectOrphanedSessions(store.getState()).map(createLocalTombstone),
+	});
+	upsertRecords(store, { media: selectOrphanedMedia(store.getState()).map(createLocalTombstone) });
 	removeObsoleteTimers(store);
 }
 
@@ -24,28 +27,24 @@ function getDeletedHobbyIds(state: UserState): Set<string> {
 	return new Set(state.hobbies.filter((hobby) => !isLive(hobby)).map((hobby) => hobby.id));
 }
 
-function deleteOrphanedSessions(state: UserState): UserState {
+function selectOrphanedSessions(state: UserState): StoredSession[] {
 	const deletedHobbyIds = getDeletedHobbyIds(state);
 	if (deletedHobbyIds.size === 0) {
-		return state;
+		return [];
 	}
-	const sessions = listRecords(state.sessions.byShard)
-		.filter((session) => deletedHobbyIds.has(session.hobbyId) && isLive(session))
-		.map(createLocalTombstone);
-	return { ...state, ...upsertRecords(state, { sessions }) };
+	return listRecords(state.sessions.byShard).filter(
+		(session) => deletedHobbyIds.has(session.hobbyId) && isLive(session),
+	);
 }
 
-function deleteOrphanedMedia(state: UserState): UserState {
+function selectOrphanedMedia(state: UserState): StoredMedia[] {
 	const deletedHobbyIds = getDeletedHobbyIds(state);
-	const media = listRecords(state.media.liveBySessionId)
-		.filter(({ sessionId, remoteKey }) => {
-			const session = findRecord(state.sessions.byShard, sessionId);
-			if (!session || session.deletedAt === null) {
-				return false;
-			}
-			// Another phone's edit can restore a session, so the server decides about uploaded media.
-			return deletedHobbyIds.has(session.hobbyId) || (session.isUserEdited && remoteKey === null);
-		})
-		.map(createLocalTombstone);
-	return { ...state, ...upsertRecords(state, { media }) };
+	return listRecords(state.media.liveBySessionId).filter(({ sessionId, remoteKey }) => {
+		const session = findRecord(state.sessions.byShard, sessionId);
+		if (!session || session.deletedAt === null) {
+			return false;
+		}
+		// Another phone's edit can restore a session, so the server decides about uploaded media.
+		return deletedHobbyIds.has(session.hobbyId) || (session.isUserEdited && remoteKey === null);
+	});
 }

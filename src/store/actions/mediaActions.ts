@@ -47,6 +47,6 @@ export function updateFileState(
 ): void {
 	const media = findRecord(store.getState().media.byShard, mediaId);
 	if (media) {
-		store.setState((state) => upsertRecords(state, { media: [{ ...media, ...changes }] }));
+		upsertRecords(store, { media: [{ ...media, ...changes }] });
 	}
 }

@@ -12,12 +12,11 @@ import { upsertMedia } from "../tables/mediaTable";
 import { upsertSessions } from "../tables/sessionTable";
 import type { UserData, UserStore } from "../userStore";
 
-type Tables = Pick<UserData, "hobbies" | "sessions" | "media">;
-
-export type StoredRecords = {
+type StoredChanges = {
 	hobbies?: readonly StoredHobby[];
 	sessions?: readonly StoredSession[];
 	media?: readonly StoredMedia[];
+	timers?: UserData["timers"];
 };
 
 export type LocalChanges = {
@@ -28,17 +27,24 @@ export type LocalChanges = {
 	timers?: UserData["timers"];
 };
 
-/** Returns the tables with `records` inserted or replaced by id, their sync flags as given. */
-export function upsertRecords(tables: Tables, records: StoredRecords): Tables {
-	const { hobbies = [], sessions = [], media = [] } = records;
-	return {
+/**
+ * Inserts or replaces records by id, with their sync flags as given. Empty `changes` notify no
+ * subscriber.
+ */
+export function upsertRecords(store: UserStore, changes: StoredChanges): void {
+	const { hobbies = [], sessions = [], media = [], timers } = changes;
+	if (hobbies.length + sessions.length + media.length === 0 && timers === undefined) {
+		return;
+	}
+	store.setState((state) => ({
 		hobbies:
 			hobbies.length === 0
-				? tables.hobbies
-				: sortBy(unionBy(hobbies, tables.hobbies, "id"), "createdAt", "id"),
-		sessions: upsertSessions(tables.sessions, sessions),
-		media: upsertMedia(tables.media, media),
-	};
+				? state.hobbies
+				: sortBy(unionBy(hobbies, state.hobbies, "id"), "createdAt", "id"),
+		sessions: upsertSessions(state.sessions, sessions),
+		media: upsertMedia(state.media, media),
+		timers: timers ?? state.timers,
+	}));
 }
 
 /** Applies changes made on this phone in one state update, and queues the records for sync. */
@@ -46,12 +52,10 @@ export function commitChanges(
 	store: UserStore,
 	{ hobbies, sessions, media, timers }: LocalChanges,
 ): void {
-	store.setState((state) => ({
-		...upsertRecords(state, {
-			hobbies: hobbies?.map(markPending),
-			sessions: sessions?.map(markPending),
-			media: media?.map(markPending),
-		}),
-		timers: timers ?? state.timers,
-	}));
+	upsertRecords(store, {
+		hobbies: hobbies?.map(markPending),
+		sessions: sessions?.map(markPending),
+		media: media?.map(markPending),
+		timers,
+	});
 }

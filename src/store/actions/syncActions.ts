@@ -14,13 +14,11 @@ export function adoptServerRecords(
 	store: UserStore,
 	{ hobbies, sessions, media }: ServerRecords,
 ): void {
-	store.setState((state) =>
-		upsertRecords(state, {
-			hobbies: hobbies?.map(markSynced),
-			sessions: sessions?.map(markSynced),
-			media: media?.map((record) => toStoredMedia(state, record)),
-		}),
-	);
+	upsertRecords(store, {
+		hobbies: hobbies?.map(markSynced),
+		sessions: sessions?.map(markSynced),
+		media: media?.map((record) => toStoredMedia(store.getState(), record)),
+	});
 }
 
 export function requeueRefusedRecords(store: UserStore): void {

@@ -27,10 +27,15 @@ export function selectSessionMedia(state: UserState, sessionId: string): StoredM
 	return sortNewestFirst(getGroup(state.media.liveBySessionId, sessionId));
 }
 
+/** Returns the live media of `sessions`, newest first. */
+export function selectMediaOfSessions(
+	state: UserState,
+	sessions: readonly { id: string }[],
+): StoredMedia[] {
+	return sortNewestFirst(sessions.flatMap(({ id }) => getGroup(state.media.liveBySessionId, id)));
+}
+
 /** Returns a hobby's live media, newest first. It scans the whole history. */
 export function selectHobbyMedia(state: UserState, hobbyId: string): StoredMedia[] {
-	const media = selectHobbySessions(state, hobbyId).flatMap(({ id }) =>
-		getGroup(state.media.liveBySessionId, id),
-	);
-	return sortNewestFirst(media);
+	return selectMediaOfSessions(state, selectHobbySessions(state, hobbyId));
 }

@@ -15,14 +15,10 @@ import { querySessions } from "../tables/sessionTable";
 import type { UserState } from "../userStore";
 import { selectSessionsInRange } from "./sessionSelectors";
 
-export type PlanState = Pick<UserState, "hobbies" | "sessions" | "today">;
+type PlanState = Pick<UserState, "hobbies" | "sessions" | "today">;
 
 /** A computed session gets its real updatedAt from the edit that stores it. */
 const COMPUTED_SESSION_TIME = new Date(0);
-
-export function selectPlanState({ hobbies, sessions, today }: UserState): PlanState {
-	return { hobbies, sessions, today };
-}
 
 export function selectUpcomingSessions(state: PlanState): StoredSession[] {
 	return selectSessionsInRange(state, getUpcomingRange(state.today));

@@ -24,6 +24,13 @@ function listPending<T extends SyncFlags>(shards: RecordIndex<T>): T[] {
 	return [...shards.values()].flatMap((records) => filterPending(records) as T[]);
 }
 
+function hasPending<T extends SyncFlags>(
+	shards: RecordIndex<T>,
+	isMatch: (record: T) => boolean,
+): boolean {
+	return [...shards.values()].some((records) => (filterPending(records) as T[]).some(isMatch));
+}
+
 /** A refused record stays pending, but leaves the queue until it is edited or retried. */
 export function isQueued({ isPending, syncError }: SyncFlags): boolean {
 	return isPending && syncError === undefined;
@@ -31,6 +38,11 @@ export function isQueued({ isPending, syncError }: SyncFlags): boolean {
 
 export function needsUpload(media: StoredMedia): boolean {
 	return isLive(media) && media.remoteKey === null;
+}
+
+/** A media record joins the queue once its file is uploaded. */
+function isMediaQueued(media: StoredMedia): boolean {
+	return isQueued(media) && !needsUpload(media);
 }
 
 export function selectPendingRecords(state: UserState): PendingRecords {
@@ -41,13 +53,13 @@ export function selectPendingRecords(state: UserState): PendingRecords {
 	};
 }
 
-/** Returns the records to push. A media record joins them once its file is uploaded. */
+/** Returns the records to push. */
 export function selectQueuedRecords(state: UserState): PendingRecords {
 	const { hobbies, sessions, media } = selectPendingRecords(state);
 	return {
 		hobbies: hobbies.filter(isQueued),
 		sessions: sessions.filter(isQueued),
-		media: media.filter((record) => isQueued(record) && !needsUpload(record)),
+		media: media.filter(isMediaQueued),
 	};
 }
 
@@ -61,10 +73,13 @@ export function selectUploadQueue(state: UserState): StoredMedia[] {
 	);
 }
 
+/** Runs after every change, so it stops at the first queued record and lists none. */
 export function selectHasQueuedChanges(state: UserState): boolean {
 	return (
 		isQueued(state.user) ||
-		Object.values(selectQueuedRecords(state)).some(({ length }) => length > 0)
+		state.hobbies.some(isQueued) ||
+		hasPending(state.sessions.byShard, isQueued) ||
+		hasPending(state.media.byShard, isMediaQueued)
 	);
 }
 

@@ -4,13 +4,14 @@ import Banner from "@/components/Banner";
 import MissingSessionSheet from "@/components/sheet/MissingSessionSheet";
 import Sheet from "@/components/sheet/Sheet";
 import { getMoveRange, listWeekStartDates } from "@/domain/planning/planWindow";
+import { useFocusedUserState } from "@/hooks/useFocusedUserState";
 import { useRuntime } from "@/hooks/useRuntime";
 import { useUserState, useUserStore } from "@/hooks/useUserStore";
 import { formatDate } from "@/i18n/formatDate";
 import { getText } from "@/i18n/getText";
 import { moveSession } from "@/store/actions/sessionActions";
 import { selectHobby } from "@/store/selectors/hobbySelectors";
-import { selectMoveDates, selectPlanState } from "@/store/selectors/planSelectors";
+import { selectMoveDates } from "@/store/selectors/planSelectors";
 import type { ScreenProps } from "@/types/navigation";
 import MoveWeekPicker from "../components/plan/MoveWeekPicker";
 import { useWeekSessions } from "../hooks/useWeekSessions";
@@ -22,7 +23,7 @@ export default function MoveSessionScreen({
 	const { sessionId, date } = route.params;
 	const { toasts } = useRuntime();
 	const store = useUserStore();
-	const planState = useUserState(selectPlanState);
+	const planState = useFocusedUserState();
 	const session = useWeekSessions(date).find(({ id }) => id === sessionId);
 	const hobby = useUserState((state) => session && selectHobby(state, session.hobbyId));
 	if (!session || !hobby) {

@@ -11,7 +11,7 @@ import { isDoneSession } from "@/domain/progress/practice";
 import { useFocusedUserState } from "@/hooks/useFocusedUserState";
 import { getText } from "@/i18n/getText";
 import { selectHobby } from "@/store/selectors/hobbySelectors";
-import { selectHobbyMedia } from "@/store/selectors/mediaSelectors";
+import { selectMediaOfSessions } from "@/store/selectors/mediaSelectors";
 import { selectHobbySessions } from "@/store/selectors/sessionSelectors";
 import { SPACING } from "@/theme/metrics";
 import type { ScreenProps } from "@/types/navigation";
@@ -63,7 +63,7 @@ export default function HobbyDetailScreen({
 					<View style={styles.header}>
 						<HobbySummary hobby={hobby} sessions={sessions} />
 						<MonthCalendar color={hobby.color} sessions={doneSessions} initialMonth={month} />
-						<JournalPreview hobbyId={hobbyId} media={selectHobbyMedia(state, hobbyId)} />
+						<JournalPreview hobbyId={hobbyId} media={selectMediaOfSessions(state, sessions)} />
 						<SectionTitle title={getText("progress.sessions")} />
 					</View>
 				}
