@@ -39,6 +39,7 @@ export default function App({ runtime }: Props): ReactNode {
 						<ThemeContext value={theme}>
 							<StatusBar style={theme.scheme === "dark" ? "light" : "dark"} />
 							<ErrorBoundary
+								onError={(error) => runtime.services.reportError(error)}
 								fallbackRender={({ resetErrorBoundary }) => (
 									<RecoveryView failure="render" onRetry={resetErrorBoundary} />
 								)}

@@ -4,38 +4,54 @@ const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 const typescriptEslint = require("typescript-eslint");
 
-const TEST_FILES = [
-	"**/*.test.*",
-	"**/testing/**",
-	"e2e/**",
-	"integration/**",
-	"benchmarks/app/**",
-];
+const TEST_FILES = ["**/*.test.*", "dev/testing/**", "tests/**", "benchmarks/app/**"];
 const PHONE_FILES = ["index.ts", "App.tsx", "src/**", "contract/**"];
 
 /** From the lowest layer to the highest. A layer imports only from itself and from lower ones. */
-const LAYERS = [
-	["contract"],
-	["src/domain"],
-	["src/store"],
-	["src/audio", "src/focus", "src/media", "src/reminders", "src/sync", "src/widget"],
-	["src/runtime"],
-	["src/components", "src/hooks"],
-	["src/screens"],
-	["src/navigation"],
+const APP_LAYERS = [
+	["theme", "utils"],
+	["domain"],
+	["i18n", "services", "settings", "types"],
+	["store"],
+	["observers"],
+	["runtime"],
+	["hooks"],
+	["components"],
+	["screens"],
+	["navigation"],
+	["device"],
 ];
-const layerZones = LAYERS.slice(0, -1).map((target, index) => ({
-	target,
-	from: LAYERS.slice(index + 1).flat(),
-}));
-const moduleZones = readdirSync(path.join(__dirname, "src/screens/modules")).map((name) => ({
-	target: `src/screens/modules/${name}`,
-	from: "src/screens/modules",
-	except: [name],
-}));
-const productZones = [
-	{ target: ["index.ts", "App.tsx", "src", "contract"], from: ["dev", "server"] },
-	{ target: "server", from: ["dev", "src"] },
+
+function listDirectories(parentPath) {
+	return readdirSync(path.join(__dirname, parentPath), { withFileTypes: true })
+		.filter((entry) => entry.isDirectory())
+		.map(({ name }) => name);
+}
+
+/** A directory of `rootPath` that is in none of `layers` can import only from itself. */
+function createLayerZones(rootPath, layers) {
+	return listDirectories(rootPath).map((name) => {
+		const layerIndex = layers.findIndex((layer) => layer.includes(name));
+		const importableNames = layerIndex === -1 ? [name] : layers.slice(0, layerIndex + 1).flat();
+		return { target: `${rootPath}/${name}`, from: rootPath, except: importableNames };
+	});
+}
+
+const IMPORT_ZONES = [
+	...createLayerZones("src", APP_LAYERS),
+	// Screen modules have no layers: none imports another.
+	...createLayerZones("src/screens/modules", []),
+	{
+		target: ["src/screens", "src/components", "src/hooks", "src/navigation"],
+		from: ["src/store/tables", "src/store/persistence"],
+		message: "Read the store through a selector.",
+	},
+	{ target: ["index.ts", "App.tsx", "src", "contract"], from: "server" },
+	{ target: ["contract", "server"], from: "src" },
+	{
+		target: ["index.ts", "App.tsx", "src", "contract", "server"],
+		from: ["benchmarks", "dev", "scripts", "tests"],
+	},
 ];
 
 const HERMES_MESSAGE = "Hermes does not implement this API.";
@@ -82,10 +98,7 @@ module.exports = defineConfig([
 			"@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
 			"@typescript-eslint/no-non-null-assertion": "error",
 			"import/no-cycle": ["error", { ignoreExternal: true }],
-			"import/no-restricted-paths": [
-				"error",
-				{ zones: [...layerZones, ...moduleZones, ...productZones] },
-			],
+			"import/no-restricted-paths": ["error", { zones: IMPORT_ZONES }],
 			"no-nested-ternary": "error",
 		},
 	},

@@ -1,11 +1,11 @@
 import { registerRootComponent } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { createElement } from "react";
+import { createDeviceServices } from "@/device/createDeviceServices";
+import { registerDailyTask } from "@/device/registerDailyTask";
+import { registerWidgetHandler } from "@/device/widget/deviceWidget";
 import { createRuntime } from "@/runtime/createRuntime";
 import { runDailyTask } from "@/runtime/runDailyTask";
-import { createDeviceServices } from "@/services/device/createDeviceServices";
-import { registerDailyTask } from "@/services/device/registerDailyTask";
-import { registerWidgetHandler } from "@/services/device/widget/deviceWidget";
 import App from "./App";
 
 const runtime = createRuntime(createDeviceServices());

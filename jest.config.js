@@ -4,7 +4,7 @@ const commonConfig = {
 	modulePathIgnorePatterns: ["<rootDir>/.cache/"],
 	// These packages are published as ES modules or as Flow source.
 	transformIgnorePatterns: [
-		"/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|uuid))",
+		"/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|uuid|p-limit|yocto-queue|nanoevents))",
 		"/node_modules/react-native-reanimated/plugin/",
 		"/node_modules/@react-native/babel-preset/",
 	],
@@ -39,8 +39,11 @@ module.exports = {
 		{
 			...commonConfig,
 			displayName: "integration",
-			testMatch: ["<rootDir>/integration/*.test.ts"],
-			setupFilesAfterEnv: ["<rootDir>/dev/testing/setup.ts", "<rootDir>/integration/setup.ts"],
+			testMatch: ["<rootDir>/tests/integration/*.test.ts"],
+			setupFilesAfterEnv: [
+				"<rootDir>/dev/testing/setup.ts",
+				"<rootDir>/tests/integration/setup.ts",
+			],
 		},
 	],
 };

@@ -6,7 +6,7 @@ export const API_PORT = 3093;
 const PREVIEW_PORT = 8093;
 
 export default defineConfig({
-	testDir: "e2e",
+	testDir: "tests/e2e",
 	reporter: "list",
 	workers: 1,
 	timeout: 60_000,
@@ -30,7 +30,7 @@ export default defineConfig({
 			args: [
 				"--use-fake-device-for-media-stream",
 				"--use-fake-ui-for-media-stream",
-				"--use-file-for-fake-video-capture=e2e/camera.mjpeg",
+				"--use-file-for-fake-video-capture=tests/e2e/camera.mjpeg",
 			],
 		},
 	},

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { MAX_EMAIL_LENGTH, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from "./limits";
 import { countCharacters } from "./primitives";
-import { hobbySchema, mediaSchema, sessionSchema, userSchema } from "./records";
+import { userSchema } from "./records";
 
 export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
 
@@ -23,30 +23,20 @@ export const signUpRequestSchema = z.object({ email: emailSchema, password: newP
 export const loginRequestSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
 export const forgotRequestSchema = z.object({ email: emailSchema });
 export const resetRequestSchema = z.object({ token: z.string(), password: newPasswordSchema });
-export const updateAccountRequestSchema = userSchema.pick({
-	dailyReminderTime: true,
-	updatedAt: true,
-});
 export const deleteAccountRequestSchema = z.object({ password: currentPasswordSchema });
 
 export type LoginRequest = z.infer<typeof loginRequestSchema>;
 export type ResetRequest = z.infer<typeof resetRequestSchema>;
-export type UpdateAccountRequest = z.infer<typeof updateAccountRequestSchema>;
 
 export const authResponseSchema = z.object({ token: z.string(), user: userSchema });
 export const uploadResponseSchema = z.object({ remoteKey: z.string() });
-export const changesResponseSchema = z.object({
-	user: userSchema,
-	hobbies: z.array(hobbySchema),
-	sessions: z.array(sessionSchema),
-	media: z.array(mediaSchema),
-	cursor: z.int(),
-	hasMore: z.boolean(),
-});
 
 export type AuthResponse = z.infer<typeof authResponseSchema>;
 export type UploadResponse = z.infer<typeof uploadResponseSchema>;
-export type ChangesResponse = z.infer<typeof changesResponseSchema>;
+
+/** Every response of our server has this header. A proxy's or a captive portal's does not. */
+export const API_VERSION_HEADER = "whittle-api-version";
+export const API_VERSION = 2;
 
 export const ERROR_STATUS_CODES = {
 	invalid_request: 400,
@@ -62,6 +52,7 @@ export const ERROR_STATUS_CODES = {
 	media_deleted: 410,
 	payload_too_large: 413,
 	quota_exceeded: 413,
+	record_limit_exceeded: 413,
 	unsupported_media_type: 415,
 	rate_limited: 429,
 	internal_error: 500,

@@ -1,4 +1,4 @@
-/** Must equal WIDGET_NAME in src/services/device/widget/widgetName.ts. */
+/** Must equal WIDGET_NAME in src/device/widget/widgetName.ts. */
 const WIDGET_NAME = "PlanWidget";
 const DISPLAY_NAME = "Next few days";
 const DESCRIPTION = "See what's coming up, tick off today's sessions and open the camera.";

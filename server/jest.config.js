@@ -4,7 +4,7 @@ module.exports = {
 	roots: ["<rootDir>/server"],
 	testEnvironment: "node",
 	testMatch: ["<rootDir>/server/**/*.test.ts"],
-	setupFilesAfterEnv: ["<rootDir>/server/testing/setup.ts"],
+	setupFilesAfterEnv: ["<rootDir>/dev/testing/server/setup.ts"],
 	moduleNameMapper: {
 		"^@/(.*)$": "<rootDir>/src/$1",
 		"^@dev/(.*)$": "<rootDir>/dev/$1",

@@ -7,7 +7,8 @@ import axios from "axios";
 import { chunk } from "lodash";
 import { toCalendarDate } from "@/domain/calendar/calendarDate";
 import type { Api } from "@/services/account";
-import { createHttpApi, getAuthorizationHeaders } from "@/services/api/createHttpApi";
+import { createHttpApi } from "@/services/api/createHttpApi";
+import { getAuthorizationHeaders } from "@/services/api/createRequestSender";
 import { buildHistory } from "./buildHistory";
 
 export const DEMO_LOGIN: LoginRequest = { email: "demo@example.com", password: "whittle-demo" };

@@ -1,5 +1,5 @@
+import { createNanoEvents } from "nanoevents";
 import type { AmbientOutput, TrackId } from "@/services/audio";
-import { createEmitter } from "@/utils/createEmitter";
 
 export type FakeAmbientOutput = AmbientOutput & {
 	trackId: TrackId | null;
@@ -8,7 +8,7 @@ export type FakeAmbientOutput = AmbientOutput & {
 };
 
 export function createFakeAmbientOutput(): FakeAmbientOutput {
-	const statusEmitter = createEmitter<boolean>();
+	const emitter = createNanoEvents<{ status: (isPlaying: boolean) => void }>();
 	const output: FakeAmbientOutput = {
 		trackId: null,
 		volume: 1,
@@ -21,8 +21,8 @@ export function createFakeAmbientOutput(): FakeAmbientOutput {
 		setVolume(volume) {
 			output.volume = volume;
 		},
-		subscribeToStatus: statusEmitter.subscribe,
-		emitStatus: statusEmitter.emit,
+		subscribeToStatus: (listener) => emitter.on("status", listener),
+		emitStatus: (isPlaying) => emitter.emit("status", isPlaying),
 	};
 	return output;
 }

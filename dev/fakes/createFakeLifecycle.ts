@@ -1,13 +1,13 @@
+import { createNanoEvents } from "nanoevents";
 import type { Lifecycle } from "@/services/system";
-import { createEmitter } from "@/utils/createEmitter";
 
 export type FakeLifecycle = Lifecycle & { enterForeground: () => void };
 
 export function createFakeLifecycle(): FakeLifecycle {
-	const foreground = createEmitter();
+	const emitter = createNanoEvents<{ foreground: () => void }>();
 	return {
-		subscribeToForeground: foreground.subscribe,
-		enterForeground: foreground.emit,
+		subscribeToForeground: (listener) => emitter.on("foreground", listener),
+		enterForeground: () => emitter.emit("foreground"),
 		isInForeground: () => true,
 		getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
 		reloadApp: async () => {},

@@ -1,10 +1,10 @@
+import { createNanoEvents } from "nanoevents";
 import type {
 	LocalNotification,
 	NotificationPayload,
 	NotificationPermission,
 	NotificationService,
 } from "@/services/notifications";
-import { createEmitter } from "@/utils/createEmitter";
 
 export type FakeNotifications = NotificationService & {
 	permission: NotificationPermission;
@@ -19,8 +19,10 @@ export function createFakeNotifications(): FakeNotifications {
 		status: "undetermined",
 		isBodyHiddenWhenLocked: false,
 	};
-	const taps = createEmitter<NotificationPayload>();
-	const deliveries = createEmitter<NotificationPayload>();
+	const emitter = createNanoEvents<{
+		tap: (payload: NotificationPayload) => void;
+		delivery: (payload: NotificationPayload) => void;
+	}>();
 	return {
 		permission,
 		getPermission: async () => ({ ...permission }),
@@ -34,9 +36,9 @@ export function createFakeNotifications(): FakeNotifications {
 		listScheduledIds: async () => [...scheduled.keys()],
 		listScheduled: () => [...scheduled.values()],
 		clearNotifications: async () => scheduled.clear(),
-		subscribeToTaps: taps.subscribe,
-		emitTap: taps.emit,
-		subscribeToDeliveries: deliveries.subscribe,
-		emitDelivery: deliveries.emit,
+		subscribeToTaps: (listener) => emitter.on("tap", listener),
+		emitTap: (payload) => emitter.emit("tap", payload),
+		subscribeToDeliveries: (listener) => emitter.on("delivery", listener),
+		emitDelivery: (payload) => emitter.emit("delivery", payload),
 	};
 }

@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from "@/services/system";
+import { InjectedError } from "./InjectedError";
 
 export type FakeStorage = KeyValueStorage & {
 	values: Map<string, string>;
@@ -16,7 +17,7 @@ export function createFakeStorage(initialValues: Iterable<[string, string]> = []
 		multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
 		async setItem(key, value) {
 			if (storage.remainingWriteCount <= 0) {
-				throw new Error(`remainingWriteCount is 0, so the key ${key} was not written`);
+				throw new InjectedError(`remainingWriteCount is 0, so the key ${key} was not written`);
 			}
 			storage.remainingWriteCount -= 1;
 			values.set(key, value);

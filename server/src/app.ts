@@ -1,4 +1,5 @@
 import helmet from "@fastify/helmet";
+import { API_VERSION, API_VERSION_HEADER } from "@whittle/contract/api";
 import Fastify, { type FastifyInstance, LogController } from "fastify";
 import { accountRoutes } from "./account/routes";
 import { registerRateLimit } from "./auth/rateLimit";
@@ -7,16 +8,14 @@ import type { Config } from "./config";
 import { type DatabasePool, openDatabase } from "./database/connection";
 import { migrateDatabase } from "./database/migrate";
 import { healthRoutes } from "./health/routes";
-import { hobbyRoutes } from "./hobbies/routes";
 import { handleError, handleUnknownRoute } from "./http/errorHandlers";
 import { LOG_SERIALIZERS } from "./http/logSerializers";
 import { compileValidator } from "./http/validation";
-import { scheduleFileCollection } from "./media/collectFiles";
+import { scheduleOrphanedFileDeletion } from "./media/deleteOrphanedFiles";
 import { mediaRoutes } from "./media/routes";
 import { createMediaStorage, type MediaStorage } from "./media/storage";
 import { passwordResetRoutes } from "./passwordReset/routes";
 import type { PushGateway } from "./push/PushGateway";
-import { sessionRoutes } from "./sessions/routes";
 import { syncRoutes } from "./sync/routes";
 
 const SOCKET_IDLE_TIMEOUT_MS = 120_000;
@@ -58,8 +57,11 @@ export function buildApp(options: AppOptions): FastifyInstance {
 		await app.storage.initialize();
 	});
 	app.addHook("onClose", () => app.database.$client.end());
-	scheduleFileCollection(app);
+	scheduleOrphanedFileDeletion(app);
 
+	app.addHook("onRequest", async (_request, reply) => {
+		reply.header(API_VERSION_HEADER, API_VERSION);
+	});
 	app.setValidatorCompiler(compileValidator);
 	app.setErrorHandler(handleError);
 	app.setNotFoundHandler(handleUnknownRoute);
@@ -72,8 +74,6 @@ export function buildApp(options: AppOptions): FastifyInstance {
 	app.register(authRoutes);
 	app.register(passwordResetRoutes, { pushGateway });
 	app.register(accountRoutes);
-	app.register(hobbyRoutes);
-	app.register(sessionRoutes);
 	app.register(mediaRoutes);
 	app.register(syncRoutes);
 	return app;

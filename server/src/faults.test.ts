@@ -1,10 +1,10 @@
 import { buildId } from "@dev/testing/builders";
-import { createHttpClient, type UserClient } from "../testing/apiClient";
-import { PHOTO, PHOTO_FILE, SESSION, signUpWithSession } from "../testing/fixtures";
-import { readBytes } from "../testing/mediaFiles";
-import { startTestServer, type TestServer } from "../testing/startTestServer";
-import { startUpload } from "../testing/startUpload";
-import { waitUntil } from "../testing/waitUntil";
+import { createHttpClient, type UserClient } from "@dev/testing/server/apiClient";
+import { PHOTO, PHOTO_FILE, SESSION, signUpWithSession } from "@dev/testing/server/fixtures";
+import { readBytes } from "@dev/testing/server/mediaFiles";
+import { startTestServer, type TestServer } from "@dev/testing/server/startTestServer";
+import { startUpload } from "@dev/testing/server/startUpload";
+import { waitUntil } from "@dev/testing/server/waitUntil";
 
 let server: TestServer;
 let client: UserClient;

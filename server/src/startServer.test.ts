@@ -1,8 +1,8 @@
 import { once } from "node:events";
 import { type AddressInfo, createServer } from "node:net";
-import { createTestResources } from "../testing/createTestResources";
-import { createInjectClient } from "../testing/setUpTestApp";
-import { startTestServer } from "../testing/startTestServer";
+import { createTestResources } from "@dev/testing/server/createTestResources";
+import { createInjectClient } from "@dev/testing/server/setUpTestApp";
+import { startTestServer } from "@dev/testing/server/startTestServer";
 import { buildApp } from "./app";
 import { type Config, parseConfig } from "./config";
 import { startServer } from "./startServer";

@@ -6,7 +6,7 @@ import { formatSessionDuration, formatUsualLength } from "@/i18n/formatSession";
 import { selectUsualLengthSec } from "@/store/selectors/sessionSelectors";
 import { SPACING } from "@/theme/metrics";
 import AppText from "./AppText";
-import TimeFigure from "./TimeFigure";
+import WeekChartLink from "./WeekChartLink";
 
 type Props = { session: Session; text: string };
 
@@ -24,7 +24,7 @@ export default function SessionCaption({ session, text }: Props): ReactNode {
 				{duration === null ? text : `${text} ·`}
 			</AppText>
 			{duration !== null && (
-				<TimeFigure
+				<WeekChartLink
 					// A tap near the usual length of a planned session is meant for its card.
 					hitSlop={isDone ? SPACING.md : 0}
 					hobbyId={session.hobbyId}
@@ -36,7 +36,7 @@ export default function SessionCaption({ session, text }: Props): ReactNode {
 					>
 						{duration}
 					</AppText>
-				</TimeFigure>
+				</WeekChartLink>
 			)}
 		</View>
 	);

@@ -2,22 +2,22 @@ import type { CalendarDate, Instant } from "@whittle/contract/primitives";
 import type { Hobby, Session, SyncedRecord } from "@whittle/contract/records";
 import type { CalendarMonth } from "./calendar/calendarDate";
 
-export function isLive(record: SyncedRecord): boolean {
+export function isNotDeleted(record: SyncedRecord): boolean {
 	return record.deletedAt === null;
 }
 
 export function isActiveHobby(hobby: Hobby): boolean {
-	return isLive(hobby) && !hobby.archived;
+	return isNotDeleted(hobby) && !hobby.archived;
 }
 
 /** Returns the date that the plan lists a session on. An unscheduled one has no plannedDate. */
-export function getListedDate(session: Session): CalendarDate | null {
+export function getDisplayDate(session: Session): CalendarDate | null {
 	return session.plannedDate ?? session.practiceDate;
 }
 
 /** Runs for every session at launch, so it repeats `getMonth` to save a call. */
-export function getListedMonth(session: Session): CalendarMonth | null {
-	return getListedDate(session)?.slice(0, 7) ?? null;
+export function getDisplayMonth(session: Session): CalendarMonth | null {
+	return getDisplayDate(session)?.slice(0, 7) ?? null;
 }
 
 export function isMissedSession(session: Session, today: CalendarDate): boolean {

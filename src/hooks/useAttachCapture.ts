@@ -1,5 +1,5 @@
 import { getText } from "@/i18n/getText";
-import { attachCapture, type Attachment, FileTooLargeError } from "@/media/attachCapture";
+import { attachCapture, type Attachment, FileTooLargeError } from "@/observers/media/attachCapture";
 import { useRuntime } from "./useRuntime";
 import { useUserStore } from "./useUserStore";
 

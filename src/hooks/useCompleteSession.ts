@@ -26,7 +26,7 @@ export function useCompleteSession(): (session: Session, hobby: Hobby) => void {
 	return (session, { name }) => {
 		const sessionId = session.id;
 		if (selectExceedsMaxDuration(store.getState(), sessionId, store.getNow())) {
-			return navigation.navigate("Record", { sessionId, isLengthRequired: true });
+			return navigation.navigate("Record", { sessionId, shouldPromptForDuration: true });
 		}
 		completeSession(store, sessionId);
 		services.playHaptic();

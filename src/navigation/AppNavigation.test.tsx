@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { buildSessionUrl } from "@/domain/links";
-import * as progressSelectors from "@/store/selectors/progressSelectors";
+import * as streakSelectors from "@/store/selectors/streakSelectors";
+import { InjectedError } from "@dev/fakes/InjectedError";
 import {
 	buildDoneSession,
 	buildHobby,
@@ -8,6 +9,7 @@ import {
 	buildSession,
 	TEST_USER,
 } from "@dev/testing/builders";
+import { PASSWORD } from "@dev/testing/logins";
 import { openTab, pressButton, renderApp, typeText } from "@dev/testing/renderApp";
 
 const session = buildDoneSession("2027-02-24", { note: "Slow blues" });
@@ -34,7 +36,7 @@ test("a link that arrives while signed out opens after the sign-in and its downl
 	});
 
 	await typeText("E-mail", TEST_USER.email);
-	await typeText("Password", "correct horse");
+	await typeText("Password", PASSWORD);
 	await pressButton("Sign in");
 
 	expect(screen.getByLabelText("Note")).toHaveDisplayValue("Slow blues");
@@ -68,11 +70,9 @@ test("signing out removes the plan from the widget", async () => {
 test("a render error shows a recovery screen that leads back to Home", async () => {
 	// React reports the caught error on the console.
 	jest.spyOn(console, "error").mockImplementationOnce(() => {});
-	const selector = jest
-		.spyOn(progressSelectors, "selectCurrentStreakDays")
-		.mockImplementation(() => {
-			throw new Error("render failed");
-		});
+	const selector = jest.spyOn(streakSelectors, "selectCurrentStreakDays").mockImplementation(() => {
+		throw new InjectedError("render failed");
+	});
 	await renderApp(records);
 	selector.mockRestore();
 

@@ -4,10 +4,10 @@ import ForgotPasswordScreen from "@/screens/modules/Auth/screens/ForgotPasswordS
 import SetNewPasswordScreen from "@/screens/modules/Auth/screens/SetNewPasswordScreen";
 import SignInScreen from "@/screens/modules/Auth/screens/SignInScreen";
 import SignUpScreen from "@/screens/modules/Auth/screens/SignUpScreen";
-import type { StackParams } from "@/types/navigation";
+import type { SignedOutParams } from "@/types/routes/account";
 import LinkedContainer from "./LinkedContainer";
 
-const Stack = createNativeStackNavigator<StackParams>();
+const Stack = createNativeStackNavigator<SignedOutParams>();
 
 export default function AuthStack(): ReactNode {
 	return (

@@ -12,7 +12,7 @@ import type { Link } from "@/domain/links";
 import { useRuntime } from "@/hooks/useRuntime";
 import { DARK_COLORS, LIGHT_COLORS } from "@/theme/colors";
 import { useTheme } from "@/theme/ThemeContext";
-import type { StackParams } from "@/types/navigation";
+import type { SignedInParams } from "@/types/navigation";
 
 const NAVIGATION_THEMES = {
 	light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, ...LIGHT_COLORS } },
@@ -30,7 +30,7 @@ export default function LinkedContainer({ hasUserScreens, children }: Props): Re
 	const { links } = useRuntime();
 	const { pendingLink } = useStore(links);
 	const { scheme } = useTheme();
-	const navigation = useNavigationContainerRef<StackParams>();
+	const navigation = useNavigationContainerRef<SignedInParams>();
 	const [isReady, setIsReady] = useState(false);
 
 	useEffect(() => {
@@ -51,7 +51,7 @@ export default function LinkedContainer({ hasUserScreens, children }: Props): Re
 	);
 }
 
-function openLink(navigation: NavigationContainerRef<StackParams>, link: Link): void {
+function openLink(navigation: NavigationContainerRef<SignedInParams>, link: Link): void {
 	switch (link.target) {
 		case "home":
 			return navigation.navigate("Tabs", { screen: "Home" }, { pop: true });

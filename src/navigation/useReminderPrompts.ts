@@ -3,7 +3,7 @@ import { parseLink } from "@/domain/links";
 import { useRuntime } from "@/hooks/useRuntime";
 import { useUserRuntime, useUserState } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
-import { formatNamedReminder } from "@/reminders/reminderContent";
+import { formatNamedReminder } from "@/observers/reminders/reminderContent";
 import { selectHasReminders } from "@/store/selectors/hobbySelectors";
 
 /**

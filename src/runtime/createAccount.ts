@@ -1,17 +1,17 @@
 import type { AuthResponse } from "@whittle/contract/api";
 import noop from "lodash/noop";
+import pLimit from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
+import {
+	type AuthFailure,
+	createAuthorizedSender,
+	type SendAuthorized,
+} from "@/observers/sync/createAuthorizedSender";
 import type { Services } from "@/services/services";
 import { updateSyncCheckpoint } from "@/store/actions/syncActions";
 import { openUserStore } from "@/store/openUserStore";
 import { selectHasUnsyncedData } from "@/store/selectors/syncSelectors";
 import type { UserState, UserStore } from "@/store/userStore";
-import {
-	type AuthFailure,
-	createAuthorizedSender,
-	type SendAuthorized,
-} from "@/sync/createAuthorizedSender";
-import { createTaskQueue } from "@/utils/createTaskQueue";
 import { clearSignedInState, eraseLocalCopy } from "./deviceCleanup";
 import type { UserRuntime } from "./startUserRuntime";
 import { readSignedInUser, readToken, writeAccount } from "./storedAccount";
@@ -44,7 +44,7 @@ export function createAccount(services: Services, startUserRuntime: StartUserRun
 		userRuntime: null,
 		authFailure: null,
 	}));
-	const enqueueTransition = createTaskQueue();
+	const enqueueTransition = pLimit(1);
 	// Stores with changes that could not be written, kept open for their users' next sign-in.
 	const unwrittenStores = new Map<string, UserStore>();
 
@@ -53,7 +53,7 @@ export function createAccount(services: Services, startUserRuntime: StartUserRun
 		const isActive = (): boolean => account.getState().userRuntime?.store === store;
 		const sendAuthorized = createAuthorizedSender(
 			async () => (isActive() ? readToken(services, userId) : null),
-			(authFailure) => enqueueTransition(async () => isActive() && endSession(authFailure)),
+			(authFailure) => enqueueTransition(async () => isActive() && handleAuthFailure(authFailure)),
 		);
 		account.setState({ userRuntime: startUserRuntime(store, sendAuthorized), authFailure: null });
 	}
@@ -84,7 +84,7 @@ export function createAccount(services: Services, startUserRuntime: StartUserRun
 		}
 	}
 
-	function endSession(authFailure: AuthFailure): Promise<void> {
+	function handleAuthFailure(authFailure: AuthFailure): Promise<void> {
 		account.setState({ authFailure });
 		return closeActiveStore(() => authFailure === "account_deleted");
 	}
@@ -117,7 +117,8 @@ export function createAccount(services: Services, startUserRuntime: StartUserRun
 				await clearSignedInState(services);
 			}
 			account.setState({ status: "ready" });
-		} catch {
+		} catch (error) {
+			services.reportError(error);
 			account.setState({ status: "loadFailed" });
 		}
 	}
@@ -135,6 +136,6 @@ export function createAccount(services: Services, startUserRuntime: StartUserRun
 		signIn: (response, options) =>
 			enqueueTransition(() => signIn(response, options?.isNewAccount ?? false)),
 		signOut: () => enqueueTransition(signOut),
-		eraseAccount: () => enqueueTransition(() => endSession("account_deleted")),
+		eraseAccount: () => enqueueTransition(() => handleAuthFailure("account_deleted")),
 	};
 }

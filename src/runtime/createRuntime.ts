@@ -1,6 +1,6 @@
 import type { StoreApi } from "zustand/vanilla";
-import { type AmbientPlayer, createAmbientPlayer } from "@/audio/createAmbientPlayer";
 import { getText } from "@/i18n/getText";
+import { type AmbientPlayer, createAmbientPlayer } from "@/observers/audio/createAmbientPlayer";
 import type { Services } from "@/services/services";
 import { createPreferenceStore, type Preferences } from "@/settings/preferenceStore";
 import { reconcilePlan } from "@/store/actions/reconcilePlan";

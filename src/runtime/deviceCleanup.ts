@@ -1,7 +1,7 @@
 import { getMediaDirectory } from "@/domain/media/mediaPaths";
+import { clearWidget } from "@/observers/widget/clearWidget";
 import type { Services } from "@/services/services";
 import { eraseUserData } from "@/store/persistence/eraseUserData";
-import { clearWidget } from "@/widget/clearWidget";
 import { removeAccount } from "./storedAccount";
 
 /** Erases every record and file of `userId` from this phone. */

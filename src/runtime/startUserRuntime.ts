@@ -1,13 +1,13 @@
-import type { AmbientPlayer } from "@/audio/createAmbientPlayer";
-import { startCountdownObserver } from "@/focus/startCountdownObserver";
-import { type MediaTransfer, startMediaTransfer } from "@/media/startMediaTransfer";
-import { type ReminderController, startReminders } from "@/reminders/startReminders";
+import type { AmbientPlayer } from "@/observers/audio/createAmbientPlayer";
+import { startCountdownObserver } from "@/observers/countdown/startCountdownObserver";
+import { type MediaTransfer, startMediaTransfer } from "@/observers/media/startMediaTransfer";
+import { startPlanReconciler } from "@/observers/plan/startPlanReconciler";
+import { type ReminderController, startReminders } from "@/observers/reminders/startReminders";
+import type { SendAuthorized } from "@/observers/sync/createAuthorizedSender";
+import { startSync, type SyncController } from "@/observers/sync/startSync";
+import { startWidget, type WidgetController } from "@/observers/widget/startWidget";
 import type { Services } from "@/services/services";
 import type { UserStore } from "@/store/userStore";
-import type { SendAuthorized } from "@/sync/createAuthorizedSender";
-import { startSync, type SyncController } from "@/sync/startSync";
-import { startWidget, type WidgetController } from "@/widget/startWidget";
-import { startPlanReconciler } from "./startPlanReconciler";
 
 /** A signed-in user's store and the observers that act on it. */
 export type UserRuntime = {

@@ -12,6 +12,9 @@ export type KeyValueStorage = {
 
 export type Unsubscribe = () => void;
 
+/** Writes an unexpected error to the phone's log. A network failure is expected. */
+export type ReportError = (error: unknown) => void;
+
 export type Lifecycle = {
 	subscribeToForeground: (listener: () => void) => Unsubscribe;
 	isInForeground: () => boolean;
@@ -40,6 +43,7 @@ export type SystemServices = {
 	lifecycle: Lifecycle;
 	getNow: () => Date;
 	createId: () => string;
+	reportError: ReportError;
 	/** Shows a system dialog for a destructive action. Resolves to true if the user confirms. */
 	requestConfirmation: (request: ConfirmationRequest) => Promise<boolean>;
 	shareCsvFile: (fileName: string, text: string) => Promise<void>;

@@ -8,12 +8,12 @@ import { fromEntries, toEntries } from "./persistence/entries";
 import { readEntries } from "./persistence/readEntries";
 import type { UserState, UserStore } from "./userStore";
 
-export type StoreServices = Pick<SystemServices, "storage" | "getNow" | "createId">;
+export type StoreServices = Pick<SystemServices, "storage" | "getNow" | "createId" | "reportError">;
 
 /** Loads the stored data of `user`, or starts empty, and writes every later change to storage. */
 export async function openUserStore(
 	user: User,
-	{ storage, getNow, createId }: StoreServices,
+	{ storage, getNow, createId, reportError }: StoreServices,
 ): Promise<UserStore> {
 	const { entries, hasCorruptData } = await readEntries(storage, user.id, getNow());
 	const stateStore = createStore<UserState>(() => ({
@@ -28,6 +28,7 @@ export async function openUserStore(
 		storage,
 		userId: user.id,
 		storedEntries: entries,
+		reportError,
 		getEntries: () => toEntries(stateAtClose ?? stateStore.getState()),
 	});
 

@@ -1,7 +1,9 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { CalendarDate } from "@whittle/contract/primitives";
-import type { CalendarMonth } from "@/domain/calendar/calendarDate";
+import type { AccountParams, PasswordResetParams, SignedOutParams } from "./routes/account";
+import type { PlannerParams } from "./routes/planner";
+import type { ProgressParams } from "./routes/progress";
+import type { RecordParams } from "./routes/record";
 
 export type TabParams = {
 	Home: undefined;
@@ -11,37 +13,26 @@ export type TabParams = {
 	Settings: undefined;
 };
 
-export type StackParams = {
-	SignIn: undefined;
-	SignUp: undefined;
-	ForgotPassword: { email: string } | undefined;
-	SetNewPassword: { token: string };
-	FirstDownload: undefined;
-	Backup: undefined;
-	DeleteAccount: undefined;
-	Tabs: NavigatorScreenParams<TabParams> | undefined;
-	HobbyEditor: { hobbyId: string } | undefined;
-	Record: { sessionId: string; isLengthRequired?: boolean };
-	/** A new `linkId` remounts a camera that is still open, so that it chooses its session again. */
-	Camera: { sessionId?: string; linkId?: string };
-	VoiceMemo: { sessionId: string };
-	MediaViewer: { mediaId: string; sessionId: string; hobbyId?: string };
-	HobbyDetail: { hobbyId: string; month?: CalendarMonth };
-	HobbyJournal: { hobbyId: string };
-	WeekChart: { hobbyId?: string; date?: CalendarDate };
-	MonthHobbies: { hobbyIds: string[]; month: CalendarMonth };
-	DaySessions: { date: CalendarDate; sessionIds: string[] };
-	PlanDay: { hobbyId: string; date: CalendarDate };
-	MoveSession: { sessionId: string; date: CalendarDate };
-	ExtraSession: { initialDate: CalendarDate };
-};
+export type SignedInParams = AccountParams &
+	PlannerParams &
+	ProgressParams &
+	RecordParams & { Tabs: NavigatorScreenParams<TabParams> | undefined };
 
-export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+export type ScreenProps<Name extends keyof SignedInParams> = NativeStackScreenProps<
+	SignedInParams,
+	Name
+>;
+export type SignedOutScreenProps<Name extends keyof SignedOutParams> = NativeStackScreenProps<
+	SignedOutParams,
+	Name
+>;
+export type PasswordResetScreenProps<Name extends keyof PasswordResetParams> =
+	NativeStackScreenProps<PasswordResetParams, Name>;
 
 // React Navigation reads the type of useNavigation from this global interface.
 /* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type */
 declare global {
 	namespace ReactNavigation {
-		interface RootParamList extends StackParams {}
+		interface RootParamList extends SignedInParams {}
 	}
 }

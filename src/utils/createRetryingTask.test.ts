@@ -19,7 +19,7 @@ test.each([
 test("a failing task is repeated until it succeeds", async () => {
 	const task = jest.fn().mockRejectedValueOnce(new Error()).mockRejectedValueOnce(new Error());
 
-	await createRetryingTask(task).runNow();
+	await createRetryingTask(task, jest.fn()).runNow();
 	await jest.runAllTimersAsync();
 
 	expect(task).toHaveBeenCalledTimes(3);
@@ -27,7 +27,7 @@ test("a failing task is repeated until it succeeds", async () => {
 
 test("calls during a run share one following run", async () => {
 	const task = jest.fn(() => new Promise((resolve) => setTimeout(resolve, 100)));
-	const { runNow } = createRetryingTask(task);
+	const { runNow } = createRetryingTask(task, jest.fn());
 	runNow();
 	await jest.advanceTimersByTimeAsync(50);
 
@@ -40,7 +40,7 @@ test("calls during a run share one following run", async () => {
 
 test("scheduling a run does not postpone a pending retry", async () => {
 	const task = jest.fn().mockRejectedValueOnce(new Error());
-	const { runNow, scheduleRun } = createRetryingTask(task);
+	const { runNow, scheduleRun } = createRetryingTask(task, jest.fn());
 	await runNow();
 
 	scheduleRun(60_000);
@@ -51,11 +51,20 @@ test("scheduling a run does not postpone a pending retry", async () => {
 
 test("a stopped task is not retried", async () => {
 	const task = jest.fn().mockRejectedValue(new Error());
-	const { runNow, stop } = createRetryingTask(task);
+	const { runNow, stop } = createRetryingTask(task, jest.fn());
 	await runNow();
 
 	stop();
 	await jest.runAllTimersAsync();
 
 	expect(task).toHaveBeenCalledTimes(1);
+});
+
+test("passes each rejection to onError", async () => {
+	const error = new TypeError("undefined is not a function");
+	const onError = jest.fn();
+
+	await createRetryingTask(() => Promise.reject(error), onError).runNow();
+
+	expect(onError).toHaveBeenCalledWith(error);
 });

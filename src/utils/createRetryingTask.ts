@@ -18,11 +18,15 @@ export function getBackoffMs(failureCount: number): number {
 	return delayMs * (1 - Math.random() / 2);
 }
 
-/** Runs `task` one run at a time, and repeats it with backoff for as long as it rejects. */
-export function createRetryingTask(task: (signal: AbortSignal) => Promise<void>): RetryingTask {
+/** Runs `task` serially. Each rejection is passed to `onError`, and retried with backoff. */
+export function createRetryingTask(
+	task: (signal: AbortSignal) => Promise<void>,
+	onError: (error: unknown) => void,
+): RetryingTask {
 	const abortController = new AbortController();
 	const { signal } = abortController;
 	let timeout: ReturnType<typeof setTimeout> | undefined;
+	let latestRun = Promise.resolve();
 	let failureCount = 0;
 	let isBackingOff = false;
 
@@ -33,7 +37,7 @@ export function createRetryingTask(task: (signal: AbortSignal) => Promise<void>)
 		}
 	}
 
-	const runNow = createSerialTask(async () => {
+	const enqueueRun = createSerialTask(async () => {
 		clearTimeout(timeout);
 		isBackingOff = false;
 		if (signal.aborted) {
@@ -42,12 +46,18 @@ export function createRetryingTask(task: (signal: AbortSignal) => Promise<void>)
 		try {
 			await task(signal);
 			failureCount = 0;
-		} catch {
+		} catch (error) {
 			failureCount += 1;
 			isBackingOff = true;
 			setRunTimeout(getBackoffMs(failureCount));
+			onError(error);
 		}
 	});
+
+	function runNow(): Promise<void> {
+		latestRun = enqueueRun();
+		return latestRun;
+	}
 
 	return {
 		runNow,
@@ -59,7 +69,7 @@ export function createRetryingTask(task: (signal: AbortSignal) => Promise<void>)
 		stop() {
 			abortController.abort();
 			clearTimeout(timeout);
-			return runNow();
+			return latestRun;
 		},
 	};
 }

@@ -1,7 +1,7 @@
-import { useAudioPlayback } from "@/services/device/audio/useAudioPlayback";
-import { useVoiceRecorder } from "@/services/device/audio/useVoiceRecorder";
-import { pickFromLibrary } from "@/services/device/media/pickFromLibrary";
-import { useVideoPlayback } from "@/services/device/media/useVideoPlayback";
+import { useAudioPlayback } from "@/device/audio/useAudioPlayback";
+import { useVoiceRecorder } from "@/device/audio/useVoiceRecorder";
+import { pickFromLibrary } from "@/device/media/pickFromLibrary";
+import { useVideoPlayback } from "@/device/media/useVideoPlayback";
 import type { MediaServices } from "@/services/media";
 import BrowserCameraPreview from "./BrowserCameraPreview";
 import { createThumbnail, processPhoto } from "./canvasProcessing";

@@ -1,8 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { v4 as createUuidV4 } from "uuid";
+import { createAmbientOutput } from "@/device/audio/createAmbientOutput";
+import { lifecycle } from "@/device/lifecycle";
 import { createHttpApi } from "@/services/api/createHttpApi";
-import { createAmbientOutput } from "@/services/device/audio/createAmbientOutput";
-import { lifecycle } from "@/services/device/lifecycle";
 import type { Services } from "@/services/services";
 import { createFakeNotifications } from "@dev/fakes/createFakeNotifications";
 import { createFakeWidget } from "@dev/fakes/createFakeWidget";
@@ -20,6 +20,7 @@ export async function createPreviewServices(): Promise<Services> {
 		},
 		getNow: () => new Date(),
 		createId: () => createUuidV4(),
+		reportError: (error) => console.error(error),
 		requestConfirmation: async ({ title, message }) => window.confirm(`${title}\n\n${message}`),
 		shareCsvFile: async (fileName, text) =>
 			downloadUri(URL.createObjectURL(new Blob([text])), fileName),

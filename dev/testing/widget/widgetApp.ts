@@ -1,9 +1,9 @@
-import { createWidgetService, registerWidgetHandler } from "@/services/device/widget/deviceWidget";
+import { createWidgetService, registerWidgetHandler } from "@/device/widget/deviceWidget";
+import { clearWidget } from "@/observers/widget/clearWidget";
+import { startWidget } from "@/observers/widget/startWidget";
 import { reconcilePlan } from "@/store/actions/reconcilePlan";
 import { commitChanges, type LocalChanges } from "@/store/actions/recordChanges";
 import { openUserStore } from "@/store/openUserStore";
-import { clearWidget } from "@/widget/clearWidget";
-import { startWidget } from "@/widget/startWidget";
 import { createFakeStorage } from "@dev/fakes/createFakeStorage";
 import { TEST_USER } from "../builders";
 import { createTestServices } from "../createTestServices";

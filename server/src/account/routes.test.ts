@@ -1,6 +1,7 @@
-import { PASSWORD, type UserClient } from "../../testing/apiClient";
-import { getInstant, listUserFileKeys, PHOTO, signUpWithPhoto } from "../../testing/fixtures";
-import { setUpTestApp } from "../../testing/setUpTestApp";
+import { PASSWORD } from "@dev/testing/logins";
+import { type UserClient } from "@dev/testing/server/apiClient";
+import { getInstant, listUserFileKeys, PHOTO, signUpWithPhoto } from "@dev/testing/server/fixtures";
+import { setUpTestApp } from "@dev/testing/server/setUpTestApp";
 import { issueResetToken } from "../passwordReset/repository";
 
 const server = setUpTestApp();

@@ -1,24 +1,13 @@
-import { deleteAccountRequestSchema, updateAccountRequestSchema } from "@whittle/contract/api";
+import { deleteAccountRequestSchema } from "@whittle/contract/api";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { authenticateRequest } from "../auth/authenticateRequest";
 import { verifyPassword } from "../auth/passwords";
 import { RATE_LIMITED } from "../auth/rateLimit";
 import { ApiError } from "../http/ApiError";
-import { runUserWrite } from "../sync/userWrite";
-import { mergeUser } from "./mergeUser";
-import { deleteUser, getAccount, updateUser } from "./repository";
+import { deleteUser, getAccount } from "../users/repository";
 
 export const accountRoutes: FastifyPluginAsyncZod = async (app) => {
 	app.addHook("onRequest", authenticateRequest);
-
-	app.put("/account", { schema: { body: updateAccountRequestSchema } }, ({ userId, body }) =>
-		runUserWrite(app.database, userId, async ({ transaction }) => {
-			const { user } = await getAccount(transaction, userId);
-			const merged = mergeUser(user, body);
-			await updateUser(transaction, userId, merged);
-			return merged;
-		}),
-	);
 
 	app.delete(
 		"/account",

@@ -1,6 +1,6 @@
 import type { FastifyRequest } from "fastify";
-import { requireAccount } from "../account/requireAccount";
 import { ApiError } from "../http/ApiError";
+import { requireAccount } from "../users/requireAccount";
 import { findBearerToken } from "./repository";
 
 declare module "fastify" {

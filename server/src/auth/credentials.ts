@@ -1,8 +1,8 @@
 import type { AuthResponse, LoginRequest } from "@whittle/contract/api";
-import { findAccountByEmail, getAccount, insertUser } from "../account/repository";
 import { type DatabasePool, runTransaction } from "../database/connection";
 import { ApiError } from "../http/ApiError";
 import { runUserWrite } from "../sync/userWrite";
+import { findAccountByEmail, getAccount, insertUser } from "../users/repository";
 import { hashPassword, verifyPassword } from "./passwords";
 import { issueBearerToken } from "./repository";
 

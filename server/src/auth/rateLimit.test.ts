@@ -1,4 +1,4 @@
-import { createInjectClient, setUpTestApp } from "../../testing/setUpTestApp";
+import { createInjectClient, setUpTestApp } from "@dev/testing/server/setUpTestApp";
 import { buildApp } from "../app";
 
 const PROXY_ADDRESS = "10.0.0.1";

@@ -1,10 +1,10 @@
 import { eq, sql } from "drizzle-orm";
+import { weakMapMemoize } from "reselect";
 import type { Database } from "../database/connection";
-import { memoize } from "../database/memoize";
 import { bearerTokens } from "./tables";
 import { generateToken, hashSha256 } from "./tokens";
 
-const prepareFind = memoize((database: Database) =>
+const prepareFind = weakMapMemoize((database: Database) =>
 	database
 		.select({ userId: bearerTokens.userId })
 		.from(bearerTokens)

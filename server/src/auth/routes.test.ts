@@ -1,6 +1,6 @@
 import { userSchema } from "@whittle/contract/records";
-import { PASSWORD } from "../../testing/apiClient";
-import { setUpTestApp } from "../../testing/setUpTestApp";
+import { PASSWORD } from "@dev/testing/logins";
+import { setUpTestApp } from "@dev/testing/server/setUpTestApp";
 
 const server = setUpTestApp();
 

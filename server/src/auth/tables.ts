@@ -1,6 +1,6 @@
 import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { users } from "../account/tables";
 import { instant } from "../database/columns";
+import { users } from "../users/tables";
 
 export const bearerTokens = pgTable(
 	"bearer_tokens",

@@ -2,7 +2,7 @@ import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import type { PgTransactionConfig } from "drizzle-orm/pg-core";
 import type { FastifyBaseLogger } from "fastify";
 import { Pool, type PoolClient } from "pg";
-import { memoize } from "./memoize";
+import { weakMapMemoize } from "reselect";
 
 /** The pool or one of its connections. */
 export type Database = NodePgDatabase;
@@ -26,7 +26,9 @@ export function openDatabase(url: string, log: FastifyBaseLogger): DatabasePool 
 }
 
 /** One instance per connection, so that a memoized prepared query serves many transactions. */
-const wrapClient = memoize((client: PoolClient) => drizzle(client, { casing: "snake_case" }));
+const wrapClient = weakMapMemoize((client: PoolClient) =>
+	drizzle(client, { casing: "snake_case" }),
+);
 
 /** Use this in place of `pool.transaction`, which leaks its connection when BEGIN fails. */
 export async function runTransaction<Result>(

@@ -1,4 +1,4 @@
-import { setUpTestApp } from "../../testing/setUpTestApp";
+import { setUpTestApp } from "@dev/testing/server/setUpTestApp";
 
 const server = setUpTestApp();
 

@@ -1,7 +1,7 @@
 import { type Hobby, hobbySchema } from "@whittle/contract/records";
 import fc from "fast-check";
-import { hobbyArbitrary } from "../../testing/arbitraries";
-import { getInstant, HOBBY } from "../../testing/fixtures";
+import { hobbyArbitrary } from "@dev/testing/server/arbitraries";
+import { getInstant, HOBBY } from "@dev/testing/server/fixtures";
 import { mergeHobby } from "./mergeHobby";
 
 const SCHEDULE_START = { scheduleUpdatedAt: getInstant(1), scheduleStartDate: "2027-03-02" };

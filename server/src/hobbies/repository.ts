@@ -1,6 +1,6 @@
 import { type Hobby, hobbySchema } from "@whittle/contract/records";
+import { weakMapMemoize } from "reselect";
 import type { Database } from "../database/connection";
-import { memoize } from "../database/memoize";
 import { pickColumns } from "../database/pickColumns";
 import {
 	createUpsert,
@@ -13,7 +13,7 @@ import { hobbies } from "./tables";
 
 const hobbyColumns = pickColumns(hobbies, hobbySchema.keyof().options);
 
-const prepareFind = memoize((database: Database) =>
+const prepareFind = weakMapMemoize((database: Database) =>
 	database.select(hobbyColumns).from(hobbies).where(matchPrimaryKey(hobbies)).prepare("find_hobby"),
 );
 

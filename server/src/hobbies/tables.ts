@@ -14,9 +14,9 @@ import {
 	uniqueIndex,
 	varchar,
 } from "drizzle-orm/pg-core";
-import { users } from "../account/tables";
 import { instant, timeOfDay } from "../database/columns";
 import { syncedColumns } from "../sync/syncedColumns";
+import { users } from "../users/tables";
 
 export const scheduleMode = pgEnum("schedule_mode", ["weekdays", "count"]);
 export const reminderMode = pgEnum("reminder_mode", ["off", "daily", "custom"]);

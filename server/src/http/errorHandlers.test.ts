@@ -1,9 +1,10 @@
 import { ERROR_STATUS_CODES } from "@whittle/contract/api";
 import fc from "fast-check";
 import { buildId } from "@dev/testing/builders";
-import { PASSWORD, type UserClient } from "../../testing/apiClient";
-import { getInstant, HOBBY, PHOTO, SESSION, signUpWithPhoto } from "../../testing/fixtures";
-import { setUpTestApp } from "../../testing/setUpTestApp";
+import { PASSWORD } from "@dev/testing/logins";
+import { type UserClient } from "@dev/testing/server/apiClient";
+import { getInstant, HOBBY, PHOTO, SESSION, signUpWithPhoto } from "@dev/testing/server/fixtures";
+import { setUpTestApp } from "@dev/testing/server/setUpTestApp";
 
 const SESSION_PATH = `/sessions/${SESSION.id}`;
 const CREDENTIALS = { email: "user@example.com", password: PASSWORD };

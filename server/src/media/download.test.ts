@@ -1,6 +1,6 @@
-import { PHOTO, PHOTO_FILE, signUpWithPhoto } from "../../testing/fixtures";
-import { readBytes } from "../../testing/mediaFiles";
-import { setUpTestApp } from "../../testing/setUpTestApp";
+import { PHOTO, PHOTO_FILE, signUpWithPhoto } from "@dev/testing/server/fixtures";
+import { readBytes } from "@dev/testing/server/mediaFiles";
+import { setUpTestApp } from "@dev/testing/server/setUpTestApp";
 
 const NOT_FOUND = { status: 404, body: { code: "not_found" } };
 

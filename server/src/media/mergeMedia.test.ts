@@ -1,6 +1,6 @@
 import fc from "fast-check";
-import { mediaArbitrary } from "../../testing/arbitraries";
-import { getInstant, PHOTO } from "../../testing/fixtures";
+import { mediaArbitrary } from "@dev/testing/server/arbitraries";
+import { getInstant, PHOTO } from "@dev/testing/server/fixtures";
 import { mergeMedia } from "./mergeMedia";
 
 const STORED = { ...PHOTO, remoteKey: "user/photo.jpg", updatedAt: getInstant(2) };

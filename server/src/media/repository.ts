@@ -1,8 +1,8 @@
 import type { Instant } from "@whittle/contract/primitives";
 import { type Media, mediaSchema } from "@whittle/contract/records";
 import { and, eq, isNull, type SQL, sql, sum } from "drizzle-orm";
+import { weakMapMemoize } from "reselect";
 import type { Database } from "../database/connection";
-import { memoize } from "../database/memoize";
 import { pickColumns } from "../database/pickColumns";
 import { sessions } from "../sessions/tables";
 import {
@@ -19,7 +19,7 @@ type StoredMedia = { record: Media; sizeBytes: number };
 
 const mediaColumns = pickColumns(media, mediaSchema.keyof().options);
 
-const prepareFind = memoize((database: Database) =>
+const prepareFind = weakMapMemoize((database: Database) =>
 	database
 		.select({ record: mediaColumns, sizeBytes: media.sizeBytes })
 		.from(media)

@@ -2,7 +2,7 @@ import fs from "node:fs";
 import { MAX_MEDIA_FILE_BYTES } from "@whittle/contract/limits";
 import fc from "fast-check";
 import { buildId, buildSession } from "@dev/testing/builders";
-import { buildUploadForm, type UserClient } from "../../testing/apiClient";
+import { buildUploadForm, type UserClient } from "@dev/testing/server/apiClient";
 import {
 	HOBBY,
 	listUserFileKeys,
@@ -10,9 +10,9 @@ import {
 	PHOTO_FILE,
 	SESSION,
 	signUpWithSession,
-} from "../../testing/fixtures";
-import { buildFile, buildIsoFile, buildJpegFile } from "../../testing/mediaFiles";
-import { setUpTestApp } from "../../testing/setUpTestApp";
+} from "@dev/testing/server/fixtures";
+import { buildFile, buildIsoFile, buildJpegFile } from "@dev/testing/server/mediaFiles";
+import { setUpTestApp } from "@dev/testing/server/setUpTestApp";
 
 jest.mock("@whittle/contract/limits", () => ({
 	...jest.requireActual("@whittle/contract/limits"),

@@ -1,9 +1,9 @@
 import type { AuthResponse, ResetRequest } from "@whittle/contract/api";
-import { getAccount, updateUser } from "../account/repository";
 import { hashPassword } from "../auth/passwords";
 import { issueBearerToken, revokeAllBearerTokens } from "../auth/repository";
 import type { DatabasePool } from "../database/connection";
 import { runUserWrite } from "../sync/userWrite";
+import { getAccount, updateUser } from "../users/repository";
 import { revokeAllResetTokens, verifyResetToken } from "./repository";
 
 /** Sets the password, revokes all of the user's tokens and issues a new bearer token. */

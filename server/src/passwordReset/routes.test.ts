@@ -1,8 +1,8 @@
 import { buildResetPasswordUrl } from "@whittle/contract/links";
-import { setUpTestApp } from "../../testing/setUpTestApp";
-import { readResetToken } from "../../testing/startTestInbox";
+import { NEW_PASSWORD } from "@dev/testing/logins";
+import { setUpTestApp } from "@dev/testing/server/setUpTestApp";
+import { readResetToken } from "@dev/testing/server/startTestInbox";
 
-const NEW_PASSWORD = "a different password";
 const INVALID_TOKEN_RESPONSE = { status: 410, body: { code: "reset_token_invalid" } };
 
 const server = setUpTestApp({ hasInbox: true });

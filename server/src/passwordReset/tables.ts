@@ -1,6 +1,6 @@
 import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { users } from "../account/tables";
 import { instant } from "../database/columns";
+import { users } from "../users/tables";
 
 export const resetTokens = pgTable(
 	"reset_tokens",

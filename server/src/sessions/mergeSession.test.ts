@@ -1,8 +1,8 @@
 import { type Session, sessionSchema } from "@whittle/contract/records";
 import fc from "fast-check";
 import { buildSession } from "@dev/testing/builders";
-import { sessionArbitrary } from "../../testing/arbitraries";
-import { getInstant } from "../../testing/fixtures";
+import { sessionArbitrary } from "@dev/testing/server/arbitraries";
+import { getInstant } from "@dev/testing/server/fixtures";
 import { mergeSession } from "./mergeSession";
 
 const DATE = "2027-03-01";

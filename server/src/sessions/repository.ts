@@ -1,8 +1,8 @@
 import type { Instant } from "@whittle/contract/primitives";
 import { type Session, sessionSchema } from "@whittle/contract/records";
 import { and, eq, isNull, ne, or } from "drizzle-orm";
+import { weakMapMemoize } from "reselect";
 import type { Database } from "../database/connection";
-import { memoize } from "../database/memoize";
 import { pickColumns } from "../database/pickColumns";
 import {
 	createUpsert,
@@ -16,7 +16,7 @@ import { sessions } from "./tables";
 
 const sessionColumns = pickColumns(sessions, sessionSchema.keyof().options);
 
-const prepareFind = memoize((database: Database) =>
+const prepareFind = weakMapMemoize((database: Database) =>
 	database
 		.select(sessionColumns)
 		.from(sessions)

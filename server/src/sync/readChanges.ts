@@ -1,7 +1,6 @@
-import type { ChangesResponse } from "@whittle/contract/api";
 import { MAX_CHANGES_PAGE_SIZE } from "@whittle/contract/limits";
+import type { ChangesResponse } from "@whittle/contract/sync";
 import { sql } from "drizzle-orm";
-import { getAccount } from "../account/repository";
 import { type Database, type DatabasePool, runTransaction } from "../database/connection";
 import { listHobbies } from "../hobbies/repository";
 import { hobbies } from "../hobbies/tables";
@@ -10,6 +9,7 @@ import { listMedia } from "../media/repository";
 import { media } from "../media/tables";
 import { listSessions } from "../sessions/repository";
 import { sessions } from "../sessions/tables";
+import { getAccount } from "../users/repository";
 import { matchRevisionRange, type RevisionRange } from "./recordQueries";
 
 /** Returns the page of records after `cursor`. All tables are read from one snapshot. */

@@ -1,7 +1,7 @@
 import { and, eq, getTableColumns, getTableName, gt, lte, type SQL, sql } from "drizzle-orm";
 import type { PgTable, PgUpdateSetSource } from "drizzle-orm/pg-core";
+import { weakMapMemoize } from "reselect";
 import type { Database } from "../database/connection";
-import { memoize } from "../database/memoize";
 import type { hobbies } from "../hobbies/tables";
 import type { media } from "../media/tables";
 import type { sessions } from "../sessions/tables";
@@ -30,7 +30,7 @@ export function createUpsert<Row>(table: RecordTable): Upsert<Row> {
 	const placeholders = Object.fromEntries(
 		Object.keys(getTableColumns(table)).map((field) => [field, sql.placeholder(field)]),
 	);
-	const prepareUpsert = memoize((database: Database) =>
+	const prepareUpsert = weakMapMemoize((database: Database) =>
 		database
 			.insert<PgTable>(table)
 			.values(placeholders)

@@ -8,8 +8,8 @@ import {
 	SESSION,
 	signUpWithPhoto,
 	signUpWithSession,
-} from "../../testing/fixtures";
-import { setUpTestApp } from "../../testing/setUpTestApp";
+} from "@dev/testing/server/fixtures";
+import { setUpTestApp } from "@dev/testing/server/setUpTestApp";
 
 const TOMBSTONE = { deletedAt: expect.any(String) };
 const PARENT_NOT_FOUND = { status: 409, body: { code: "parent_not_found" } };

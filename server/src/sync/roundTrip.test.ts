@@ -1,10 +1,10 @@
 import { MAX_HOBBY_NAME_LENGTH, MAX_NOTE_LENGTH } from "@whittle/contract/limits";
 import fc from "fast-check";
 import { buildId } from "@dev/testing/builders";
-import type { UserClient } from "../../testing/apiClient";
-import { hobbyArbitrary, mediaArbitrary, sessionArbitrary } from "../../testing/arbitraries";
-import { HOBBY, PHOTO, PHOTO_FILE, SESSION, signUpWithSession } from "../../testing/fixtures";
-import { setUpTestApp } from "../../testing/setUpTestApp";
+import type { UserClient } from "@dev/testing/server/apiClient";
+import { hobbyArbitrary, mediaArbitrary, sessionArbitrary } from "@dev/testing/server/arbitraries";
+import { HOBBY, PHOTO, PHOTO_FILE, SESSION, signUpWithSession } from "@dev/testing/server/fixtures";
+import { setUpTestApp } from "@dev/testing/server/setUpTestApp";
 import { mergeHobby } from "../hobbies/mergeHobby";
 import { mergeMedia } from "../media/mergeMedia";
 import { mergeSession } from "../sessions/mergeSession";

@@ -1,9 +1,9 @@
-import type { ChangesResponse } from "@whittle/contract/api";
 import { MAX_CHANGES_PAGE_SIZE } from "@whittle/contract/limits";
+import type { ChangesResponse } from "@whittle/contract/sync";
 import { buildId } from "@dev/testing/builders";
-import { HOBBY, SESSION, signUpWithPhoto } from "../../testing/fixtures";
-import { seedSessions } from "../../testing/seedSessions";
-import { setUpTestApp } from "../../testing/setUpTestApp";
+import { HOBBY, SESSION, signUpWithPhoto } from "@dev/testing/server/fixtures";
+import { seedSessions } from "@dev/testing/server/seedSessions";
+import { setUpTestApp } from "@dev/testing/server/setUpTestApp";
 
 const server = setUpTestApp();
 

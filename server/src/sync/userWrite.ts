@@ -1,8 +1,8 @@
 import { eq, sql } from "drizzle-orm";
-import { requireAccount } from "../account/requireAccount";
-import { users } from "../account/tables";
+import { weakMapMemoize } from "reselect";
 import { type Database, type DatabasePool, runTransaction } from "../database/connection";
-import { memoize } from "../database/memoize";
+import { requireAccount } from "../users/requireAccount";
+import { users } from "../users/tables";
 
 export type UserWrite = {
 	transaction: Database;
@@ -11,7 +11,7 @@ export type UserWrite = {
 	revision: number;
 };
 
-const prepareIncrement = memoize((database: Database) =>
+const prepareIncrement = weakMapMemoize((database: Database) =>
 	database
 		.update(users)
 		.set({ revision: sql`${users.revision} + ${sql.placeholder("count")}` })

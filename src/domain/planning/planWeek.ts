@@ -3,7 +3,7 @@ import type { Hobby, Session } from "@whittle/contract/records";
 import groupBy from "lodash/groupBy";
 import takeRight from "lodash/takeRight";
 import { getWeekday, listWeekDates } from "../calendar/calendarDate";
-import { getNextTimestamp, isLive } from "../records";
+import { getNextTimestamp, isNotDeleted } from "../records";
 import { createGeneratedSession } from "./createSession";
 
 export type PlanWeekInput = {
@@ -32,7 +32,7 @@ export function planWeek({
 	const sessionsByHobbyId = groupBy(sessions, "hobbyId");
 	const changes: PlanChanges = { createdSessions: [], deletedSessionIds: [] };
 
-	for (const hobby of hobbies.filter(isLive)) {
+	for (const hobby of hobbies.filter(isNotDeleted)) {
 		const hobbySessions = sessionsByHobbyId[hobby.id] ?? [];
 		const expectedDates = listExpectedDates(hobby, hobbySessions, weekDates);
 		const mutableDates = weekDates.filter(
@@ -41,7 +41,7 @@ export function planWeek({
 
 		for (const date of mutableDates) {
 			const session = hobbySessions.find(({ originalDate }) => originalDate === date);
-			const isPresent = session !== undefined && isLive(session);
+			const isPresent = session !== undefined && isNotDeleted(session);
 			const isExpected = expectedDates.includes(date);
 			if (isExpected && !isPresent) {
 				const updatedAt = getNextTimestamp(session?.updatedAt ?? null, now);

@@ -1,7 +1,7 @@
 import type { Hobby, Session } from "@whittle/contract/records";
 import sortBy from "lodash/sortBy";
 import { unparse } from "papaparse";
-import { getListedDate, isLive } from "../records";
+import { getDisplayDate, isNotDeleted } from "../records";
 
 const FIELDS = [
 	"hobby",
@@ -25,7 +25,7 @@ type Input = { hobbies: readonly Hobby[]; sessions: readonly Session[] };
 /** Returns every live session, oldest first. Text that a spreadsheet would run gets a leading '. */
 export function buildSessionsCsv({ hobbies, sessions }: Input): string {
 	const namesByHobbyId = new Map(hobbies.map(({ id, name }) => [id, name]));
-	const data = sortBy(sessions.filter(isLive), getListedDate).map((session) => [
+	const data = sortBy(sessions.filter(isNotDeleted), getDisplayDate).map((session) => [
 		namesByHobbyId.get(session.hobbyId),
 		session.status,
 		session.plannedDate,

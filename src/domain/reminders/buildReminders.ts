@@ -5,7 +5,7 @@ import { buildIndex } from "@/utils/recordIndex";
 import { toCalendarDate } from "../calendar/calendarDate";
 import { combineDateAndTime } from "../calendar/timeOfDay";
 import { getUpcomingRange, isInRange } from "../planning/planWindow";
-import { isActiveHobby, isLive } from "../records";
+import { isActiveHobby, isNotDeleted } from "../records";
 
 export type Reminder = { fireAt: Instant; sessionIds: string[] };
 
@@ -33,7 +33,9 @@ export function buildReminders({ hobbies, sessions, dailyReminderTime, now }: In
 
 	const plannedSessions = sessions.filter(
 		(session) =>
-			isLive(session) && session.status === "planned" && isInRange(session.plannedDate, range),
+			isNotDeleted(session) &&
+			session.status === "planned" &&
+			isInRange(session.plannedDate, range),
 	);
 	const reminders = [...buildIndex(plannedSessions, getFireAt)].map(([fireAt, dueSessions]) => ({
 		fireAt,

@@ -1,6 +1,9 @@
 import { account } from "./account";
 import { common } from "./common";
+import { focus } from "./focus";
+import { hobbyEditor } from "./hobbyEditor";
 import { media } from "./media";
+import { notifications } from "./notifications";
 import { planner } from "./planner";
 import { progress } from "./progress";
 import { recording } from "./recording";
@@ -13,5 +16,8 @@ export const en = {
 	...recording,
 	...media,
 	...progress,
+	...hobbyEditor,
+	...focus,
+	...notifications,
 	...widget,
 };

@@ -25,29 +25,4 @@ export const recording = {
 		deleteMessage: "Its time, note and media go with it. It can't be undone.",
 		runningStopwatch: "%{name}, stopwatch running",
 	},
-	focus: {
-		modes: { countdown: "Countdown", stopwatch: "Stopwatch" },
-		endsAt: "Ends at %{time}",
-		finished: "Time's up",
-		reset: "Reset",
-	},
-	sounds: {
-		title: "Sounds",
-		volume: "Volume",
-		tracks: { rain: "Rain", river: "River", birds: "Birds", lofi: "Lo-fi", piano: "Piano" },
-		stopSetting: "Stop sound with the timer",
-		stopSettingCaption: "And when you close a session",
-	},
-	notifications: {
-		channels: { reminder: "Session reminders", countdown: "Focus countdown" },
-		countdownBody: "Your focus countdown has finished.",
-		reminderTitle: "Session reminder",
-		privateBody: {
-			one: "You have a session planned.",
-			other: "You have %{count} sessions planned.",
-		},
-		namedBody: "Time for %{names}",
-		hiddenBody: "Unlock to see more",
-		denied: "Notifications are off, so reminders can't reach you.",
-	},
 };

@@ -1,5 +1,5 @@
 import type { SyncedRecord } from "@whittle/contract/records";
-import { isLive } from "@/domain/records";
+import { isNotDeleted } from "@/domain/records";
 import { listRecords } from "@/utils/recordIndex";
 import { markSynced, type StoredMedia, type StoredSession } from "../storedRecords";
 import { findRecord } from "../tables/shards";
@@ -24,7 +24,7 @@ function createLocalTombstone<T extends SyncedRecord>(record: T): T {
 }
 
 function getDeletedHobbyIds(state: UserState): Set<string> {
-	return new Set(state.hobbies.filter((hobby) => !isLive(hobby)).map((hobby) => hobby.id));
+	return new Set(state.hobbies.filter((hobby) => !isNotDeleted(hobby)).map((hobby) => hobby.id));
 }
 
 function selectOrphanedSessions(state: UserState): StoredSession[] {
@@ -33,13 +33,13 @@ function selectOrphanedSessions(state: UserState): StoredSession[] {
 		return [];
 	}
 	return listRecords(state.sessions.byShard).filter(
-		(session) => deletedHobbyIds.has(session.hobbyId) && isLive(session),
+		(session) => deletedHobbyIds.has(session.hobbyId) && isNotDeleted(session),
 	);
 }
 
 function selectOrphanedMedia(state: UserState): StoredMedia[] {
 	const deletedHobbyIds = getDeletedHobbyIds(state);
-	return listRecords(state.media.liveBySessionId).filter(({ sessionId, remoteKey }) => {
+	return listRecords(state.media.bySessionId).filter(({ sessionId, remoteKey }) => {
 		const session = findRecord(state.sessions.byShard, sessionId);
 		if (!session || session.deletedAt === null) {
 			return false;

@@ -1,7 +1,7 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Session } from "@whittle/contract/records";
 import omit from "lodash/omit";
-import { isLive } from "@/domain/records";
+import { isNotDeleted } from "@/domain/records";
 import {
 	applyCompletionEdit,
 	markSessionDone,
@@ -40,7 +40,7 @@ export function completeSession(
 /** A stale widget can complete a session that the planner has deleted since, which restores it. */
 function selectCompletableSession(state: UserState, sessionId: string): Session | undefined {
 	const session = findRecord(state.sessions.byShard, sessionId);
-	if (!session || isLive(session)) {
+	if (!session || isNotDeleted(session)) {
 		return session;
 	}
 	return !session.isUserEdited && selectHobby(state, session.hobbyId)

@@ -1,5 +1,5 @@
 import type { Hobby, Media, Session } from "@whittle/contract/records";
-import { isLive } from "@/domain/records";
+import { isNotDeleted } from "@/domain/records";
 import { listRecords } from "@/utils/recordIndex";
 import { selectPendingRecords } from "../selectors/syncSelectors";
 import { markPending, markSynced, type StoredMedia } from "../storedRecords";
@@ -10,7 +10,7 @@ import { commitChanges, upsertRecords } from "./recordChanges";
 export type ServerRecords = { hobbies?: Hobby[]; sessions?: Session[]; media?: Media[] };
 
 /** Replaces local records with the server's versions and clears their pending flags. */
-export function adoptServerRecords(
+export function applyServerRecords(
 	store: UserStore,
 	{ hobbies, sessions, media }: ServerRecords,
 ): void {
@@ -33,7 +33,7 @@ export function requeueAllRecords(store: UserStore): void {
 		hobbies,
 		sessions: listRecords(sessions.byShard),
 		media: listRecords(media.byShard)
-			.filter((record) => record.localPath !== null || !isLive(record))
+			.filter((record) => record.localPath !== null || !isNotDeleted(record))
 			.map((record) => ({ ...record, remoteKey: null, uploadState: "pending" })),
 	});
 	store.setState({ user: markPending(user), syncCheckpoint: { ...syncCheckpoint, cursor: 0 } });

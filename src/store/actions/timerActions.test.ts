@@ -4,7 +4,7 @@ import { getElapsedSec } from "@/domain/timing/getElapsedSec";
 import { buildDoneSession, buildHobby, buildSession } from "@dev/testing/builders";
 import { getSession, openTestStore, saveNamedHobby } from "@dev/testing/openTestStore";
 import { completeSession } from "./completionActions";
-import { adoptServerRecords } from "./syncActions";
+import { applyServerRecords } from "./syncActions";
 import {
 	adjustStopwatch,
 	pauseStopwatch,
@@ -96,7 +96,7 @@ test("a schedule change keeps a session that holds a typed duration", async () =
 test("the stopwatch time becomes the duration of a session that another phone completed untimed", async () => {
 	const store = await openSundayStore("10:00");
 	adjustStopwatch(store, SESSION_ID, 2520);
-	adoptServerRecords(store, { sessions: [buildDoneSession(SUNDAY)] });
+	applyServerRecords(store, { sessions: [buildDoneSession(SUNDAY)] });
 
 	removeObsoleteTimers(store);
 
@@ -111,7 +111,7 @@ test("a stopwatch left running ends when another phone completed its session", a
 	const store = await openSundayStore("10:00");
 	startStopwatch(store, SESSION_ID);
 	store.setNow(`${SUNDAY}T21:00`);
-	adoptServerRecords(store, {
+	applyServerRecords(store, {
 		sessions: [
 			buildDoneSession(SUNDAY, { completedAt: new Date(`${SUNDAY}T10:40`).toISOString() }),
 		],

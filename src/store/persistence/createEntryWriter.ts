@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from "@/services/system";
+import type { KeyValueStorage, ReportError } from "@/services/system";
 import { createSerialTask } from "@/utils/createSerialTask";
 import type { Entries } from "./entries";
 import { getStorageKey } from "./storageKeys";
@@ -8,6 +8,7 @@ type Options = {
 	userId: string;
 	storedEntries: Entries;
 	getEntries: () => Entries;
+	reportError: ReportError;
 };
 
 /**
@@ -19,6 +20,7 @@ export function createEntryWriter({
 	userId,
 	storedEntries,
 	getEntries,
+	reportError,
 }: Options): () => Promise<boolean> {
 	const writtenEntries = new Map(storedEntries);
 	return createSerialTask(async () => {
@@ -31,7 +33,8 @@ export function createEntryWriter({
 				}
 			}
 			return true;
-		} catch {
+		} catch (error) {
+			reportError(error);
 			return false;
 		}
 	});

@@ -1,11 +1,11 @@
 import { MAX_ACTIVE_HOBBY_COUNT } from "@whittle/contract/limits";
-import { isActiveHobby, isLive } from "@/domain/records";
+import { isActiveHobby, isNotDeleted } from "@/domain/records";
 import type { StoredHobby } from "../storedRecords";
 import type { UserState } from "../userStore";
 
 /** Returns the active and paused hobbies, in order of creation. */
 export function selectHobbies(state: UserState): StoredHobby[] {
-	return state.hobbies.filter(isLive);
+	return state.hobbies.filter(isNotDeleted);
 }
 
 export function selectActiveHobbies(state: UserState): StoredHobby[] {
@@ -13,7 +13,7 @@ export function selectActiveHobbies(state: UserState): StoredHobby[] {
 }
 
 export function selectHobby(state: UserState, hobbyId: string): StoredHobby | undefined {
-	return state.hobbies.find((hobby) => hobby.id === hobbyId && isLive(hobby));
+	return state.hobbies.find((hobby) => hobby.id === hobbyId && isNotDeleted(hobby));
 }
 
 export function selectHasReminders(state: UserState): boolean {

@@ -1,5 +1,5 @@
 import sortBy from "lodash/sortBy";
-import { isLive } from "@/domain/records";
+import { isNotDeleted } from "@/domain/records";
 import { getGroup, listRecords } from "@/utils/recordIndex";
 import type { StoredMedia } from "../storedRecords";
 import { findRecord } from "../tables/shards";
@@ -13,7 +13,7 @@ function sortNewestFirst(media: readonly StoredMedia[]): StoredMedia[] {
 /** Returns the live media record `mediaId`. */
 export function selectMedia(state: UserState, mediaId: string): StoredMedia | undefined {
 	const media = findRecord(state.media.byShard, mediaId);
-	return media && isLive(media) ? media : undefined;
+	return media && isNotDeleted(media) ? media : undefined;
 }
 
 export function selectDeletedMediaFiles(state: UserState): { id: string; localPath: string }[] {
@@ -24,7 +24,7 @@ export function selectDeletedMediaFiles(state: UserState): { id: string; localPa
 
 /** Returns a session's live media, newest first. */
 export function selectSessionMedia(state: UserState, sessionId: string): StoredMedia[] {
-	return sortNewestFirst(getGroup(state.media.liveBySessionId, sessionId));
+	return sortNewestFirst(getGroup(state.media.bySessionId, sessionId));
 }
 
 /** Returns the live media of `sessions`, newest first. */
@@ -32,7 +32,7 @@ export function selectMediaOfSessions(
 	state: UserState,
 	sessions: readonly { id: string }[],
 ): StoredMedia[] {
-	return sortNewestFirst(sessions.flatMap(({ id }) => getGroup(state.media.liveBySessionId, id)));
+	return sortNewestFirst(sessions.flatMap(({ id }) => getGroup(state.media.bySessionId, id)));
 }
 
 /** Returns a hobby's live media, newest first. It scans the whole history. */

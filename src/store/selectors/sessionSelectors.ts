@@ -1,7 +1,8 @@
 import type { Session } from "@whittle/contract/records";
 import sortBy from "lodash/sortBy";
+import { weakMapMemoize } from "reselect";
 import { type DateRange, isInRange } from "@/domain/planning/planWindow";
-import { getListedDate, isLive } from "@/domain/records";
+import { getDisplayDate, isNotDeleted } from "@/domain/records";
 import { calculateUsualLengthSec } from "@/domain/timing/calculateUsualLengthSec";
 import { exceedsMaxDuration } from "@/domain/timing/completion";
 import type { TimerState } from "@/domain/timing/timerState";
@@ -11,14 +12,13 @@ import { querySessions } from "../tables/sessionTable";
 import { findRecord } from "../tables/shards";
 import type { UserState } from "../userStore";
 import { selectHobby } from "./hobbySelectors";
-import { memoizeByReference } from "./memoizeByReference";
 
-const getUsualLengthSec = memoizeByReference(calculateUsualLengthSec);
+const getUsualLengthSec = weakMapMemoize(calculateUsualLengthSec);
 
 /** Returns the live session `sessionId`. */
 export function selectSession(state: UserState, sessionId: string): StoredSession | undefined {
 	const session = findRecord(state.sessions.byShard, sessionId);
-	return session && isLive(session) ? session : undefined;
+	return session && isNotDeleted(session) ? session : undefined;
 }
 
 export function selectSessionHobby(state: UserState, sessionId: string): StoredHobby | undefined {
@@ -31,20 +31,20 @@ export function selectSessionsInRange(
 	state: Pick<UserState, "hobbies" | "sessions">,
 	range: DateRange,
 ): StoredSession[] {
-	const hobbyIds = state.hobbies.filter(isLive).map((hobby) => hobby.id);
+	const hobbyIds = state.hobbies.filter(isNotDeleted).map((hobby) => hobby.id);
 	const sessions = querySessions(state.sessions, range).filter(
 		(session) =>
-			isLive(session) &&
-			isInRange(getListedDate(session), range) &&
+			isNotDeleted(session) &&
+			isInRange(getDisplayDate(session), range) &&
 			hobbyIds.includes(session.hobbyId),
 	);
-	return sortBy(sessions, getListedDate, (session) => hobbyIds.indexOf(session.hobbyId), "id");
+	return sortBy(sessions, getDisplayDate, (session) => hobbyIds.indexOf(session.hobbyId), "id");
 }
 
 /** Returns a hobby's live sessions, unordered. It scans the whole history. */
 export function selectHobbySessions(state: UserState, hobbyId: string): StoredSession[] {
 	return listRecords(state.sessions.byShard).filter(
-		(session) => session.hobbyId === hobbyId && isLive(session),
+		(session) => session.hobbyId === hobbyId && isNotDeleted(session),
 	);
 }
 

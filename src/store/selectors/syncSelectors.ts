@@ -1,9 +1,9 @@
-import { isLive } from "@/domain/records";
+import { weakMapMemoize } from "reselect";
+import { isNotDeleted } from "@/domain/records";
 import { getTimerStatus } from "@/domain/timing/timer";
 import type { RecordIndex } from "@/utils/recordIndex";
 import type { StoredHobby, StoredMedia, StoredSession, SyncFlags } from "../storedRecords";
 import type { UserState } from "../userStore";
-import { memoizeByReference } from "./memoizeByReference";
 import { selectSession } from "./sessionSelectors";
 
 export type StoredByCollection = {
@@ -16,7 +16,7 @@ export type PendingRecords = { [C in keyof StoredByCollection]: StoredByCollecti
 /** What exists only on this phone. */
 export type UnsyncedCounts = { changeCount: number; mediaCount: number; stopwatchCount: number };
 
-const filterPending = memoizeByReference((records: readonly SyncFlags[]) =>
+const filterPending = weakMapMemoize((records: readonly SyncFlags[]) =>
 	records.filter((record) => record.isPending),
 );
 
@@ -37,7 +37,7 @@ export function isQueued({ isPending, syncError }: SyncFlags): boolean {
 }
 
 export function needsUpload(media: StoredMedia): boolean {
-	return isLive(media) && media.remoteKey === null;
+	return isNotDeleted(media) && media.remoteKey === null;
 }
 
 /** A media record joins the queue once its file is uploaded. */

@@ -1,4 +1,4 @@
-import { isLive } from "@/domain/records";
+import { isNotDeleted } from "@/domain/records";
 import { buildIndex, listRecords, type RecordIndex, updateIndex } from "@/utils/recordIndex";
 import type { StoredMedia } from "../storedRecords";
 import { buildReplacement, getShardKey } from "./shards";
@@ -6,15 +6,15 @@ import { buildReplacement, getShardKey } from "./shards";
 export type MediaTable = {
 	/** Every media record, tombstones included. */
 	byShard: RecordIndex<StoredMedia>;
-	liveBySessionId: RecordIndex<StoredMedia>;
+	bySessionId: RecordIndex<StoredMedia>;
 };
 
 function getSessionKey(media: StoredMedia): string | null {
-	return isLive(media) ? media.sessionId : null;
+	return isNotDeleted(media) ? media.sessionId : null;
 }
 
 export function createMediaTable(byShard: RecordIndex<StoredMedia>): MediaTable {
-	return { byShard, liveBySessionId: buildIndex(listRecords(byShard), getSessionKey) };
+	return { byShard, bySessionId: buildIndex(listRecords(byShard), getSessionKey) };
 }
 
 export function upsertMedia(table: MediaTable, media: readonly StoredMedia[]): MediaTable {
@@ -24,6 +24,6 @@ export function upsertMedia(table: MediaTable, media: readonly StoredMedia[]): M
 	const replacement = buildReplacement(table.byShard, media);
 	return {
 		byShard: updateIndex(table.byShard, replacement, getShardKey),
-		liveBySessionId: updateIndex(table.liveBySessionId, replacement, getSessionKey),
+		bySessionId: updateIndex(table.bySessionId, replacement, getSessionKey),
 	};
 }

@@ -2,7 +2,7 @@ import type { CalendarDate } from "@whittle/contract/primitives";
 import uniq from "lodash/uniq";
 import { getMonth, listDates } from "@/domain/calendar/calendarDate";
 import { type DateRange, isInRange } from "@/domain/planning/planWindow";
-import { getListedDate, getListedMonth } from "@/domain/records";
+import { getDisplayDate, getDisplayMonth } from "@/domain/records";
 import { getMeasuredHobbyId } from "@/domain/timing/calculateUsualLengthSec";
 import {
 	buildIndex,
@@ -33,7 +33,7 @@ export function createSessionTable(byShard: RecordIndex<StoredSession>): Session
 	const sessions = listRecords(byShard);
 	return {
 		byShard,
-		byMonth: buildIndex(sessions, getListedMonth),
+		byMonth: buildIndex(sessions, getDisplayMonth),
 		movedByMonth: buildIndex(sessions, getMovedMonth),
 		measuredByHobbyId: buildIndex(sessions, getMeasuredHobbyId),
 	};
@@ -49,7 +49,7 @@ export function upsertSessions(
 	const replacement = buildReplacement(table.byShard, sessions);
 	return {
 		byShard: updateIndex(table.byShard, replacement, getShardKey),
-		byMonth: updateIndex(table.byMonth, replacement, getListedMonth),
+		byMonth: updateIndex(table.byMonth, replacement, getDisplayMonth),
 		movedByMonth: updateIndex(table.movedByMonth, replacement, getMovedMonth),
 		measuredByHobbyId: updateIndex(table.measuredByHobbyId, replacement, getMeasuredHobbyId),
 	};
@@ -69,7 +69,7 @@ export function querySessions(table: SessionTable, range: DateRange): StoredSess
 	const months = uniq(listDates(range.startDate, range.endDate).map(getMonth));
 	const listedSessions = months
 		.flatMap((month) => getGroup(table.byMonth, month))
-		.filter((session) => isInRange(getListedDate(session), range));
+		.filter((session) => isInRange(getDisplayDate(session), range));
 	const movedSessions = months
 		.flatMap((month) => getGroup(table.movedByMonth, month))
 		.filter((session) => isInRange(session.originalDate, range));

@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import Button from "@/components/Button";
 import EmptyState from "@/components/EmptyState";
 import Screen from "@/components/Screen";
-import { isLive } from "@/domain/records";
+import { isNotDeleted } from "@/domain/records";
 import { useRuntime } from "@/hooks/useRuntime";
 import { useUserRuntime, useUserState } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
@@ -16,7 +16,9 @@ export default function FirstDownloadScreen(): ReactNode {
 	const { sync } = useUserRuntime();
 	const { status } = useStore(sync);
 	const { colors } = useTheme();
-	const count = useUserState((state) => listRecords(state.sessions.byShard).filter(isLive).length);
+	const count = useUserState(
+		(state) => listRecords(state.sessions.byShard).filter(isNotDeleted).length,
+	);
 
 	return (
 		<Screen>

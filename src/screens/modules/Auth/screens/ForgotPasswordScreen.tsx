@@ -6,13 +6,13 @@ import SubmitButton from "@/components/form/SubmitButton";
 import { useAccountForm } from "@/hooks/useAccountForm";
 import { useServices } from "@/hooks/useRuntime";
 import { getText } from "@/i18n/getText";
-import type { ScreenProps } from "@/types/navigation";
+import type { PasswordResetScreenProps } from "@/types/navigation";
 import EmailField from "../components/EmailField";
 
 export default function ForgotPasswordScreen({
 	navigation,
 	route,
-}: ScreenProps<"ForgotPassword">): ReactNode {
+}: PasswordResetScreenProps<"ForgotPassword">): ReactNode {
 	const { api } = useServices();
 	const [recipient, setRecipient] = useState<string | null>(null);
 	const form = useAccountForm(

@@ -8,14 +8,14 @@ import { useAccountForm } from "@/hooks/useAccountForm";
 import { useRuntime } from "@/hooks/useRuntime";
 import { getText } from "@/i18n/getText";
 import { hasErrorCode } from "@/services/api/ApiError";
-import type { ScreenProps } from "@/types/navigation";
+import type { PasswordResetScreenProps } from "@/types/navigation";
 
 const formSchema = resetRequestSchema.pick({ password: true });
 
 export default function SetNewPasswordScreen({
 	navigation,
 	route,
-}: ScreenProps<"SetNewPassword">): ReactNode {
+}: PasswordResetScreenProps<"SetNewPassword">): ReactNode {
 	const { token } = route.params;
 	const { services, account } = useRuntime();
 	const [rejectedToken, setRejectedToken] = useState<string | null>(null);

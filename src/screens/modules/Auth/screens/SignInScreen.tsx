@@ -13,11 +13,11 @@ import { useAccountForm } from "@/hooks/useAccountForm";
 import { useRuntime } from "@/hooks/useRuntime";
 import { getText } from "@/i18n/getText";
 import { SPACING } from "@/theme/metrics";
-import type { ScreenProps } from "@/types/navigation";
+import type { SignedOutScreenProps } from "@/types/navigation";
 import logo from "../../../../../assets/icons/logo.png";
 import EmailField from "../components/EmailField";
 
-export default function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
+export default function SignInScreen({ navigation }: SignedOutScreenProps<"SignIn">): ReactNode {
 	const { services, account } = useRuntime();
 	const { authFailure } = useStore(account);
 	const form = useAccountForm(loginRequestSchema, { email: "", password: "" }, async (values) =>

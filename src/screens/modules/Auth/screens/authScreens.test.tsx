@@ -1,19 +1,17 @@
 import { screen } from "@testing-library/react-native";
 import { buildResetPasswordUrl } from "@whittle/contract/links";
 import { ApiError } from "@/services/api/ApiError";
+import { InjectedError } from "@dev/fakes/InjectedError";
 import { buildHobby, buildSession, TEST_USER } from "@dev/testing/builders";
 import { createTestServices } from "@dev/testing/createTestServices";
+import { PASSWORD } from "@dev/testing/logins";
 import { pressButton, renderApp, typeText } from "@dev/testing/renderApp";
 
 const AUTH_RESPONSE = { token: "new-token", user: TEST_USER };
 const EMPTY_HOME_TEXT = "What would you like to keep up?";
 const RESET_URL = buildResetPasswordUrl("reset-token");
 
-async function submitCredentials(
-	buttonLabel,
-	email = "user@example.com",
-	password = "correct horse",
-) {
+async function submitCredentials(buttonLabel, email = "user@example.com", password = PASSWORD) {
 	await typeText("E-mail", email);
 	await typeText("Password", password);
 	await pressButton(buttonLabel);
@@ -105,7 +103,7 @@ describe("a reset link", () => {
 		const { services } = await renderApp({ hobbies: [buildHobby()], launchUrl: RESET_URL });
 		services.api.resetPassword.mockResolvedValue(AUTH_RESPONSE);
 
-		await typeText("New password", "correct horse");
+		await typeText("New password", PASSWORD);
 		await pressButton("Save password");
 
 		expect(screen.getByLabelText("Guitar, Monday 1 March, Planned")).toBeOnTheScreen();
@@ -116,7 +114,7 @@ describe("a reset link", () => {
 		services.api.resetPassword.mockRejectedValue(
 			new ApiError(410, { code: "reset_token_invalid", message: "" }),
 		);
-		await typeText("New password", "correct horse");
+		await typeText("New password", PASSWORD);
 		await pressButton("Save password");
 
 		await pressButton("Get a new link");
@@ -130,7 +128,7 @@ describe("launch", () => {
 		const services = createTestServices();
 		jest
 			.spyOn(services.secureStorage, "getItem")
-			.mockRejectedValue(new Error("keychain is locked"));
+			.mockRejectedValue(new InjectedError("keychain is locked"));
 
 		await renderApp({ services });
 
@@ -149,7 +147,9 @@ describe("launch", () => {
 	test("offers a retry when the storage cannot be read", async () => {
 		const { services } = await renderApp();
 		screen.unmount();
-		jest.spyOn(services.storage, "multiGet").mockRejectedValueOnce(new Error("disk I/O error"));
+		jest
+			.spyOn(services.storage, "multiGet")
+			.mockRejectedValueOnce(new InjectedError("disk I/O error"));
 		await renderApp({ services, isSignedIn: false });
 
 		await pressButton("Try again");

@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { range } from "lodash";
-import { adoptServerRecords } from "@/store/actions/syncActions";
+import { applyServerRecords } from "@/store/actions/syncActions";
 import { buildDoneSession, buildHobby, buildMedia } from "@dev/testing/builders";
 import { openTab, pressButton, pressControl, renderApp, typeText } from "@dev/testing/renderApp";
 
@@ -87,7 +87,7 @@ describe("when another phone's schedule arrives during a rename", () => {
 		const app = await openGuitar();
 		await typeText("Name", "Bass");
 		await act(async () =>
-			adoptServerRecords(app.store, { hobbies: [buildHobby({ weekdays: [2, 6] })] }),
+			applyServerRecords(app.store, { hobbies: [buildHobby({ weekdays: [2, 6] })] }),
 		);
 		return app;
 	}

@@ -7,7 +7,7 @@ import Card from "@/components/Card";
 import ListRow from "@/components/ListRow";
 import MissingSessionSheet from "@/components/sheet/MissingSessionSheet";
 import Sheet from "@/components/sheet/Sheet";
-import { getListedDate } from "@/domain/records";
+import { getDisplayDate } from "@/domain/records";
 import { useToday, useUserState } from "@/hooks/useUserStore";
 import { formatDate } from "@/i18n/formatDate";
 import { formatSessionStatus } from "@/i18n/formatSession";
@@ -26,7 +26,7 @@ export default function PlanDayScreen({ route }: ScreenProps<"PlanDay">): ReactN
 	const hobby = useUserState((state) => selectHobby(state, hobbyId));
 	const getActions = useSessionActions();
 	const sessions = useWeekSessions(date).filter(
-		(session) => session.hobbyId === hobbyId && getListedDate(session) === date,
+		(session) => session.hobbyId === hobbyId && getDisplayDate(session) === date,
 	);
 	if (!hobby || sessions.length === 0) {
 		return <MissingSessionSheet />;

@@ -1,5 +1,5 @@
 import type { Session } from "@whittle/contract/records";
-import { getListedDate } from "@/domain/records";
+import { getDisplayDate } from "@/domain/records";
 import { formatDate } from "@/i18n/formatDate";
 import { formatCompletionTime } from "@/i18n/formatSession";
 import { getText } from "@/i18n/getText";
@@ -7,7 +7,7 @@ import { getText } from "@/i18n/getText";
 /** Returns the status, with the time of a done session, or its date if that is not the card's. */
 export function formatCardStatus(session: Session): string {
 	const { status, practiceDate } = session;
-	if (status === "done" && practiceDate !== null && practiceDate !== getListedDate(session)) {
+	if (status === "done" && practiceDate !== null && practiceDate !== getDisplayDate(session)) {
 		return getText("home.doneOn", { date: formatDate(practiceDate, "shortDate") });
 	}
 	const time = formatCompletionTime(session);

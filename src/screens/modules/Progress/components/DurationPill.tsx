@@ -1,7 +1,7 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import type { ReactNode } from "react";
 import AppText from "@/components/AppText";
-import TimeFigure from "@/components/TimeFigure";
+import WeekChartLink from "@/components/WeekChartLink";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { RADIUS, SPACING } from "@/theme/metrics";
 
@@ -10,11 +10,11 @@ type Props = { text: string; hobbyId: string; date?: CalendarDate };
 export default function DurationPill({ text, hobbyId, date }: Props): ReactNode {
 	const styles = useStyles();
 	return (
-		<TimeFigure hobbyId={hobbyId} date={date} style={styles.pill}>
+		<WeekChartLink hobbyId={hobbyId} date={date} style={styles.pill}>
 			<AppText variant="captionStrong" isCentered isCompact>
 				{text}
 			</AppText>
-		</TimeFigure>
+		</WeekChartLink>
 	);
 }
 

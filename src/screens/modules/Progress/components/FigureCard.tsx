@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import AppText from "@/components/AppText";
 import Card from "@/components/Card";
 import Icon, { type IconName } from "@/components/Icon";
-import TimeFigure from "@/components/TimeFigure";
+import WeekChartLink from "@/components/WeekChartLink";
 import { ROW_GAP, SPACING } from "@/theme/metrics";
 
 type Props = { value: string; label: string; icon?: IconName; isTime?: boolean; hobbyId?: string };
@@ -24,9 +24,9 @@ export default function FigureCard({ value, label, icon, isTime, hobbyId }: Prop
 		</Card>
 	);
 	return isTime ? (
-		<TimeFigure hobbyId={hobbyId} style={styles.grow}>
+		<WeekChartLink hobbyId={hobbyId} style={styles.grow}>
 			{card}
-		</TimeFigure>
+		</WeekChartLink>
 	) : (
 		card
 	);

@@ -1,7 +1,7 @@
 import type { Session } from "@whittle/contract/records";
 import type { ReactNode } from "react";
 import SessionCaption from "@/components/SessionCaption";
-import { getListedDate } from "@/domain/records";
+import { getDisplayDate } from "@/domain/records";
 import { useToday } from "@/hooks/useUserStore";
 import { formatRelativeDate } from "@/i18n/formatDate";
 import { joinCaption } from "@/i18n/formatList";
@@ -13,7 +13,7 @@ type Props = { session: Session };
 export default function RecordCaption({ session }: Props): ReactNode {
 	const today = useToday();
 	const plannedText = joinCaption(
-		formatRelativeDate(getListedDate(session) ?? today, today),
+		formatRelativeDate(getDisplayDate(session) ?? today, today),
 		session.status === "skipped" && getText("session.status.skipped"),
 	);
 	return (

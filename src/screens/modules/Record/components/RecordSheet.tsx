@@ -22,14 +22,14 @@ import SessionJournal from "./SessionJournal";
 import SoundColumn from "./SoundColumn";
 import StopwatchCard from "./StopwatchCard";
 
-type Props = { session: Session; hobby: Hobby; isLengthRequired: boolean };
+type Props = { session: Session; hobby: Hobby; shouldPromptForDuration: boolean };
 
-export default function RecordSheet({ session, hobby, isLengthRequired }: Props): ReactNode {
+export default function RecordSheet({ session, hobby, shouldPromptForDuration }: Props): ReactNode {
 	const closeScreen = useCloseScreen();
 	const { ambientPlayer } = useRuntime();
 	const store = useUserStore();
 	const completeSession = useCompleteSession();
-	const draft = useDurationDraft(session.id, isLengthRequired);
+	const draft = useDurationDraft(session.id, shouldPromptForDuration);
 	const isDone = session.status === "done";
 
 	useEffect(() => ambientPlayer.stopIfPreferred, [ambientPlayer]);

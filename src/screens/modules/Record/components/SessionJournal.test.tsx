@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { buildSessionUrl } from "@/domain/links";
-import { adoptServerRecords } from "@/store/actions/syncActions";
+import { applyServerRecords } from "@/store/actions/syncActions";
 import { selectSessionMedia } from "@/store/selectors/mediaSelectors";
 import { buildDoneSession, buildHobby, buildMedia } from "@dev/testing/builders";
 import { advanceTime, pressButton, pressControl, renderApp } from "@dev/testing/renderApp";
@@ -106,7 +106,7 @@ describe("uploading", () => {
 	async function startUpload(uploaderSettings) {
 		const app = await openSession([buildMedia(session.id)]);
 		Object.assign(app.services.uploader, uploaderSettings);
-		act(() => adoptServerRecords(app.store, { sessions: [session] }));
+		act(() => applyServerRecords(app.store, { sessions: [session] }));
 		await advanceTime(10);
 		return app;
 	}

@@ -7,7 +7,7 @@ import type { ScreenProps } from "@/types/navigation";
 import RecordSheet from "../components/RecordSheet";
 
 export default function RecordScreen({ route }: ScreenProps<"Record">): ReactNode {
-	const { sessionId, isLengthRequired = false } = route.params;
+	const { sessionId, shouldPromptForDuration = false } = route.params;
 	const session = useUserState((state) => selectSession(state, sessionId));
 	const hobby = useUserState((state) => session && selectHobby(state, session.hobbyId));
 	if (!session || !hobby) {
@@ -18,7 +18,7 @@ export default function RecordScreen({ route }: ScreenProps<"Record">): ReactNod
 			key={sessionId}
 			session={session}
 			hobby={hobby}
-			isLengthRequired={isLengthRequired}
+			shouldPromptForDuration={shouldPromptForDuration}
 		/>
 	);
 }

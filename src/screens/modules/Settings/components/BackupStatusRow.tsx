@@ -5,9 +5,9 @@ import { toCalendarDate } from "@/domain/calendar/calendarDate";
 import { useUserRuntime, useUserState } from "@/hooks/useUserStore";
 import { formatDate, formatTime } from "@/i18n/formatDate";
 import { getText } from "@/i18n/getText";
+import type { SyncStatus } from "@/observers/sync/startSync";
 import { selectRefusedRecords, selectUnsyncedCounts } from "@/store/selectors/syncSelectors";
 import type { UserState } from "@/store/userStore";
-import type { SyncStatus } from "@/sync/startSync";
 
 const STATUS_ICONS = {
 	synced: "cloud-done-outline",

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import ListCard from "@/components/ListCard";
 import ListRow from "@/components/ListRow";
 import SectionTitle from "@/components/SectionTitle";
-import { getListedDate } from "@/domain/records";
+import { getDisplayDate } from "@/domain/records";
 import { useUserState } from "@/hooks/useUserStore";
 import { formatRelativeDate } from "@/i18n/formatDate";
 import { joinCaption } from "@/i18n/formatList";
@@ -47,7 +47,7 @@ function describeRecord(state: UserState, record: RefusedRecord): string {
 		);
 	}
 	if ("hobbyId" in record) {
-		const date = formatRelativeDate(getListedDate(record) ?? state.today, state.today);
+		const date = formatRelativeDate(getDisplayDate(record) ?? state.today, state.today);
 		return joinCaption(selectHobby(state, record.hobbyId)?.name ?? null, date);
 	}
 	return "name" in record ? record.name : getText("editor.dailyReminderTime");

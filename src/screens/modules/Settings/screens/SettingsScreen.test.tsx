@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { ApiError } from "@/services/api/ApiError";
 import { DARK_COLORS } from "@/theme/colors";
 import { buildHobby, TEST_USER } from "@dev/testing/builders";
+import { PASSWORD } from "@dev/testing/logins";
 import { openTab, pressButton, pressControl, renderApp, typeText } from "@dev/testing/renderApp";
 
 async function openSettings(options = {}) {
@@ -77,7 +78,7 @@ test("a refused record is listed with the server's reason", async () => {
 describe("Delete account", () => {
 	async function submitDeletion() {
 		await pressButton("Delete account");
-		await typeText("Password", "correct horse");
+		await typeText("Password", PASSWORD);
 		await pressButton("Delete everything");
 	}
 

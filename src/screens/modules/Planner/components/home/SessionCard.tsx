@@ -9,7 +9,7 @@ import HobbyBadge from "@/components/HobbyBadge";
 import IconButton from "@/components/IconButton";
 import SessionCaption from "@/components/SessionCaption";
 import Touchable from "@/components/Touchable";
-import { getListedDate } from "@/domain/records";
+import { getDisplayDate } from "@/domain/records";
 import { useToday, useUserState } from "@/hooks/useUserStore";
 import { formatDate } from "@/i18n/formatDate";
 import { formatSessionStatus } from "@/i18n/formatSession";
@@ -32,7 +32,7 @@ function SessionCard({ session, isExpanded, onToggle }: Props): ReactNode {
 
 	const actions = getActions(session, hobby);
 	const isDone = session.status === "done";
-	const label = `${hobby.name}, ${formatDate(getListedDate(session) ?? today, "longDate")}`;
+	const label = `${hobby.name}, ${formatDate(getDisplayDate(session) ?? today, "longDate")}`;
 	const planButtons = session.plannedDate === null ? [] : [actions.move, actions.skip];
 	const buttonsByStatus = {
 		planned: [actions.start, actions.photo, ...planButtons],

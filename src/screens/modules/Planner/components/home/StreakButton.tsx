@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import Button from "@/components/Button";
 import { useUserState } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
-import { selectCurrentStreakDays } from "@/store/selectors/progressSelectors";
+import { selectCurrentStreakDays } from "@/store/selectors/streakSelectors";
 
 export default function StreakButton(): ReactNode {
 	const navigation = useNavigation();

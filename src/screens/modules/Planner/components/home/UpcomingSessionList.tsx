@@ -2,7 +2,7 @@ import { type ReactNode, useCallback, useState } from "react";
 import { SectionList, StyleSheet } from "react-native";
 import { listDates } from "@/domain/calendar/calendarDate";
 import { getUpcomingRange } from "@/domain/planning/planWindow";
-import { getListedDate } from "@/domain/records";
+import { getDisplayDate } from "@/domain/records";
 import { useToday, useUserState } from "@/hooks/useUserStore";
 import { selectUpcomingSessions } from "@/store/selectors/planSelectors";
 import { SPACING } from "@/theme/metrics";
@@ -26,7 +26,7 @@ export default function UpcomingSessionList(): ReactNode {
 	const { startDate, endDate } = getUpcomingRange(today);
 	const sections = listDates(startDate, endDate).map((date) => ({
 		key: date,
-		data: sessions.filter((session) => getListedDate(session) === date),
+		data: sessions.filter((session) => getDisplayDate(session) === date),
 	}));
 
 	return (

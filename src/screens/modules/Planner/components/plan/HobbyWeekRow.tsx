@@ -7,7 +7,7 @@ import AppText from "@/components/AppText";
 import HobbyIcon from "@/components/HobbyIcon";
 import Icon from "@/components/Icon";
 import Touchable from "@/components/Touchable";
-import { getListedDate } from "@/domain/records";
+import { getDisplayDate } from "@/domain/records";
 import { formatSchedule } from "@/i18n/formatHobby";
 import { getText } from "@/i18n/getText";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
@@ -40,7 +40,7 @@ export default function HobbyWeekRow({ hobby, dates, sessions }: Props): ReactNo
 						key={date}
 						hobby={hobby}
 						date={date}
-						sessions={sessions.filter((session) => getListedDate(session) === date)}
+						sessions={sessions.filter((session) => getDisplayDate(session) === date)}
 					/>
 				))}
 			</View>

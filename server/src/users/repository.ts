@@ -1,0 +1,51 @@
+import type { User } from "@whittle/contract/records";
+import type { UpdateAccountRequest } from "@whittle/contract/sync";
+import { eq, getTableColumns } from "drizzle-orm";
+import type { Database } from "../database/connection";
+import { EPOCH } from "../sync/timestamps";
+import { requireAccount } from "./requireAccount";
+import { users } from "./tables";
+
+export type Account = { user: User; passwordHash: string; revision: number };
+
+const { passwordHash, revision, ...userColumns } = getTableColumns(users);
+const accountColumns = { user: userColumns, passwordHash, revision };
+
+export async function getAccount(database: Database, userId: string): Promise<Account> {
+	const [account] = await database.select(accountColumns).from(users).where(eq(users.id, userId));
+	return requireAccount(account);
+}
+
+export async function findAccountByEmail(
+	database: Database,
+	email: string,
+): Promise<Account | undefined> {
+	const [account] = await database.select(accountColumns).from(users).where(eq(users.email, email));
+	return account;
+}
+
+/** Returns undefined when `email` is taken. */
+export async function insertUser(
+	database: Database,
+	credentials: { email: string; passwordHash: string },
+): Promise<User | undefined> {
+	const [user] = await database
+		.insert(users)
+		.values({ ...credentials, createdAt: new Date().toISOString(), updatedAt: EPOCH })
+		.onConflictDoNothing({ target: users.email })
+		.returning(userColumns);
+	return user;
+}
+
+export async function updateUser(
+	database: Database,
+	userId: string,
+	changes: UpdateAccountRequest | { passwordHash: string },
+): Promise<void> {
+	await database.update(users).set(changes).where(eq(users.id, userId));
+}
+
+/** The foreign keys delete the user's records and detach the bearer tokens. */
+export async function deleteUser(database: Database, userId: string): Promise<void> {
+	await database.delete(users).where(eq(users.id, userId));
+}

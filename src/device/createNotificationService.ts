@@ -1,0 +1,138 @@
+import * as Notifications from "expo-notifications";
+import once from "lodash/once";
+import { Platform } from "react-native";
+import { getText } from "@/i18n/getText";
+import {
+	type LocalNotification,
+	MIN_TRIGGER_DELAY_MS,
+	type NotificationPayload,
+	type NotificationPermission,
+	type NotificationService,
+} from "@/services/notifications";
+import type { Unsubscribe } from "@/services/system";
+
+/** Each kind is an Android channel and an iOS category with the same id. */
+const KINDS = ["reminder", "countdown"] as const;
+
+export function createNotificationService(): NotificationService {
+	// One at a time, because on iOS a concurrent registration overwrites the other category.
+	const registerKinds = once(async () => {
+		for (const kind of KINDS) {
+			await registerKind(kind);
+		}
+	});
+
+	// The app draws its own quiet banner for a reminder, because Android shows none without sound.
+	Notifications.setNotificationHandler({
+		async handleNotification(notification) {
+			const isAudible = getPayload(notification).kind === "countdown";
+			return {
+				shouldShowBanner: isAudible,
+				shouldPlaySound: isAudible,
+				shouldShowList: true,
+				shouldSetBadge: false,
+			};
+		},
+	});
+
+	return {
+		getPermission,
+		async requestPermission() {
+			// Android 13 shows its prompt only once a channel exists.
+			await registerKinds();
+			if ((await getPermission()).status === "undetermined") {
+				await Notifications.requestPermissionsAsync({
+					ios: { allowAlert: true, allowSound: true },
+				});
+			}
+		},
+		async scheduleNotification(notification) {
+			await registerKinds();
+			await Notifications.scheduleNotificationAsync(toRequest(notification));
+		},
+		cancelNotification: Notifications.cancelScheduledNotificationAsync,
+		listScheduledIds: async () =>
+			(await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
+		async clearNotifications() {
+			await Notifications.cancelAllScheduledNotificationsAsync();
+			await Notifications.dismissAllNotificationsAsync();
+		},
+		subscribeToTaps,
+		subscribeToDeliveries(listener) {
+			const subscription = Notifications.addNotificationReceivedListener((notification) =>
+				listener(getPayload(notification)),
+			);
+			return () => subscription.remove();
+		},
+	};
+}
+
+async function registerKind(kind: NotificationPayload["kind"]): Promise<void> {
+	if (Platform.OS === "ios") {
+		// With previews hidden, iOS would otherwise replace the title with "Notification".
+		await Notifications.setNotificationCategoryAsync(kind, [], {
+			showTitle: true,
+			previewPlaceholder: getText("notifications.hiddenBody"),
+		});
+		return;
+	}
+	const { DEFAULT, HIGH } = Notifications.AndroidImportance;
+	await Notifications.setNotificationChannelAsync(kind, {
+		name: getText(`notifications.channels.${kind}`),
+		importance: kind === "countdown" ? HIGH : DEFAULT,
+	});
+}
+
+async function getPermission(): Promise<NotificationPermission> {
+	const { granted, canAskAgain, ios } = await Notifications.getPermissionsAsync();
+	const statusWithoutGrant = canAskAgain ? "undetermined" : "denied";
+	return {
+		status: granted ? "granted" : statusWithoutGrant,
+		// Most Android phones show a notification in full on the lock screen, whatever the app sets.
+		isBodyHiddenWhenLocked:
+			ios?.allowsPreviews === Notifications.IosAllowsPreviews.WHEN_AUTHENTICATED,
+	};
+}
+
+function toRequest({
+	id,
+	fireAt,
+	title,
+	body,
+	payload,
+}: LocalNotification): Notifications.NotificationRequestInput {
+	const channelId = payload.kind;
+	const isDue = fireAt.getTime() - Date.now() < MIN_TRIGGER_DELAY_MS;
+	return {
+		identifier: id,
+		content: {
+			title,
+			body,
+			data: payload,
+			sound: true,
+			...(Platform.OS === "ios" && { categoryIdentifier: payload.kind }),
+		},
+		trigger: isDue
+			? { channelId }
+			: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: fireAt, channelId },
+	};
+}
+
+function subscribeToTaps(listener: (payload: NotificationPayload) => void): Unsubscribe {
+	function handleResponse(response: Notifications.NotificationResponse | null): void {
+		if (response) {
+			// The native module outlives a reload of the app, which would otherwise repeat the tap.
+			Notifications.clearLastNotificationResponse();
+			listener(getPayload(response.notification));
+		}
+	}
+
+	const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+	handleResponse(Notifications.getLastNotificationResponse());
+	return () => subscription.remove();
+}
+
+/** Every notification is local and scheduled by this module, so its data needs no validation. */
+function getPayload(notification: Notifications.Notification): NotificationPayload {
+	return notification.request.content.data as NotificationPayload;
+}

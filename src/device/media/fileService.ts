@@ -1,0 +1,80 @@
+import { randomUUID } from "expo-crypto";
+import { Directory, File, Paths, UploadType } from "expo-file-system";
+import type { FileService } from "@/services/files";
+
+const OWN_DIRECTORY_NAME = "Whittle";
+
+/** The cache directories in which this app and its Expo modules write a user's content. */
+const TEMPORARY_DIRECTORY_NAMES = [
+	OWN_DIRECTORY_NAME,
+	"Camera",
+	"ImagePicker",
+	"ImageManipulator",
+	"Audio",
+	"ExpoAudio",
+	"uploads",
+];
+
+/** Returns a file, not yet written, in a cache directory that `clearTemporaryFiles` deletes. */
+export function getTemporaryFile(fileName: string): File {
+	const directory = new Directory(Paths.cache, OWN_DIRECTORY_NAME);
+	directory.create({ idempotent: true });
+	return new File(directory, fileName);
+}
+
+function getFile(path: string): File {
+	return new File(Paths.document, path);
+}
+
+function deleteIfPresent(entry: File | Directory): void {
+	if (entry.exists) {
+		entry.delete();
+	}
+}
+
+async function importFile(sourceUri: string, path: string): Promise<void> {
+	const destination = getFile(path);
+	destination.parentDirectory.create({ intermediates: true, idempotent: true });
+	await new File(sourceUri).move(destination, { overwrite: true });
+}
+
+export const fileService: FileService = {
+	getUri: (path) => getFile(path).uri,
+	getSizeBytes: async (uri) => new File(uri).size,
+	hasFile: (path) => getFile(path).exists,
+	listFilePaths(directoryPath) {
+		const directory = new Directory(Paths.document, directoryPath);
+		const entries = directory.exists ? directory.list() : [];
+		return entries
+			.filter((entry) => entry instanceof File)
+			.map(({ name }) => `${directoryPath}/${name}`);
+	},
+	importFile,
+	deleteFile: (path) => deleteIfPresent(getFile(path)),
+	deleteDirectory: (directoryPath) => deleteIfPresent(new Directory(Paths.document, directoryPath)),
+	deleteTemporaryFile(uri) {
+		if (uri.startsWith(Paths.cache.uri)) {
+			deleteIfPresent(new File(uri));
+		}
+	},
+	clearTemporaryFiles: () =>
+		TEMPORARY_DIRECTORY_NAMES.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name))),
+	// axios would buffer the whole file in memory on iOS.
+	uploadFile: ({ url, headers, path, fields, signal }) =>
+		getFile(path).upload(url, {
+			uploadType: UploadType.MULTIPART,
+			fieldName: "file",
+			parameters: fields,
+			headers,
+			signal,
+		}),
+	async downloadFile({ url, headers, path, signal }) {
+		const temporaryFile = getTemporaryFile(randomUUID());
+		try {
+			await File.downloadFileAsync(url, temporaryFile, { headers, signal });
+			await importFile(temporaryFile.uri, path);
+		} finally {
+			deleteIfPresent(temporaryFile);
+		}
+	},
+};

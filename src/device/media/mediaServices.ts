@@ -1,0 +1,32 @@
+import { Asset, requestPermissionsAsync } from "expo-media-library";
+import type { MediaServices } from "@/services/media";
+import { useAudioPlayback } from "../audio/useAudioPlayback";
+import { useVoiceRecorder } from "../audio/useVoiceRecorder";
+import CameraPreview from "./CameraPreview";
+import { checkPermission } from "./checkPermission";
+import { fileService } from "./fileService";
+import { createThumbnail, processPhoto } from "./imageProcessing";
+import { pickFromLibrary } from "./pickFromLibrary";
+import { useVideoPlayback } from "./useVideoPlayback";
+
+async function saveToLibrary(uri: string): Promise<boolean> {
+	const isWriteOnly = true;
+	const { granted } = await requestPermissionsAsync(isWriteOnly, []);
+	if (granted) {
+		await Asset.create(uri);
+	}
+	return granted;
+}
+
+export const mediaServices: MediaServices = {
+	files: fileService,
+	checkPermission,
+	processPhoto,
+	createThumbnail,
+	pickFromLibrary,
+	saveToLibrary,
+	CameraPreview,
+	useVoiceRecorder,
+	useAudioPlayback,
+	useVideoPlayback,
+};

@@ -1,0 +1,16 @@
+import CameraScreen from "@/screens/modules/Camera/screens/CameraScreen";
+import RecordScreen from "@/screens/modules/Record/screens/RecordScreen";
+import VoiceMemoScreen from "@/screens/modules/Record/screens/VoiceMemoScreen";
+import MediaViewerScreen from "@/screens/modules/Viewer/screens/MediaViewerScreen";
+import { FULL_SCREEN_OPTIONS, SHEET_OPTIONS, Stack } from "./signedInStack";
+
+export const RECORD_ROUTES = (
+	<>
+		<Stack.Screen name="Record" component={RecordScreen} options={SHEET_OPTIONS} />
+		<Stack.Screen name="VoiceMemo" component={VoiceMemoScreen} options={SHEET_OPTIONS} />
+		<Stack.Screen name="Camera" options={FULL_SCREEN_OPTIONS}>
+			{(props) => <CameraScreen key={props.route.params.linkId} {...props} />}
+		</Stack.Screen>
+		<Stack.Screen name="MediaViewer" component={MediaViewerScreen} options={FULL_SCREEN_OPTIONS} />
+	</>
+);

@@ -1,0 +1,62 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { ApiError } from "@/services/api/ApiError";
+import type { Services } from "@/services/services";
+import { selectHasQueuedChanges } from "@/store/selectors/syncSelectors";
+import { createRetryingTask } from "@/utils/createRetryingTask";
+import type { SyncContext } from "./syncContext";
+import { synchronizeRecords } from "./synchronizeRecords";
+
+/** Lets a burst of edits, such as typing a note, become one request. */
+const PUSH_DELAY_MS = 1000;
+const POLL_INTERVAL_MS = 5 * 60_000;
+
+export type SyncStatus = "idle" | "syncing" | "failed";
+
+export type SyncController = StoreApi<{ status: SyncStatus }> & {
+	syncNow: () => Promise<void>;
+	stop: () => void;
+};
+
+/** Syncs now, after each change, on foreground, on reconnect and periodically. */
+export function startSync(
+	context: SyncContext,
+	services: Pick<Services, "lifecycle" | "subscribeToReconnect" | "reportError">,
+): SyncController {
+	const statusStore = createStore<{ status: SyncStatus }>(() => ({ status: "idle" }));
+
+	const task = createRetryingTask(
+		async () => {
+			statusStore.setState({ status: "syncing" });
+			await synchronizeRecords(context);
+			statusStore.setState({ status: "idle" });
+		},
+		(error) => {
+			statusStore.setState({ status: "failed" });
+			if (!(error instanceof ApiError)) {
+				services.reportError(error);
+			}
+		},
+	);
+
+	const pollInterval = setInterval(task.runNow, POLL_INTERVAL_MS);
+	const subscriptions = [
+		services.lifecycle.subscribeToForeground(task.runNow),
+		services.subscribeToReconnect(task.runNow),
+		context.store.subscribe((state) => {
+			if (selectHasQueuedChanges(state)) {
+				task.scheduleRun(PUSH_DELAY_MS);
+			}
+		}),
+	];
+	void task.runNow();
+
+	return {
+		...statusStore,
+		syncNow: task.runNow,
+		stop() {
+			task.stop();
+			clearInterval(pollInterval);
+			subscriptions.forEach((unsubscribe) => unsubscribe());
+		},
+	};
+}

@@ -1,0 +1,16 @@
+/** Both stacks have these screens, because a reset link can arrive in either. */
+export type PasswordResetParams = {
+	ForgotPassword: { email: string } | undefined;
+	SetNewPassword: { token: string };
+};
+
+export type SignedOutParams = PasswordResetParams & {
+	SignIn: undefined;
+	SignUp: undefined;
+};
+
+export type AccountParams = PasswordResetParams & {
+	FirstDownload: undefined;
+	Backup: undefined;
+	DeleteAccount: undefined;
+};

@@ -1,0 +1,10 @@
+import type { CalendarDate } from "@whittle/contract/primitives";
+import type { CalendarMonth } from "@/domain/calendar/calendarDate";
+
+export type ProgressParams = {
+	HobbyDetail: { hobbyId: string; month?: CalendarMonth };
+	HobbyJournal: { hobbyId: string };
+	WeekChart: { hobbyId?: string; date?: CalendarDate };
+	MonthHobbies: { hobbyIds: string[]; month: CalendarMonth };
+	DaySessions: { date: CalendarDate; sessionIds: string[] };
+};
