@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { ApiError } from "@/services/api/ApiError";
+import { ApiError, type FailureKind, getFailureKind } from "@/services/api/ApiError";
 import type { Services } from "@/services/services";
 import { selectHasQueuedChanges } from "@/store/selectors/syncSelectors";
 import { createRetryingTask } from "@/utils/createRetryingTask";
@@ -12,7 +12,10 @@ const POLL_INTERVAL_MS = 5 * 60_000;
 
 export type SyncStatus = "idle" | "syncing" | "failed";
 
-export type SyncController = StoreApi<{ status: SyncStatus }> & {
+/** `failureKind` describes the last finished attempt, and is null if that succeeded. */
+type SyncState = { status: SyncStatus; failureKind: FailureKind | null };
+
+export type SyncController = StoreApi<SyncState> & {
 	syncNow: () => Promise<void>;
 	stop: () => void;
 };
@@ -22,16 +25,16 @@ export function startSync(
 	context: SyncContext,
 	services: Pick<Services, "lifecycle" | "subscribeToReconnect" | "reportError">,
 ): SyncController {
-	const statusStore = createStore<{ status: SyncStatus }>(() => ({ status: "idle" }));
+	const statusStore = createStore<SyncState>(() => ({ status: "idle", failureKind: null }));
 
 	const task = createRetryingTask(
 		async () => {
 			statusStore.setState({ status: "syncing" });
 			await synchronizeRecords(context);
-			statusStore.setState({ status: "idle" });
+			statusStore.setState({ status: "idle", failureKind: null });
 		},
 		(error) => {
-			statusStore.setState({ status: "failed" });
+			statusStore.setState({ status: "failed", failureKind: getFailureKind(error) });
 			if (!(error instanceof ApiError)) {
 				services.reportError(error);
 			}
