@@ -1,5 +1,5 @@
 import { test as baseTest, expect, type Page } from "@playwright/test";
-import { buildLogin } from "@dev/testing/logins";
+import { buildLogin, type Login } from "@dev/testing/logins";
 import { startTestServer, type TestServer } from "@dev/testing/server/startTestServer";
 import { API_PORT } from "../../playwright.config";
 
@@ -37,10 +37,16 @@ export function clickControl(page: Page, name: string | RegExp, role = "button")
 	return page.getByRole(role, { name, exact: true }).last().click();
 }
 
-export async function submitLogin(page: Page, { email, password }, buttonName = "Sign in") {
+export async function submitLogin(page: Page, { email, password }: Login, buttonName = "Sign in") {
 	await page.getByRole("textbox", { name: "E-mail" }).last().fill(email);
 	await page.getByRole("textbox", { name: "Password" }).last().fill(password);
 	await clickControl(page, buttonName);
+}
+
+/** Opens the app on a phone that has never had an account, and signs in. */
+export async function signIn(page: Page, login: Login) {
+	await page.goto("/");
+	await submitLogin(page, login);
 }
 
 /** Signs up and adds Guitar at 3 a week, which plans a session for today. */
