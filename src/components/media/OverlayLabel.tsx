@@ -5,12 +5,12 @@ import { SPACING } from "@/theme/metrics";
 import AppText from "../AppText";
 import Icon, { type IconName } from "../Icon";
 
-type Props = { icon: IconName; text: string };
+type Props = { icon?: IconName; text: string };
 
 export default function OverlayLabel({ icon, text }: Props): ReactNode {
 	return (
 		<View style={styles.label}>
-			<Icon name={icon} size={11} customColor={FIXED_COLORS.white} />
+			{icon && <Icon name={icon} size={11} customColor={FIXED_COLORS.white} />}
 			<AppText variant="small" isCompact style={styles.text}>
 				{text}
 			</AppText>
@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
 		alignSelf: "flex-start",
 		gap: 3,
 		maxWidth: "100%",
-		paddingHorizontal: SPACING.xs,
+		paddingHorizontal: 6,
 		paddingVertical: 2,
 		borderRadius: SPACING.sm,
 		backgroundColor: FIXED_COLORS.scrim,

@@ -4,7 +4,8 @@ export const media = {
 		library: "Library",
 		kinds: { photo: "Photo", video: "Video", audio: "Voice memo" },
 		pending: "Pending",
-		refused: "Local only",
+		localOnly: "Local only",
+		hiddenCountLabel: "%{count} more",
 		position: "%{number} of %{count}",
 		openSession: "Open session",
 		play: "Play",
@@ -54,7 +55,14 @@ export const media = {
 		todaySessions: "Today's sessions",
 		newSession: "A new session",
 	},
-	voiceMemo: { hint: "Up to 60 minutes", level: "Input level", stop: "Stop and save" },
+	voiceMemo: {
+		hint: "Up to 60 minutes",
+		level: "Input level",
+		stop: "Stop and save",
+		play: "Play voice memo",
+		pause: "Pause voice memo",
+		openHint: "Opens it, to share or delete",
+	},
 	permissions: {
 		camera: {
 			title: "Whittle needs the camera",

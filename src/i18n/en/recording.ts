@@ -15,6 +15,8 @@ export const recording = {
 		lengthRequired: "The stopwatch ran for over 12 hours. How long did you practise?",
 		setLength: "Set",
 		source: { timed: "Timed", typed: "Typed in", usual: "Your usual length", none: "Not timed" },
+		lastTime: "Last time",
+		lastTimeHint: "Opens that session",
 		note: "Note",
 		notePlaceholder: "How did it go?",
 		noteTooLong: "A note holds up to %{max} characters, so that text wasn't added.",

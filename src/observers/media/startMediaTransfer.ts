@@ -1,17 +1,30 @@
-import { ApiError } from "@/services/api/ApiError";
-import { selectUploadQueue } from "@/store/selectors/syncSelectors";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { type FailureKind, getFailureKind } from "@/services/api/ApiError";
 import { createRetryingTask } from "@/utils/createRetryingTask";
 import { createMediaLoader, type MediaLoader } from "./createMediaLoader";
 import { deleteObsoleteFiles, recoverUnrecordedFiles } from "./fileMaintenance";
 import type { MediaContext } from "./mediaContext";
 import { uploadQueuedMedia } from "./uploadMedia";
 
-export type MediaTransfer = MediaLoader & { uploadNow: () => Promise<void>; stop: () => void };
+/** Lets a burst of session changes, such as typing a note, read the upload queue once. */
+const SESSION_CHANGE_DELAY_MS = 500;
+
+/** `failureKind` is set from a failed upload until a pass over the queue has no failure. */
+type UploadStatus = { failureKind: FailureKind | null };
+
+export type MediaTransfer = StoreApi<UploadStatus> &
+	MediaLoader & { uploadNow: () => Promise<void>; stop: () => void };
 
 /** Synchronizes the media files with their records. Uploads never delay the sync of records. */
 export function startMediaTransfer(context: MediaContext): MediaTransfer {
 	const { store, services } = context;
+	const statusStore = createStore<UploadStatus>(() => ({ failureKind: null }));
 	const downloadController = new AbortController();
+
+	function setFailureKind(error: unknown): void {
+		statusStore.setState({ failureKind: getFailureKind(error) });
+	}
+
 	const recoveryTask = createRetryingTask(
 		async () => recoverUnrecordedFiles(store, services.files),
 		services.reportError,
@@ -21,9 +34,12 @@ export function startMediaTransfer(context: MediaContext): MediaTransfer {
 		services.reportError,
 	);
 	const uploadTask = createRetryingTask(
-		(signal) => uploadQueuedMedia(context, signal),
+		async (signal) => {
+			await uploadQueuedMedia(context, signal, setFailureKind);
+			statusStore.setState({ failureKind: null });
+		},
 		(error) => {
-			if (!(error instanceof ApiError)) {
+			if (getFailureKind(error) === "unexpected") {
 				services.reportError(error);
 			}
 		},
@@ -36,19 +52,21 @@ export function startMediaTransfer(context: MediaContext): MediaTransfer {
 		store.subscribe((state, previous) => {
 			if (state.media !== previous.media) {
 				void deletionTask.runNow();
-			}
-			if (selectUploadQueue(state).length > 0) {
 				uploadTask.scheduleRun(0);
+			} else if (state.sessions !== previous.sessions) {
+				// A file joins the upload queue when the server acknowledges its session.
+				uploadTask.scheduleRun(SESSION_CHANGE_DELAY_MS);
 			}
 		}),
 	];
-	tasks.forEach((task) => task.runNow());
+	tasks.forEach((task) => void task.runNow());
 
 	return {
+		...statusStore,
 		...createMediaLoader(context, downloadController.signal),
 		uploadNow: uploadTask.runNow,
 		stop() {
-			tasks.forEach((task) => task.stop());
+			tasks.forEach((task) => void task.stop());
 			downloadController.abort();
 			subscriptions.forEach((unsubscribe) => unsubscribe());
 		},

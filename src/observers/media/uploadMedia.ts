@@ -14,8 +14,15 @@ const REFUSAL_TEXT_KEYS: Partial<Record<ErrorCode, TextKey>> = {
 	unsupported_media_type: "media.errors.unsupportedType",
 };
 
-/** Tries each queued upload, so that one failing file blocks no other. Rejects if any failed. */
-export async function uploadQueuedMedia(context: MediaContext, signal: AbortSignal): Promise<void> {
+/**
+ * Tries each queued upload, so that one failing file blocks no other. It passes each retryable
+ * error to `onRetryableError` as it occurs, and finally rejects with the first one.
+ */
+export async function uploadQueuedMedia(
+	context: MediaContext,
+	signal: AbortSignal,
+	onRetryableError: (error: unknown) => void,
+): Promise<void> {
 	const retryableErrors: unknown[] = [];
 	for (const { id } of selectUploadQueue(context.store.getState())) {
 		if (signal.aborted) {
@@ -27,6 +34,7 @@ export async function uploadQueuedMedia(context: MediaContext, signal: AbortSign
 			recordFailure(context, id, error);
 			if (!isNonRetryableError(error)) {
 				retryableErrors.push(error);
+				onRetryableError(error);
 			}
 		}
 	}

@@ -1,4 +1,5 @@
 import sortBy from "lodash/sortBy";
+import { weakMapMemoize } from "reselect";
 import { isNotDeleted } from "@/domain/records";
 import { getGroup, listRecords } from "@/utils/recordIndex";
 import type { StoredMedia } from "../storedRecords";
@@ -6,9 +7,9 @@ import { findRecord } from "../tables/shards";
 import type { UserState } from "../userStore";
 import { selectHobbySessions } from "./sessionSelectors";
 
-function sortNewestFirst(media: readonly StoredMedia[]): StoredMedia[] {
-	return sortBy(media, "createdAt", "id").reverse();
-}
+const sortNewestFirst = weakMapMemoize((media: readonly StoredMedia[]) =>
+	sortBy(media, "createdAt", "id").reverse(),
+);
 
 /** Returns the live media record `mediaId`. */
 export function selectMedia(state: UserState, mediaId: string): StoredMedia | undefined {

@@ -1,0 +1,91 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import type { CalendarDate } from "@whittle/contract/primitives";
+import type { Hobby } from "@whittle/contract/records";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { countDaysBetween, DAYS_PER_WEEK } from "@/domain/calendar/calendarDate";
+import { getDisplayDate } from "@/domain/records";
+import { useToday, useUserState } from "@/hooks/useUserStore";
+import { formatDate, formatRelativeDate } from "@/i18n/formatDate";
+import { joinCaption } from "@/i18n/formatList";
+import { getText } from "@/i18n/getText";
+import { selectSessionMedia } from "@/store/selectors/mediaSelectors";
+import { selectLatestNotedSession } from "@/store/selectors/noteSelectors";
+import { createThemedStyles } from "@/theme/createThemedStyles";
+import { RADIUS, ROW_GAP, SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
+import AppText from "./AppText";
+import MediaPreview from "./media/MediaPreview";
+import VoiceMemoPlayer from "./media/VoiceMemoPlayer";
+import Touchable from "./Touchable";
+
+type Props = {
+	hobby: Hobby;
+	/** The session about to be practised, whose own note is left out. */
+	sessionId: string;
+	/** Set inside a card, where it needs the screen's background color to stand out. */
+	isOnCard?: boolean;
+};
+
+/** The hobby's latest note with its thumbnail or voice memo, or nothing if it has no note. */
+export default function LastTimeNote({ hobby, sessionId, isOnCard }: Props): ReactNode {
+	const styles = useStyles();
+	const navigation = useNavigation();
+	const today = useToday();
+	const session = useUserState((state) => selectLatestNotedSession(state, hobby.id, sessionId));
+	const media = useUserState((state) => (session ? selectSessionMedia(state, session.id) : []));
+	if (!session) {
+		return null;
+	}
+	const photoOrVideo = media.find(({ kind }) => kind !== "audio");
+	const voiceMemo = media.find(({ kind }) => kind === "audio");
+	const date = formatRecentDate(getDisplayDate(session) ?? today, today);
+
+	return (
+		<View style={isOnCard ? styles.inset : styles.card}>
+			<Touchable
+				accessibilityHint={getText("record.lastTimeHint")}
+				// From a Record sheet, `navigate` would replace that sheet's session.
+				onPress={() => navigation.dispatch(StackActions.push("Record", { sessionId: session.id }))}
+				style={styles.row}
+			>
+				<View style={styles.text}>
+					<AppText variant="caption" color="textMuted">
+						{joinCaption(getText("record.lastTime"), date)}
+					</AppText>
+					<AppText variant="detail" numberOfLines={3}>
+						{session.note.trim()}
+					</AppText>
+				</View>
+				{photoOrVideo && <MediaPreview media={photoOrVideo} style={styles.thumbnail} />}
+			</Touchable>
+			{voiceMemo && (
+				<View style={styles.voiceMemo}>
+					<VoiceMemoPlayer key={voiceMemo.id} media={voiceMemo} color={hobby.color} />
+				</View>
+			)}
+		</View>
+	);
+}
+
+/** Like formatRelativeDate, but the weekday alone for a `date` from 2 to 6 days before `today`. */
+function formatRecentDate(date: CalendarDate, today: CalendarDate): string {
+	const dayCount = countDaysBetween(date, today);
+	return dayCount > 1 && dayCount < DAYS_PER_WEEK
+		? formatDate(date, "shortWeekday")
+		: formatRelativeDate(date, today);
+}
+
+const useStyles = createThemedStyles((colors) => ({
+	card: { padding: SPACING.xs, borderRadius: RADIUS.card, backgroundColor: colors.surface },
+	inset: { borderRadius: RADIUS.field, backgroundColor: colors.background },
+	row: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: ROW_GAP,
+		paddingHorizontal: ROW_GAP,
+		paddingVertical: SPACING.sm,
+	},
+	text: { flex: 1 },
+	thumbnail: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE, borderRadius: SPACING.sm },
+	voiceMemo: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
+}));
