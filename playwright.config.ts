@@ -15,7 +15,7 @@ export default defineConfig({
 		{ name: "flows", testMatch: "*.spec.ts" },
 		{
 			name: "screenshots",
-			testMatch: "screenshots.ts",
+			testMatch: "*.screenshots.ts",
 			timeout: 300_000,
 			use: { actionTimeout: 15_000 },
 		},

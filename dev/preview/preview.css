@@ -19,3 +19,9 @@ textarea {
 div:has(+ input[role="switch"]) {
 	background-color: #ffffff !important;
 }
+
+/* emulateFontScale.ts sets the attribute and the variables. */
+[data-scaled] {
+	font-size: var(--font-size) !important;
+	line-height: var(--line-height) !important;
+}
