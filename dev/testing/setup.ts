@@ -5,7 +5,7 @@ import { takeReportedErrors } from "./reportedErrors";
 import { setTimeZone } from "./setTimeZone";
 
 jest.mock("expo-localization", () => ({
-	getLocales: () => [{ languageTag: "en-US" }],
+	getLocales: () => [{ languageTag: "en-GB" }],
 	getCalendars: jest.fn(() => [{ uses24hourClock: true, timeZone: "Europe/Berlin" }]),
 }));
 

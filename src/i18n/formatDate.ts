@@ -10,15 +10,16 @@ import {
 	getWeekEndDate,
 	getWeekStartDate,
 } from "@/domain/calendar/calendarDate";
-import type { en } from "./en";
+import { DATE_PATTERNS, type DateFormat } from "./datePatterns";
 import { getText } from "./getText";
-
-type DateFormat = keyof typeof en.dateFormats;
 
 const REFERENCE_MONDAY = "2024-01-01";
 
+/** A longer range that crosses New Year is ambiguous unless both of its ends have a year. */
+const MAX_SHORT_RANGE_DAY_COUNT = 90;
+
 export function formatDate(date: CalendarDate, dateFormat: DateFormat): string {
-	return format(parseISO(date), getText(`dateFormats.${dateFormat}`));
+	return format(parseISO(date), DATE_PATTERNS[dateFormat]);
 }
 
 export function formatWeekday(
@@ -33,7 +34,22 @@ export function is24HourClock(): boolean {
 }
 
 export function formatTime(instant: Date): string {
-	return format(instant, getText(is24HourClock() ? "dateFormats.time24" : "dateFormats.time12"));
+	return format(instant, is24HourClock() ? "H:mm" : "h:mm a");
+}
+
+/** Returns a date such as "Tue 29 Dec", with the year if it is not that of `today`. */
+export function formatShortDate(date: CalendarDate, today: CalendarDate): string {
+	return formatDate(date, isSameYear(date, today) ? "shortDate" : "shortDateWithYear");
+}
+
+/** Returns the weekday of a date less than a week from `today`, and otherwise its short date. */
+export function formatNearbyDate(
+	date: CalendarDate,
+	today: CalendarDate,
+	weekdayFormat: "weekday" | "shortWeekday",
+): string {
+	const isNearby = Math.abs(countDaysBetween(today, date)) < DAYS_PER_WEEK;
+	return isNearby ? formatDate(date, weekdayFormat) : formatShortDate(date, today);
 }
 
 /** Returns "Today", "Tomorrow", "Yesterday" or a date such as "Tue 29 Dec". */
@@ -46,7 +62,7 @@ export function formatRelativeDate(date: CalendarDate, today: CalendarDate): str
 		case 1:
 			return getText("calendar.tomorrow");
 		default:
-			return formatDate(date, isSameYear(date, today) ? "shortDate" : "shortDateWithYear");
+			return formatShortDate(date, today);
 	}
 }
 
@@ -61,12 +77,35 @@ export function formatRelativeWeek(weekStartDate: CalendarDate, today: CalendarD
 	});
 }
 
-/** Returns a range such as "11 – 17 Jan", with the year if it is not the current one. */
+/** Returns "14 – 23 Jan" or "Jan 14 – 23", with the year if the range ends in another than `today`. */
+export function formatDateRange(
+	{ startDate, endDate }: { startDate: CalendarDate; endDate: CalendarDate },
+	today: CalendarDate,
+): string {
+	function formatEnds(startFormat: DateFormat, endFormat: DateFormat): string {
+		return `${formatDate(startDate, startFormat)} – ${formatDate(endDate, endFormat)}`;
+	}
+
+	const hasYear = !isSameYear(endDate, today);
+	const fullFormat = hasYear ? "dayMonthAndYear" : "dayAndMonth";
+	if (startDate === endDate) {
+		return formatDate(endDate, fullFormat);
+	}
+	if (getMonth(startDate) === getMonth(endDate)) {
+		return formatEnds("monthRangeStart", hasYear ? "monthRangeEndWithYear" : "monthRangeEnd");
+	}
+	const isLong = countDaysBetween(startDate, endDate) > MAX_SHORT_RANGE_DAY_COUNT;
+	if (isLong && !isSameYear(startDate, endDate)) {
+		return formatEnds("dayMonthAndYear", "dayMonthAndYear");
+	}
+	return formatEnds("dayAndMonth", fullFormat);
+}
+
 export function formatWeekRange(weekStartDate: CalendarDate, today: CalendarDate): string {
-	const endDate = getWeekEndDate(weekStartDate);
-	const startFormat = getMonth(weekStartDate) === getMonth(endDate) ? "day" : "dayAndMonth";
-	const endFormat = isSameYear(endDate, today) ? "dayAndMonth" : "dayMonthAndYear";
-	return `${formatDate(weekStartDate, startFormat)} – ${formatDate(endDate, endFormat)}`;
+	return formatDateRange(
+		{ startDate: weekStartDate, endDate: getWeekEndDate(weekStartDate) },
+		today,
+	);
 }
 
 function isSameYear(left: CalendarDate, right: CalendarDate): boolean {

@@ -2,6 +2,7 @@ import { account } from "./account";
 import { common } from "./common";
 import { focus } from "./focus";
 import { hobbyEditor } from "./hobbyEditor";
+import { journal } from "./journal";
 import { media } from "./media";
 import { notifications } from "./notifications";
 import { planner } from "./planner";
@@ -16,6 +17,7 @@ export const en = {
 	...recording,
 	...media,
 	...progress,
+	...journal,
 	...hobbyEditor,
 	...focus,
 	...notifications,
