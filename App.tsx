@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
+import DoubleTapGuard from "@/components/press/DoubleTapGuard";
 import RecoveryView from "@/components/RecoveryView";
 import { RuntimeContext } from "@/hooks/useRuntime";
 import AppNavigation from "@/navigation/AppNavigation";
@@ -44,7 +45,7 @@ export default function App({ runtime }: Props): ReactNode {
 									<RecoveryView failure="render" onRetry={resetErrorBoundary} />
 								)}
 							>
-								{isReady && <AppNavigation />}
+								<DoubleTapGuard>{isReady && <AppNavigation />}</DoubleTapGuard>
 							</ErrorBoundary>
 						</ThemeContext>
 					</RuntimeContext>

@@ -12,6 +12,7 @@ type Props = AccessibilityProps & {
 	variant?: ButtonVariant;
 	size?: number;
 	isDisabled?: boolean;
+	isRepeatable?: boolean;
 	style?: StyleProp<ViewStyle>;
 	onPress: () => void;
 };
@@ -22,6 +23,7 @@ export default function IconButton({
 	variant = "tonal",
 	size = TOUCH_TARGET_SIZE,
 	isDisabled,
+	isRepeatable,
 	style,
 	onPress,
 	...accessibilityProps
@@ -33,6 +35,7 @@ export default function IconButton({
 			{...accessibilityProps}
 			aria-label={label}
 			disabled={isDisabled}
+			isRepeatable={isRepeatable}
 			onPress={() => onPress()}
 			style={[
 				styles.button,

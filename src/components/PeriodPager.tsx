@@ -7,7 +7,7 @@ import IconButton from "./IconButton";
 
 type Props = {
 	title: string;
-	caption: string;
+	caption?: string;
 	previousLabel: string;
 	nextLabel: string;
 	hasNext?: boolean;
@@ -36,20 +36,24 @@ export default function PeriodPager({
 				icon="chevron-back"
 				variant="tonalAccent"
 				label={previousLabel}
+				isRepeatable
 				onPress={() => handlePage(-1)}
 			/>
 			<View style={styles.text}>
 				<AppText role="heading" variant="bodyStrong" isCentered>
 					{title}
 				</AppText>
-				<AppText variant="caption" color="textMuted" isCentered>
-					{caption}
-				</AppText>
+				{caption ? (
+					<AppText variant="caption" color="textMuted" isCentered>
+						{caption}
+					</AppText>
+				) : null}
 			</View>
 			<IconButton
 				icon="chevron-forward"
 				variant="tonalAccent"
 				label={nextLabel}
+				isRepeatable
 				isDisabled={!hasNext}
 				onPress={() => handlePage(1)}
 			/>

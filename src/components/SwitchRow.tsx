@@ -4,9 +4,10 @@ import { FIXED_COLORS } from "@/theme/colors";
 import { useTheme } from "@/theme/ThemeContext";
 import type { IconName } from "./Icon";
 import ListRow from "./ListRow";
+import { usePressFilter } from "./press/usePressFilter";
 
 type Props = {
-	icon: IconName;
+	icon?: IconName;
 	title: string;
 	caption?: string;
 	value: boolean;
@@ -15,6 +16,14 @@ type Props = {
 
 export default function SwitchRow({ value, onChange, ...rowProps }: Props): ReactNode {
 	const { colors } = useTheme();
+	const pressFilter = usePressFilter();
+
+	function handleValueChange(nextValue: boolean): void {
+		if (pressFilter.acceptPress({ isRepeatable: false })) {
+			onChange(nextValue);
+		}
+	}
+
 	return (
 		<ListRow
 			{...rowProps}
@@ -24,7 +33,7 @@ export default function SwitchRow({ value, onChange, ...rowProps }: Props): Reac
 					value={value}
 					trackColor={{ false: colors.textMuted, true: colors.primary }}
 					thumbColor={FIXED_COLORS.white}
-					onValueChange={onChange}
+					onValueChange={handleValueChange}
 				/>
 			}
 		/>

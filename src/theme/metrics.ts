@@ -10,5 +10,8 @@ export const FLOATING_SHADOW = "0 4px 12px rgba(0, 0, 0, 0.25)";
 /** Reanimated skips it when the system's reduced-motion setting is on. */
 export const SHORT_SPRING = { duration: 280, dampingRatio: 0.8 } as const;
 
+/** The longest time from the start of one tap to the start of the next in a double tap. */
+export const DOUBLE_TAP_INTERVAL_MS = 400;
+
 /** The largest text scale for labels inside a grid or another control of fixed width. */
 export const MAX_COMPACT_FONT_SCALE = 1.25;

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
@@ -10,6 +10,7 @@ import { FIXED_COLORS } from "@/theme/colors";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import Notices from "../Notices";
+import Touchable from "../Touchable";
 import SheetHeader, { type SheetHeaderProps } from "./SheetHeader";
 import SheetScrollView from "./SheetScrollView";
 import { useSheetDrag } from "./useSheetDrag";
@@ -37,11 +38,11 @@ export default function Sheet({ footer, children, ...headerProps }: Props): Reac
 				!isFocused && styles.inert,
 			]}
 		>
-			<Pressable
+			<Touchable
 				aria-hidden
 				testID="sheet-backdrop"
 				onPress={handleClose}
-				style={styles.backdrop}
+				style={StyleSheet.absoluteFill}
 			/>
 			<Animated.View
 				onAccessibilityEscape={handleClose}
@@ -63,9 +64,8 @@ export default function Sheet({ footer, children, ...headerProps }: Props): Reac
 }
 
 const useStyles = createThemedStyles((colors) => ({
-	container: { flex: 1, justifyContent: "flex-end" },
+	container: { flex: 1, justifyContent: "flex-end", backgroundColor: FIXED_COLORS.scrim },
 	inert: { pointerEvents: "none" },
-	backdrop: { ...StyleSheet.absoluteFill, backgroundColor: FIXED_COLORS.scrim },
 	panel: {
 		flexShrink: 1,
 		borderTopLeftRadius: RADIUS.sheet,
