@@ -1,22 +1,38 @@
 import type { ReactNode } from "react";
+import type { LayoutChangeEvent } from "react-native";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { RADIUS, ROW_GAP, SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
-type Props = { label: string; leading?: ReactNode; isSelected: boolean; onPress: () => void };
+/** Leaves room for the next chip on a phone that is 320 pt wide. */
+const MAX_WIDTH = 200;
 
-export default function Chip({ label, leading, isSelected, onPress }: Props): ReactNode {
+type Props = {
+	label: string;
+	leading?: ReactNode;
+	isSelected: boolean;
+	onLayout?: (event: LayoutChangeEvent) => void;
+	onPress: () => void;
+};
+
+export default function Chip({ label, leading, isSelected, onLayout, onPress }: Props): ReactNode {
 	const styles = useStyles();
 	return (
 		<Touchable
 			role="radio"
 			aria-checked={isSelected}
+			onLayout={onLayout}
 			onPress={onPress}
 			style={[styles.chip, isSelected && styles.selected]}
 		>
 			{leading}
-			<AppText variant="label" color={isSelected ? "primary" : "text"}>
+			<AppText
+				variant="label"
+				color={isSelected ? "primary" : "text"}
+				numberOfLines={1}
+				style={styles.label}
+			>
 				{label}
 			</AppText>
 		</Touchable>
@@ -28,6 +44,7 @@ const useStyles = createThemedStyles((colors) => ({
 		flexDirection: "row",
 		alignItems: "center",
 		gap: SPACING.sm,
+		maxWidth: MAX_WIDTH,
 		minHeight: TOUCH_TARGET_SIZE,
 		paddingHorizontal: ROW_GAP,
 		borderWidth: 2,
@@ -35,5 +52,6 @@ const useStyles = createThemedStyles((colors) => ({
 		borderRadius: RADIUS.field,
 		backgroundColor: colors.surface,
 	},
+	label: { flexShrink: 1 },
 	selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
 }));

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
+import { useScrollDivider } from "@/hooks/useScrollDivider";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import AppText from "./AppText";
@@ -22,8 +23,9 @@ export default function EmptyState({
 	action,
 }: Props): ReactNode {
 	const styles = useStyles();
+	const dividerProps = useScrollDivider();
 	return (
-		<ScrollView contentContainerStyle={styles.content}>
+		<ScrollView {...dividerProps} contentContainerStyle={styles.content}>
 			{icon && (
 				<View style={styles.icon}>
 					<Icon name={icon} size={42} color="primary" />

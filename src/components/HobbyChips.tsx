@@ -1,9 +1,13 @@
 import type { Hobby } from "@whittle/contract/records";
-import type { ReactNode } from "react";
+import { type ReactNode, useRef, useState } from "react";
+import type { LayoutChangeEvent, ScrollView } from "react-native";
 import { getText } from "@/i18n/getText";
 import Chip from "./Chip";
 import HobbyIcon from "./HobbyIcon";
 import OptionScroller from "./OptionScroller";
+
+/** Leaves part of the previous chip visible, which shows that the row scrolls. */
+const SELECTED_CHIP_INSET = 64;
 
 type Props = {
 	hobbies: readonly Hobby[];
@@ -19,8 +23,17 @@ export default function HobbyChips({
 	hasAllOption,
 	onSelect,
 }: Props): ReactNode {
+	const scrollRef = useRef<ScrollView>(null);
+	// A chip that the user selects later is already in view, and must not move under the finger.
+	const [initialHobbyId] = useState(selectedHobbyId);
+
+	function scrollToChip({ nativeEvent }: LayoutChangeEvent): void {
+		const x = Math.max(0, nativeEvent.layout.x - SELECTED_CHIP_INSET);
+		scrollRef.current?.scrollTo({ x, animated: false });
+	}
+
 	return (
-		<OptionScroller label={getText("hobby.label")}>
+		<OptionScroller ref={scrollRef} label={getText("hobby.label")}>
 			{hasAllOption && (
 				<Chip
 					label={getText("hobby.all")}
@@ -34,6 +47,7 @@ export default function HobbyChips({
 					label={name}
 					leading={<HobbyIcon icon={icon} color={color} size={18} />}
 					isSelected={id === selectedHobbyId}
+					onLayout={id === initialHobbyId ? scrollToChip : undefined}
 					onPress={() => onSelect(id)}
 				/>
 			))}

@@ -1,13 +1,19 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { SPACING } from "@/theme/metrics";
 
-type Props = { label: string; gap?: number; children: ReactNode };
+type Props = { ref?: Ref<ScrollView>; label: string; gap?: number; children: ReactNode };
 
 /** A horizontal radio group that scrolls through the padding of its card or screen. */
-export default function OptionScroller({ label, gap = SPACING.sm, children }: Props): ReactNode {
+export default function OptionScroller({
+	ref,
+	label,
+	gap = SPACING.sm,
+	children,
+}: Props): ReactNode {
 	return (
 		<ScrollView
+			ref={ref}
 			horizontal
 			role="radiogroup"
 			aria-label={label}

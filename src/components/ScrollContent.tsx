@@ -1,17 +1,28 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import {
+	KeyboardAwareScrollView,
+	type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
+import { useScrollDivider } from "@/hooks/useScrollDivider";
 import { SPACING } from "@/theme/metrics";
 
 /** Leaves room above the keyboard for the error message under a focused field. */
 const KEYBOARD_OFFSET = 48;
 
-type Props = { style?: StyleProp<ViewStyle>; children: ReactNode };
+type Props = {
+	ref?: Ref<KeyboardAwareScrollViewRef>;
+	style?: StyleProp<ViewStyle>;
+	children: ReactNode;
+};
 
 /** A screen's scrolling body. It keeps the focused field above the keyboard. */
-export default function ScrollContent({ style, children }: Props): ReactNode {
+export default function ScrollContent({ ref, style, children }: Props): ReactNode {
+	const dividerProps = useScrollDivider();
 	return (
 		<KeyboardAwareScrollView
+			ref={ref}
+			{...dividerProps}
 			bottomOffset={KEYBOARD_OFFSET}
 			keyboardShouldPersistTaps="handled"
 			contentContainerStyle={[styles.content, style]}

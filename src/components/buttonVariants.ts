@@ -6,6 +6,7 @@ export const BUTTON_VARIANTS = {
 	tonal: { background: "fill", foreground: "text" },
 	tonalAccent: { background: "fill", foreground: "primary" },
 	surface: { background: "surface", foreground: "text" },
+	inverse: { background: "text", foreground: "background" },
 	destructive: { background: "error", foreground: "onPrimary" },
 	plain: { background: null, foreground: "primary" },
 	muted: { background: null, foreground: "textMuted" },

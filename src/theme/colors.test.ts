@@ -1,4 +1,4 @@
-import { DARK_COLORS, LIGHT_COLORS } from "./colors";
+import { DARK_COLORS, FIXED_COLORS, getShadeColor, HOBBY_COLORS, LIGHT_COLORS } from "./colors";
 
 /** WCAG 2 relative luminance. */
 function getLuminance(color) {
@@ -18,9 +18,16 @@ test.each([
 	["light", LIGHT_COLORS],
 	["dark", DARK_COLORS],
 ])("every %s text color has a contrast of 4.5 on every background", (_scheme, colors) => {
-	for (const foreground of ["text", "textMuted", "primary", "warning", "error"]) {
+	for (const foreground of ["text", "textMuted", "primary", "success", "warning", "error"]) {
 		for (const background of ["background", "surface", "fill", "primaryContainer"]) {
 			expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(4.5);
 		}
 	}
 });
+
+test.each(Object.entries(HOBBY_COLORS))(
+	"white has a contrast of 4.5 on the shade of %s",
+	(_name, color) => {
+		expect(getContrastRatio(FIXED_COLORS.white, getShadeColor(color))).toBeGreaterThanOrEqual(4.5);
+	},
+);

@@ -3,11 +3,14 @@ export const LIGHT_COLORS = {
 	surface: "#FFFFFF",
 	fill: "#E9E8F0",
 	separator: "#DDDBE6",
+	hatch: "#D6D3E1",
+	dot: "#ABA8BC",
 	text: "#1D1B26",
 	textMuted: "#625F70",
 	primary: "#BC3C0D",
 	primaryContainer: "#FDEBE3",
 	onPrimary: "#FFFFFF",
+	success: "#17703F",
 	warning: "#8A5A00",
 	error: "#C0262D",
 };
@@ -20,11 +23,14 @@ export const DARK_COLORS: Palette = {
 	surface: "#2A283E",
 	fill: "#37344F",
 	separator: "#413E5C",
+	hatch: "#524E72",
+	dot: "#7A769C",
 	text: "#ECEBF5",
 	textMuted: "#ABA8C4",
 	primary: "#FF9566",
 	primaryContainer: "#46302F",
 	onPrimary: "#1D1C2C",
+	success: "#6FD6A0",
 	warning: "#F5C451",
 	error: "#FF8A8A",
 };
@@ -53,4 +59,15 @@ export const HOBBY_COLORS = {
 /** Returns a `#RRGGBB` color at 13% opacity. */
 export function getTintColor(color: string): string {
 	return `${color}21`;
+}
+
+const SHADE_FACTOR = 0.82;
+
+/** Darkens a `#RRGGBB` hobby color, so that white text on it has a contrast of 4.5. */
+export function getShadeColor(color: string): string {
+	return color.replace(/[0-9a-f]{2}/gi, (channel) =>
+		Math.round(parseInt(channel, 16) * SHADE_FACTOR)
+			.toString(16)
+			.padStart(2, "0"),
+	);
 }

@@ -8,6 +8,7 @@ import {
 	View,
 	type ViewStyle,
 } from "react-native";
+import { useScrollDivider } from "@/hooks/useScrollDivider";
 
 /** Keeps a field's label visible above it. */
 const LABEL_OFFSET = 28;
@@ -18,6 +19,7 @@ type Props = { contentStyle: StyleProp<ViewStyle>; children: ReactNode };
 export default function SheetScrollView({ contentStyle, children }: Props): ReactNode {
 	const scrollRef = useRef<ScrollView>(null);
 	const contentRef = useRef<View>(null);
+	const dividerProps = useScrollDivider();
 
 	useFocusEffect(
 		useCallback(() => {
@@ -33,7 +35,12 @@ export default function SheetScrollView({ contentStyle, children }: Props): Reac
 	);
 
 	return (
-		<ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+		<ScrollView
+			ref={scrollRef}
+			{...dividerProps}
+			keyboardShouldPersistTaps="handled"
+			alwaysBounceVertical={false}
+		>
 			<View ref={contentRef} collapsable={false} style={contentStyle}>
 				{children}
 			</View>

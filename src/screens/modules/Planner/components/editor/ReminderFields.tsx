@@ -34,7 +34,6 @@ export default function ReminderFields(): ReactNode {
 
 	return (
 		<>
-			{" "}
 			<SectionTitle title={getText("editor.reminder")} />
 			<Card style={styles.card}>
 				<SegmentedControl
