@@ -1,4 +1,5 @@
 import { test as baseTest, expect, type Page } from "@playwright/test";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/theme/metrics";
 import { buildLogin, type Login } from "@dev/testing/logins";
 import { startTestServer, type TestServer } from "@dev/testing/server/startTestServer";
 import { API_PORT } from "../../playwright.config";
@@ -33,8 +34,10 @@ export const test = baseTest.extend<object, { server: TestServer }>({
 });
 
 /** Clicks the last match, which belongs to the topmost screen. */
-export function clickControl(page: Page, name: string | RegExp, role = "button") {
-	return page.getByRole(role, { name, exact: true }).last().click();
+export async function clickControl(page: Page, name: string | RegExp, role = "button") {
+	// The app ignores a second tap on the same point within this interval.
+	await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+	await page.getByRole(role, { name, exact: true }).last().click();
 }
 
 export async function submitLogin(page: Page, { email, password }: Login, buttonName = "Sign in") {
