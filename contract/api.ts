@@ -22,16 +22,24 @@ export const currentPasswordSchema = z
 export const signUpRequestSchema = z.object({ email: emailSchema, password: newPasswordSchema });
 export const loginRequestSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
 export const forgotRequestSchema = z.object({ email: emailSchema });
+export const resetCheckRequestSchema = z.object({ token: z.string() });
 export const resetRequestSchema = z.object({ token: z.string(), password: newPasswordSchema });
+export const changePasswordRequestSchema = z.object({
+	currentPassword: currentPasswordSchema,
+	newPassword: newPasswordSchema,
+});
 export const deleteAccountRequestSchema = z.object({ password: currentPasswordSchema });
 
 export type LoginRequest = z.infer<typeof loginRequestSchema>;
 export type ResetRequest = z.infer<typeof resetRequestSchema>;
+export type ChangePasswordRequest = z.infer<typeof changePasswordRequestSchema>;
 
 export const authResponseSchema = z.object({ token: z.string(), user: userSchema });
+export const resetCheckResponseSchema = z.object({ email: z.string() });
 export const uploadResponseSchema = z.object({ remoteKey: z.string() });
 
 export type AuthResponse = z.infer<typeof authResponseSchema>;
+export type ResetCheckResponse = z.infer<typeof resetCheckResponseSchema>;
 export type UploadResponse = z.infer<typeof uploadResponseSchema>;
 
 /** Every response of our server has this header. A proxy's or a captive portal's does not. */

@@ -1,6 +1,7 @@
 import helmet from "@fastify/helmet";
 import { API_VERSION, API_VERSION_HEADER } from "@whittle/contract/api";
 import Fastify, { type FastifyInstance, LogController } from "fastify";
+import { deletionPageRoutes } from "./account/deletionPageRoutes";
 import { accountRoutes } from "./account/routes";
 import { registerRateLimit } from "./auth/rateLimit";
 import { authRoutes } from "./auth/routes";
@@ -10,15 +11,23 @@ import { migrateDatabase } from "./database/migrate";
 import { healthRoutes } from "./health/routes";
 import { handleError, handleUnknownRoute } from "./http/errorHandlers";
 import { LOG_SERIALIZERS } from "./http/logSerializers";
+import { enforceMinimumBodyRate } from "./http/minimumBodyRate";
 import { compileValidator } from "./http/validation";
 import { scheduleOrphanedFileDeletion } from "./media/deleteOrphanedFiles";
 import { mediaRoutes } from "./media/routes";
 import { createMediaStorage, type MediaStorage } from "./media/storage";
-import { passwordResetRoutes } from "./passwordReset/routes";
+import { passwordRoutes } from "./password/routes";
+import { privacyRoutes } from "./privacy/routes";
 import type { PushGateway } from "./push/PushGateway";
 import { syncRoutes } from "./sync/routes";
 
 const SOCKET_IDLE_TIMEOUT_MS = 120_000;
+
+const RESPONSE_HEADERS = {
+	[API_VERSION_HEADER]: API_VERSION,
+	// A response in the phone's HTTP cache would outlive a sign-out.
+	"cache-control": "no-store",
+};
 
 declare module "fastify" {
 	interface FastifyInstance {
@@ -44,7 +53,9 @@ export function buildApp(options: AppOptions): FastifyInstance {
 		logController: new LogController({ disableRequestLogging: true }),
 		trustProxy: config.TRUSTED_PROXIES,
 		connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
-		frameworkErrors: handleError,
+		// A malformed URL skips the onRequest hook, so nothing would limit the rest of its body.
+		frameworkErrors: (error, request, reply) =>
+			handleError(error, request, reply.headers({ ...RESPONSE_HEADERS, connection: "close" })),
 		return503OnClosing: false,
 	});
 
@@ -53,27 +64,30 @@ export function buildApp(options: AppOptions): FastifyInstance {
 	app.decorate("storage", createMediaStorage(config.MEDIA_DIRECTORY));
 	app.decorateRequest("userId", "");
 	app.addHook("onReady", async () => {
-		await migrateDatabase(app.database);
+		await migrateDatabase(config.DATABASE_URL, app.log);
 		await app.storage.initialize();
 	});
 	app.addHook("onClose", () => app.database.$client.end());
 	scheduleOrphanedFileDeletion(app);
 
-	app.addHook("onRequest", async (_request, reply) => {
-		reply.header(API_VERSION_HEADER, API_VERSION);
+	app.addHook("onRequest", async (request, reply) => {
+		enforceMinimumBodyRate(request);
+		reply.headers(RESPONSE_HEADERS);
 	});
 	app.setValidatorCompiler(compileValidator);
 	app.setErrorHandler(handleError);
 	app.setNotFoundHandler(handleUnknownRoute);
-	// The two routes whose response a browser can render enable it: the reset page and downloads.
+	// The routes whose response a browser can render enable it: the pages and downloads.
 	app.register(helmet, { global: false });
 	registerRateLimit(app);
 	registerPlugins?.(app);
 
 	app.register(healthRoutes);
 	app.register(authRoutes);
-	app.register(passwordResetRoutes, { pushGateway });
+	app.register(passwordRoutes, { pushGateway });
 	app.register(accountRoutes);
+	app.register(deletionPageRoutes);
+	app.register(privacyRoutes);
 	app.register(mediaRoutes);
 	app.register(syncRoutes);
 	return app;

@@ -27,6 +27,7 @@ test("names all missing variables in one line", () => {
 test.each([
 	"DATABASE_URL",
 	"SMTP_URL",
+	"CONTACT_EMAIL",
 	"PUBLIC_URL",
 	"PORT",
 	"TRUSTED_PROXIES",

@@ -18,6 +18,7 @@ const configSchema = z.object({
 	DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, "must be a postgres:// URL"),
 	SMTP_URL: z.string().pipe(z.url({ protocol: /^smtps?$/, error: "must be an smtp(s):// URL" })),
 	MAIL_FROM: z.string().includes("@", "must contain an e-mail address"),
+	CONTACT_EMAIL: z.email("must be an e-mail address").optional(),
 	MEDIA_DIRECTORY: z
 		.string()
 		.min(1)

@@ -98,7 +98,7 @@ test("a client that disconnects during an upload leaves no file and no record", 
 	expect((await client.pullPage()).media).toEqual([]);
 });
 
-test("a refusal reaches a client that sends its whole file before it reads", async () => {
+test("an error response reaches a client that sends its whole file before it reads", async () => {
 	const upload = startUpload(server.url, "revoked-token", PHOTO);
 
 	for (let chunkIndex = 0; chunkIndex < 32; chunkIndex++) {

@@ -49,10 +49,10 @@ test("the process reports a busy port in one line and exits", async () => {
 	);
 });
 
-test("closing waits for a pending reset mail, and logs its failure", async () => {
+test("closing awaits the running attempt to send a reset mail, and cancels its retries", async () => {
 	const logLines: string[] = [];
 	const app = buildApp({
-		config: { ...config, SMTP_URL: `smtp://127.0.0.1:${occupiedPort}`, LOG_LEVEL: "error" },
+		config: { ...config, SMTP_URL: `smtp://127.0.0.1:${occupiedPort}`, LOG_LEVEL: "warn" },
 		logStream: { write: (line) => logLines.push(line) },
 	});
 	const client = await createInjectClient(app).signUp();
@@ -60,5 +60,8 @@ test("closing waits for a pending reset mail, and logs its failure", async () =>
 
 	await app.close();
 
-	expect(logLines).toEqual([expect.stringMatching(/closed.*reset mail failed/)]);
+	expect(logLines).toEqual([
+		expect.stringMatching(/closed.*reset mail failed, retrying/),
+		expect.stringMatching(/AbortError.*reset mail failed/),
+	]);
 });

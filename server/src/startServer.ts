@@ -1,6 +1,6 @@
 import { type AppOptions, buildApp } from "./app";
 
-const SHUTDOWN_TIMEOUT_MS = 8000;
+export const SHUTDOWN_TIMEOUT_MS = 8000;
 
 export type RunningServer = {
 	/** Waits for running requests, and disconnects those that exceed the shutdown timeout. */

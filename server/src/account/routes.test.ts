@@ -1,8 +1,8 @@
-import { PASSWORD } from "@dev/testing/logins";
+import { NEW_PASSWORD, PASSWORD } from "@dev/testing/logins";
 import { type UserClient } from "@dev/testing/server/apiClient";
 import { getInstant, listUserFileKeys, PHOTO, signUpWithPhoto } from "@dev/testing/server/fixtures";
 import { setUpTestApp } from "@dev/testing/server/setUpTestApp";
-import { issueResetToken } from "../passwordReset/repository";
+import { issueResetToken } from "../password/repository";
 
 const server = setUpTestApp();
 
@@ -18,7 +18,7 @@ async function dumpDatabase() {
 	return JSON.stringify(await server.runQuery("SELECT schema_to_xml('public', true, false, '')"));
 }
 
-test("a reminder time that was set before sign-up is adopted", async () => {
+test("a reminder time that was set before sign-up is stored", async () => {
 	const client = await server.api.signUp();
 
 	await putReminderTime(client, "18:00", "2020-01-01T00:00:00.000Z");
@@ -78,6 +78,20 @@ test("another phone gets account_deleted, even after the address signs up again"
 	await server.api.signUp(firstPhone.user.email);
 
 	const response = await secondPhone.sendRequest("GET", "/changes");
+
+	expect(response).toMatchObject({ status: 410, body: { code: "account_deleted" } });
+});
+
+test("a token that a password reset revoked gets account_deleted after the deletion", async () => {
+	const phone = await server.api.signUp();
+	const token = await issueResetToken(server.app.database, phone.user.id);
+	const reset = await server.api.sendRequest("POST", "/auth/reset", {
+		token,
+		password: NEW_PASSWORD,
+	});
+	await deleteAccount(server.api.createUserClient(reset.body), NEW_PASSWORD);
+
+	const response = await phone.sendRequest("GET", "/changes");
 
 	expect(response).toMatchObject({ status: 410, body: { code: "account_deleted" } });
 });

@@ -1,10 +1,10 @@
 import { deleteAccountRequestSchema } from "@whittle/contract/api";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { authenticateRequest } from "../auth/authenticateRequest";
-import { verifyPassword } from "../auth/passwords";
+import { createWrongPasswordError, verifyPassword } from "../auth/passwords";
 import { RATE_LIMITED } from "../auth/rateLimit";
-import { ApiError } from "../http/ApiError";
-import { deleteUser, getAccount } from "../users/repository";
+import { getAccount } from "../users/repository";
+import { deleteAccount } from "./deleteAccount";
 
 export const accountRoutes: FastifyPluginAsyncZod = async (app) => {
 	app.addHook("onRequest", authenticateRequest);
@@ -15,13 +15,9 @@ export const accountRoutes: FastifyPluginAsyncZod = async (app) => {
 		async ({ userId, body }, reply) => {
 			const { passwordHash } = await getAccount(app.database, userId);
 			if (!(await verifyPassword(passwordHash, body.password))) {
-				throw new ApiError(
-					"wrong_password",
-					"body.password: does not match the account's password",
-				);
+				throw createWrongPasswordError("password");
 			}
-			await deleteUser(app.database, userId);
-			await app.storage.removeUserFiles(userId);
+			await deleteAccount(app, userId);
 			return reply.code(204).send();
 		},
 	);

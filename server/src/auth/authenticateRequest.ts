@@ -13,9 +13,14 @@ declare module "fastify" {
 export async function authenticateRequest(request: FastifyRequest): Promise<void> {
 	const bearerToken = await findBearerToken(request.server.database, readBearerToken(request));
 	if (!bearerToken) {
-		throw new ApiError("unauthorized", "headers.authorization: the token is unknown or revoked");
+		throw new ApiError("unauthorized", "headers.authorization: the token is unknown");
 	}
-	request.userId = requireAccount(bearerToken.userId);
+	// A deletion takes precedence over a revocation, so that every phone erases its local copy.
+	const userId = requireAccount(bearerToken.userId);
+	if (bearerToken.isRevoked) {
+		throw new ApiError("unauthorized", "headers.authorization: the token is revoked");
+	}
+	request.userId = userId;
 }
 
 export function readBearerToken(request: FastifyRequest): string {

@@ -2,7 +2,7 @@ import type { AuthResponse, LoginRequest } from "@whittle/contract/api";
 import { type DatabasePool, runTransaction } from "../database/connection";
 import { ApiError } from "../http/ApiError";
 import { runUserWrite } from "../sync/userWrite";
-import { findAccountByEmail, getAccount, insertUser } from "../users/repository";
+import { type Account, findAccountByEmail, getAccount, insertUser } from "../users/repository";
 import { hashPassword, verifyPassword } from "./passwords";
 import { issueBearerToken } from "./repository";
 
@@ -22,13 +22,9 @@ export async function signUpUser(
 
 export async function logInUser(
 	pool: DatabasePool,
-	{ email, password }: LoginRequest,
+	credentials: LoginRequest,
 ): Promise<AuthResponse> {
-	const account = await findAccountByEmail(pool, email);
-	const isPasswordCorrect = await verifyPassword(account?.passwordHash, password);
-	if (!account || !isPasswordCorrect) {
-		throw createCredentialsError();
-	}
+	const account = await getAccountByCredentials(pool, credentials);
 	return runUserWrite(pool, account.user.id, async ({ transaction, userId }) => {
 		// A reset that committed during the verification has invalidated the password.
 		const { user, passwordHash } = await getAccount(transaction, userId);
@@ -37,6 +33,19 @@ export async function logInUser(
 		}
 		return { token: await issueBearerToken(transaction, userId), user };
 	});
+}
+
+/** Throws the same error for an unknown `email` and for a wrong `password`. */
+export async function getAccountByCredentials(
+	pool: DatabasePool,
+	{ email, password }: LoginRequest,
+): Promise<Account> {
+	const account = await findAccountByEmail(pool, email);
+	const isPasswordCorrect = await verifyPassword(account?.passwordHash, password);
+	if (!account || !isPasswordCorrect) {
+		throw createCredentialsError();
+	}
+	return account;
 }
 
 function createCredentialsError(): ApiError {

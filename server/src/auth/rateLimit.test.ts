@@ -27,6 +27,8 @@ test.each([
 	["POST", "/auth/login"],
 	["POST", "/auth/forgot"],
 	["POST", "/auth/reset"],
+	["POST", "/auth/reset/check"],
+	["PUT", "/account/password"],
 	["DELETE", "/account"],
 ] as const)("limits %s %s", async (method, path) => {
 	const client = await server.api.signUp();

@@ -1,4 +1,4 @@
-import { eq, sql } from "drizzle-orm";
+import { and, eq, ne, sql } from "drizzle-orm";
 import { weakMapMemoize } from "reselect";
 import type { Database } from "../database/connection";
 import { bearerTokens } from "./tables";
@@ -6,7 +6,7 @@ import { generateToken, hashSha256 } from "./tokens";
 
 const prepareFind = weakMapMemoize((database: Database) =>
 	database
-		.select({ userId: bearerTokens.userId })
+		.select({ userId: bearerTokens.userId, isRevoked: bearerTokens.isRevoked })
 		.from(bearerTokens)
 		.where(eq(bearerTokens.tokenHash, sql.placeholder("tokenHash")))
 		.prepare("find_bearer_token"),
@@ -15,7 +15,7 @@ const prepareFind = weakMapMemoize((database: Database) =>
 export async function findBearerToken(
 	database: Database,
 	token: string,
-): Promise<{ userId: string | null } | undefined> {
+): Promise<{ userId: string | null; isRevoked: boolean } | undefined> {
 	const [row] = await prepareFind(database).execute({ tokenHash: hashSha256(token) });
 	return row;
 }
@@ -27,9 +27,22 @@ export async function issueBearerToken(database: Database, userId: string): Prom
 }
 
 export async function revokeBearerToken(database: Database, token: string): Promise<void> {
-	await database.delete(bearerTokens).where(eq(bearerTokens.tokenHash, hashSha256(token)));
+	await database
+		.update(bearerTokens)
+		.set({ isRevoked: true })
+		.where(eq(bearerTokens.tokenHash, hashSha256(token)));
 }
 
-export async function revokeAllBearerTokens(database: Database, userId: string): Promise<void> {
-	await database.delete(bearerTokens).where(eq(bearerTokens.userId, userId));
+/** Revokes every token of `userId` except `currentToken`. */
+export async function revokeOtherBearerTokens(
+	database: Database,
+	userId: string,
+	currentToken: string,
+): Promise<void> {
+	await database
+		.update(bearerTokens)
+		.set({ isRevoked: true })
+		.where(
+			and(eq(bearerTokens.userId, userId), ne(bearerTokens.tokenHash, hashSha256(currentToken))),
+		);
 }

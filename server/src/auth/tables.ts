@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "../database/columns";
 import { users } from "../users/tables";
 
@@ -8,6 +8,8 @@ export const bearerTokens = pgTable(
 		tokenHash: text().primaryKey(),
 		/** Null after the account's deletion, so that its other phones get `account_deleted`. */
 		userId: uuid().references(() => users.id, { onDelete: "set null" }),
+		/** A revoked token keeps its row, so that a signed-out phone gets `account_deleted` too. */
+		isRevoked: boolean().notNull().default(false),
 	},
 	(table) => [index("bearer_tokens_user_index").on(table.userId)],
 );

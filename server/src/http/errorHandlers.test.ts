@@ -57,6 +57,15 @@ test.each([
 	});
 });
 
+test.each(["/changes", "/reset-password?token=abc", "/unknown", "/media/%E0/file"])(
+	"forbids caching the response to %s",
+	async (path) => {
+		const { headers } = await client.sendRequest("GET", path);
+
+		expect(headers.get("cache-control")).toBe("no-store");
+	},
+);
+
 const valueArbitrary = fc.oneof(
 	fc.jsonValue({ maxDepth: 2, stringUnit: "binary" }),
 	fc.constantFrom<unknown[]>(undefined, "\0", "\uD800", -1, 0.5, 2 ** 31, "x".repeat(20_000)),
@@ -67,6 +76,9 @@ test.each([
 	["POST", "/auth/signup", CREDENTIALS],
 	["POST", "/auth/login", CREDENTIALS],
 	["POST", "/auth/forgot", { email: "unknown@example.com" }],
+	["POST", "/auth/reset/check", { token: "token" }],
+	["PUT", "/account/password", { currentPassword: "wrong", newPassword: PASSWORD }],
+	["POST", "/delete-account", { ...CREDENTIALS, password: "wrong", confirmation: "on" }],
 	["POST", "/auth/reset", { token: "token", password: PASSWORD }],
 	["PUT", "/account", { dailyReminderTime: null, updatedAt: getInstant(1) }],
 	["DELETE", "/account", { password: "wrong" }],
@@ -100,7 +112,7 @@ test("a failed query reveals its values in neither the response nor the log", as
 	expect(server.logLines.join() + response.body.message).not.toContain("Diary");
 });
 
-test("a refusal is logged without the query string or the bearer token", async () => {
+test("a rejected request is logged without the query string or the bearer token", async () => {
 	await client.sendRequest("GET", "/reset-password/?token=reset-token");
 
 	expect(server.logLines.at(-1)).toContain('"url":"/reset-password/"');

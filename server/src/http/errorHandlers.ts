@@ -7,21 +7,26 @@ export function handleError(
 	request: FastifyRequest,
 	reply: FastifyReply,
 ): void {
+	logRequestError(error, request);
 	const { statusCode, code, message } = convertError(error);
+	reply.code(statusCode).send({ code, message } satisfies ErrorResponse);
+}
+
+export function logRequestError(error: FastifyError, request: FastifyRequest): void {
+	const { code } = convertError(error);
 	if (code === "internal_error") {
 		request.log.error({ req: request, err: error }, "request failed");
 	} else {
-		request.log.info({ req: request, code }, "request refused");
+		request.log.info({ req: request, code }, "request rejected");
 	}
-	reply.code(statusCode).send({ code, message } satisfies ErrorResponse);
 }
 
 export function handleUnknownRoute(): never {
 	throw new ApiError("not_found", "no route matches the method and path");
 }
 
-/** Fastify and its plugins mark a client's mistake with a 4xx `statusCode`. */
-function convertError(error: FastifyError): ApiError {
+/** Fastify and its plugins mark a client error with a 4xx `statusCode`. */
+export function convertError(error: FastifyError): ApiError {
 	if (error instanceof ApiError) {
 		return error;
 	}

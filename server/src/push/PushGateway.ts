@@ -2,7 +2,7 @@ export type PushPayload = { title: string; body: string };
 
 /**
  * The extension point for a push vendor. Production runs without one, because reminders are
- * scheduled on the phone, so no route calls `register`. A password reset calls `send`.
+ * scheduled on the phone, so no route calls `register`. A new password calls `send`.
  */
 export type PushGateway = {
 	register: (token: string) => Promise<void>;

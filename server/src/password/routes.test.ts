@@ -1,5 +1,6 @@
 import { buildResetPasswordUrl } from "@whittle/contract/links";
-import { NEW_PASSWORD } from "@dev/testing/logins";
+import { NEW_PASSWORD, PASSWORD } from "@dev/testing/logins";
+import type { UserClient } from "@dev/testing/server/apiClient";
 import { setUpTestApp } from "@dev/testing/server/setUpTestApp";
 import { readResetToken } from "@dev/testing/server/startTestInbox";
 
@@ -113,6 +114,79 @@ test("the token is stored as a hash", async () => {
 	expect(JSON.stringify(rows)).not.toContain(token);
 });
 
+describe("checking a reset token", () => {
+	function sendCheck(token: string) {
+		return server.api.sendRequest("POST", "/auth/reset/check", { token });
+	}
+
+	test("returns the account's address", async () => {
+		const { user, token } = await requestReset();
+
+		expect((await sendCheck(token)).body).toEqual({ email: user.email });
+	});
+
+	test("does not consume the token", async () => {
+		const { token } = await requestReset();
+
+		await sendCheck(token);
+
+		expect((await sendReset(token)).status).toBe(200);
+	});
+
+	test("rejects a consumed token", async () => {
+		const { token } = await requestReset();
+		await sendReset(token);
+
+		expect(await sendCheck(token)).toMatchObject(INVALID_TOKEN_RESPONSE);
+	});
+});
+
+describe("a password change", () => {
+	function sendChange(client: UserClient, currentPassword = PASSWORD) {
+		const body = { currentPassword, newPassword: NEW_PASSWORD };
+		return client.sendRequest("PUT", "/account/password", body);
+	}
+
+	test("replaces the password", async () => {
+		const client = await server.api.signUp();
+		const { user } = client;
+
+		await sendChange(client);
+
+		await expect(server.api.logIn(user.email)).rejects.toThrow("invalid_credentials");
+		await expect(server.api.logIn(user.email, NEW_PASSWORD)).resolves.toMatchObject({ user });
+	});
+
+	test("requires the current password", async () => {
+		const client = await server.api.signUp();
+
+		const response = await sendChange(client, NEW_PASSWORD);
+
+		expect(response).toMatchObject({ status: 403, body: { code: "wrong_password" } });
+		await expect(server.api.logIn(client.user.email)).resolves.toBeDefined();
+	});
+
+	test("signs out only the user's other phones", async () => {
+		const phone = await server.api.signUp();
+		const otherPhone = await server.api.logIn(phone.user.email);
+		const otherUser = await server.api.signUp();
+
+		await sendChange(phone);
+
+		expect((await phone.sendRequest("GET", "/changes")).status).toBe(200);
+		expect((await otherPhone.sendRequest("GET", "/changes")).status).toBe(401);
+		expect((await otherUser.sendRequest("GET", "/changes")).status).toBe(200);
+	});
+
+	test("invalidates the user's reset links", async () => {
+		const { client, token } = await requestReset();
+
+		await sendChange(client);
+
+		expect(await sendReset(token)).toMatchObject(INVALID_TOKEN_RESPONSE);
+	});
+});
+
 describe("the reset page", () => {
 	async function loadPage(token: string) {
 		const { body } = await server.api.sendRequest(
@@ -126,7 +200,7 @@ describe("the reset page", () => {
 		expect(await loadPage("abc")).toContain(`href="${buildResetPasswordUrl("abc")}">Open Whittle`);
 	});
 
-	test("does not use the token up", async () => {
+	test("does not consume the token", async () => {
 		const { token } = await requestReset();
 
 		await loadPage(token);

@@ -1,0 +1,1 @@
+ALTER TABLE "bearer_tokens" ADD COLUMN "is_revoked" boolean DEFAULT false NOT NULL;

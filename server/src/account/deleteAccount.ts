@@ -1,0 +1,11 @@
+import type { FastifyInstance } from "fastify";
+import { deleteUser } from "../users/repository";
+
+/** The rows go first: the hourly cleanup removes any files that a crash leaves without a record. */
+export async function deleteAccount(
+	{ database, storage }: FastifyInstance,
+	userId: string,
+): Promise<void> {
+	await deleteUser(database, userId);
+	await storage.removeUserFiles(userId);
+}
