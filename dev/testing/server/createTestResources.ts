@@ -23,6 +23,8 @@ export async function createTestResources({ hasInbox, settings }: ResourceOption
 
 	return {
 		databaseUrl,
+		/** A temporary directory, which `stop` removes. */
+		rootDirectory,
 		mediaDirectory,
 		settings: {
 			DATABASE_URL: databaseUrl,
