@@ -3,10 +3,12 @@ import { getText } from "./getText";
 const SHORT_HOURS_THRESHOLD_SEC = 100 * 60;
 const WHOLE_HOURS_THRESHOLD_SEC = 10 * 3600;
 
-/** Like formatDuration, but in whole hours from 10 h on. */
+/** Like formatDuration, but rounded to the nearest hour from 10 h on. */
 export function formatTotalDuration(totalSec: number | null): string {
-	const isLong = totalSec !== null && totalSec >= WHOLE_HOURS_THRESHOLD_SEC;
-	return formatDuration(isLong ? totalSec - (totalSec % 3600) : totalSec);
+	if (totalSec === null || totalSec < WHOLE_HOURS_THRESHOLD_SEC) {
+		return formatDuration(totalSec);
+	}
+	return getText("duration.hours", { hours: Math.round(totalSec / 3600) });
 }
 
 /** Returns a label that fits above a bar: "45 s", "95m" or "2.5h". */

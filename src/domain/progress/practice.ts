@@ -1,5 +1,6 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Hobby, Session } from "@whittle/contract/records";
+import sumBy from "lodash/sumBy";
 
 export type DoneSession = Session & { practiceDate: CalendarDate };
 
@@ -24,5 +25,6 @@ export function groupByHobby(
 
 /** Returns the sum of the known durations, or null if none is known. */
 export function sumDurationSec(items: readonly { durationSec: number | null }[]): number | null {
-	return items.reduce((totalSec, { durationSec }) => totalSec + (durationSec ?? 0), 0) || null;
+	const totalSec = sumBy(items, ({ durationSec }) => durationSec ?? 0);
+	return totalSec > 0 ? totalSec : null;
 }

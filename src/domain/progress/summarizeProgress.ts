@@ -1,51 +1,48 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Session } from "@whittle/contract/records";
-import range from "lodash/range";
+import groupBy from "lodash/groupBy";
+import maxBy from "lodash/maxBy";
+import rangeRight from "lodash/rangeRight";
 import { addMonths, type CalendarMonth, getMonth } from "../calendar/calendarDate";
-import { calculateStreaks, type Streaks } from "./calculateStreak";
 import { type DoneSession, isDoneSession, sumDurationSec } from "./practice";
 
-const CALENDAR_MONTH_COUNT = 12;
+const SUMMARY_MONTH_COUNT = 12;
+
+export type MonthSummary = {
+	month: CalendarMonth;
+	sessions: DoneSession[];
+	durationSec: number | null;
+};
 
 export type ProgressSummary = {
-	hasHistory: boolean;
-	streaks: Streaks;
+	/** Oldest first. */
+	months: MonthSummary[];
 	totalSec: number | null;
-	totalSecByHobbyId: ReadonlyMap<string, number | null>;
-	/** The last twelve months, newest first. */
-	months: CalendarMonth[];
-	/** The done sessions of those months. */
-	recentSessions: DoneSession[];
+	/** The month with the most time, or null unless at least two months have any. */
+	bestMonth: CalendarMonth | null;
 };
 
 type Input = { sessions: readonly Session[]; today: CalendarDate };
 
-/** Returns every figure of the Progress tab. */
-export function summarizeProgress({ sessions, today }: Input): ProgressSummary {
-	const firstMonth = addMonths(getMonth(today), 1 - CALENDAR_MONTH_COUNT);
-	// A mutable total takes one lookup for each session, where a number would take two.
-	const totals = new Map<string, { durationSec: number }>();
-	const recentSessions: DoneSession[] = [];
-	for (const session of sessions.filter(isDoneSession)) {
-		const total = totals.get(session.hobbyId);
-		if (total) {
-			total.durationSec += session.durationSec ?? 0;
-		} else {
-			totals.set(session.hobbyId, { durationSec: session.durationSec ?? 0 });
-		}
-		if (session.practiceDate >= firstMonth) {
-			recentSessions.push(session);
-		}
-	}
+/** Lists the twelve months that end with the month of `today`, oldest first. */
+export function listSummaryMonths(today: CalendarDate): CalendarMonth[] {
+	return rangeRight(SUMMARY_MONTH_COUNT).map((offset) => addMonths(getMonth(today), -offset));
+}
 
-	return {
-		hasHistory: totals.size > 0,
-		streaks: calculateStreaks({ sessions, today }),
-		totalSec: sumDurationSec([...totals.values()]),
-		totalSecByHobbyId: new Map(
-			[...totals].map(([hobbyId, total]) => [hobbyId, total.durationSec || null]),
-		),
-		months: range(CALENDAR_MONTH_COUNT).map((index) => addMonths(getMonth(today), -index)),
-		recentSessions,
-	};
+/** Summarizes the done `sessions` of the last twelve months, by practiceDate. */
+export function summarizeProgress({ sessions, today }: Input): ProgressSummary {
+	const sessionsByMonth = groupBy(sessions.filter(isDoneSession), ({ practiceDate }) =>
+		getMonth(practiceDate),
+	);
+	const months = listSummaryMonths(today).map((month) => {
+		const monthSessions = sessionsByMonth[month] ?? [];
+		return { month, sessions: monthSessions, durationSec: sumDurationSec(monthSessions) };
+	});
+	return { months, totalSec: sumDurationSec(months), bestMonth: findBestMonth(months) };
+}
+
+function findBestMonth(months: readonly MonthSummary[]): CalendarMonth | null {
+	const timedMonths = months.filter(({ durationSec }) => durationSec !== null);
+	const longestMonth = maxBy(timedMonths, "durationSec");
+	return longestMonth && timedMonths.length > 1 ? longestMonth.month : null;
 }

@@ -3,7 +3,8 @@ import type { CalendarMonth } from "@/domain/calendar/calendarDate";
 
 export type ProgressParams = {
 	HobbyDetail: { hobbyId: string; month?: CalendarMonth };
-	HobbyJournal: { hobbyId: string };
+	Journal: { hobbyId: string } | undefined;
+	Gallery: { hobbyId: string };
 	WeekChart: { hobbyId?: string; date?: CalendarDate };
 	MonthHobbies: { hobbyIds: string[]; month: CalendarMonth };
 	DaySessions: { date: CalendarDate; sessionIds: string[] };

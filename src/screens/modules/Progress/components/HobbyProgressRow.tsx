@@ -1,56 +1,52 @@
 import { useNavigation } from "@react-navigation/native";
-import type { Hobby } from "@whittle/contract/records";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/components/AppText";
 import HobbyRow from "@/components/HobbyRow";
 import Icon from "@/components/Icon";
-import type { ProgressSummary } from "@/domain/progress/summarizeProgress";
 import { formatTotalDuration } from "@/i18n/formatDuration";
+import { formatSchedule } from "@/i18n/formatHobby";
 import { getText } from "@/i18n/getText";
+import type { HobbyProgress } from "@/store/selectors/progressSelectors";
 import { SPACING } from "@/theme/metrics";
 import DurationPill from "./DurationPill";
 
-type Props = { hobby: Hobby; summary: ProgressSummary };
+type Props = HobbyProgress;
 
-export default function HobbyProgressRow({ hobby, summary }: Props): ReactNode {
+function HobbyProgressRow({ hobby, streakDays, weeksOnGoal, durationSec }: Props): ReactNode {
 	const navigation = useNavigation();
-	const streak = summary.streaks.byHobbyId.get(hobby.id);
-	const count = streak?.currentStreakDays ?? 0;
+	const isOnGoal = weeksOnGoal > 0 && !hobby.archived;
 	return (
 		<HobbyRow
 			hobby={hobby}
 			caption={
-				hobby.archived
-					? getText("plan.paused")
-					: getText("progress.bestStreak", { count: streak?.longestStreakDays ?? 0 })
+				isOnGoal ? getText("progress.weeksOnGoal", { count: weeksOnGoal }) : formatSchedule(hobby)
 			}
 			onPress={() => navigation.navigate("HobbyDetail", { hobbyId: hobby.id })}
 			trailing={
 				<View style={styles.row}>
 					<View
 						accessible
-						aria-label={getText("progress.streakValue", { count })}
+						aria-label={getText("progress.streakValue", { count: streakDays })}
 						style={[styles.row, styles.streak]}
 					>
 						<Icon
-							name={count > 0 ? "flame" : "flame-outline"}
+							name={streakDays > 0 ? "flame" : "flame-outline"}
 							size={16}
 							customColor={hobby.color}
 						/>
 						<AppText variant="bodyStrong" isCompact>
-							{count}
+							{streakDays}
 						</AppText>
 					</View>
-					<DurationPill
-						text={formatTotalDuration(summary.totalSecByHobbyId.get(hobby.id) ?? null)}
-						hobbyId={hobby.id}
-					/>
+					<DurationPill text={formatTotalDuration(durationSec)} hobbyId={hobby.id} />
 				</View>
 			}
 		/>
 	);
 }
+
+export default memo(HobbyProgressRow);
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },

@@ -1,20 +1,17 @@
 import type { ReactNode } from "react";
+import type { IconName } from "@/components/Icon";
 import type { Streak } from "@/domain/progress/calculateStreak";
-import { joinCaption } from "@/i18n/formatList";
 import { getText } from "@/i18n/getText";
-import FigureCard from "./FigureCard";
+import MetricCard from "./MetricCard";
 
-type Props = { streak: Streak; hasIcon?: boolean };
+type Props = { streak: Streak; icon?: IconName };
 
-export default function StreakCard({ streak, hasIcon = true }: Props): ReactNode {
+export default function StreakCard({ streak, icon }: Props): ReactNode {
 	return (
-		<FigureCard
-			icon={hasIcon ? "flame" : undefined}
+		<MetricCard
+			icon={icon}
 			value={getText("progress.dayCount", { count: streak.currentStreakDays })}
-			label={joinCaption(
-				getText("progress.streak"),
-				getText("progress.best", { count: streak.longestStreakDays }),
-			)}
+			label={getText("progress.streakWithBest", { count: streak.longestStreakDays })}
 		/>
 	);
 }

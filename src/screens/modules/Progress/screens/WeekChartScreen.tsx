@@ -3,14 +3,14 @@ import HobbyChips from "@/components/HobbyChips";
 import NavigationHeader from "@/components/NavigationHeader";
 import Screen from "@/components/Screen";
 import ScrollContent from "@/components/ScrollContent";
-import { getWeekStartDate } from "@/domain/calendar/calendarDate";
+import { addWeeks, getWeekEndDate, getWeekStartDate } from "@/domain/calendar/calendarDate";
 import { buildWeekChart } from "@/domain/progress/buildWeekChart";
+import { compareWithPreviousWeek } from "@/domain/progress/compareWithPreviousWeek";
 import { useFocusedUserState } from "@/hooks/useFocusedUserState";
 import { getText } from "@/i18n/getText";
 import { selectHobbies } from "@/store/selectors/hobbySelectors";
-import { selectHobbySessions } from "@/store/selectors/sessionSelectors";
+import { selectSessionsInRange } from "@/store/selectors/sessionSelectors";
 import type { ScreenProps } from "@/types/navigation";
-import { listRecords } from "@/utils/recordIndex";
 import WeekBreakdown from "../components/chart/WeekBreakdown";
 import WeekChartCard from "../components/chart/WeekChartCard";
 
@@ -22,10 +22,10 @@ export default function WeekChartScreen({
 	const { hobbyId, date = state.today } = route.params;
 	const hobbies = selectHobbies(state);
 	const weekStartDate = getWeekStartDate(date);
-	const sessions =
-		hobbyId === undefined
-			? listRecords(state.sessions.byShard)
-			: selectHobbySessions(state, hobbyId);
+	const twoWeekRange = { startDate: addWeeks(weekStartDate, -1), endDate: getWeekEndDate(date) };
+	const sessions = selectSessionsInRange(state, twoWeekRange).filter(
+		(session) => hobbyId === undefined || session.hobbyId === hobbyId,
+	);
 	const days = buildWeekChart({ sessions, weekStartDate });
 
 	return (
@@ -43,6 +43,7 @@ export default function WeekChartScreen({
 				<WeekChartCard
 					weekStartDate={weekStartDate}
 					days={days}
+					comparison={compareWithPreviousWeek({ sessions, weekStartDate, today: state.today })}
 					hobbies={hobbies}
 					onWeekChange={(nextDate) => navigation.setParams({ date: nextDate })}
 				/>

@@ -1,4 +1,6 @@
 import type { Session } from "@whittle/contract/records";
+import { sumDurationSec } from "@/domain/progress/practice";
+import { formatTotalDuration } from "@/i18n/formatDuration";
 import { joinCaption } from "@/i18n/formatList";
 import { getText } from "@/i18n/getText";
 
@@ -8,5 +10,14 @@ export function formatSessionCounts(sessions: readonly Session[]): string {
 	return joinCaption(
 		getText("session.count", { count: sessions.length }),
 		untimedCount > 0 && getText("chart.untimedCount", { count: untimedCount }),
+	);
+}
+
+/** Returns a caption such as "9 sessions · 13 h", without the time if none is known. */
+export function formatPracticeTotals(sessions: readonly Session[]): string {
+	const totalSec = sumDurationSec(sessions);
+	return joinCaption(
+		getText("session.count", { count: sessions.length }),
+		totalSec !== null && formatTotalDuration(totalSec),
 	);
 }

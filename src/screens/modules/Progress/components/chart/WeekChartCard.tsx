@@ -9,6 +9,7 @@ import Card from "@/components/Card";
 import PeriodPager from "@/components/PeriodPager";
 import { addWeeks } from "@/domain/calendar/calendarDate";
 import type { ChartDay } from "@/domain/progress/buildWeekChart";
+import type { WeekComparison } from "@/domain/progress/compareWithPreviousWeek";
 import { sumDurationSec } from "@/domain/progress/practice";
 import { useToday } from "@/hooks/useUserStore";
 import { formatRelativeWeek, formatWeekRange } from "@/i18n/formatDate";
@@ -17,6 +18,7 @@ import { getText } from "@/i18n/getText";
 import { SPACING } from "@/theme/metrics";
 import { formatSessionCounts } from "../../utils/formatSessionCounts";
 import DayBar from "./DayBar";
+import WeekComparisonRow from "./WeekComparisonRow";
 
 const SWIPE_ACTIVATION_DISTANCE = 16;
 const SWIPE_DISTANCE = 48;
@@ -25,6 +27,7 @@ const FADE_DURATION_MS = 160;
 type Props = {
 	weekStartDate: CalendarDate;
 	days: readonly ChartDay[];
+	comparison: WeekComparison;
 	hobbies: readonly Hobby[];
 	onWeekChange: (weekStartDate: CalendarDate) => void;
 };
@@ -32,6 +35,7 @@ type Props = {
 export default function WeekChartCard({
 	weekStartDate,
 	days,
+	comparison,
 	hobbies,
 	onWeekChange,
 }: Props): ReactNode {
@@ -92,6 +96,7 @@ export default function WeekChartCard({
 							))}
 						</View>
 					</Animated.View>
+					<WeekComparisonRow comparison={comparison} />
 				</Card>
 			</View>
 		</GestureDetector>

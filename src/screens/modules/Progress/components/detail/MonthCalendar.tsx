@@ -1,40 +1,35 @@
-import groupBy from "lodash/groupBy";
-import { type ReactNode, useState } from "react";
+import type { Hobby } from "@whittle/contract/records";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/components/AppText";
 import Card from "@/components/Card";
 import PeriodPager from "@/components/PeriodPager";
-import {
-	addMonths,
-	type CalendarMonth,
-	getMonth,
-	listMonthCells,
-	WEEKDAYS,
-} from "@/domain/calendar/calendarDate";
-import type { DoneSession } from "@/domain/progress/practice";
-import { useToday } from "@/hooks/useUserStore";
+import { addMonths, type CalendarMonth, getMonth, WEEKDAYS } from "@/domain/calendar/calendarDate";
+import { isDoneSession } from "@/domain/progress/practice";
+import { useFocusedUserState } from "@/hooks/useFocusedUserState";
 import { formatDate, formatWeekday } from "@/i18n/formatDate";
 import { getText } from "@/i18n/getText";
-import { SPACING } from "@/theme/metrics";
+import { selectMonthSessions } from "@/store/selectors/monthSelectors";
+import { selectCalendarDays } from "@/store/selectors/progressSelectors";
+import { ROW_GAP, SPACING } from "@/theme/metrics";
+import { formatPracticeTotals } from "../../utils/formatSessionCounts";
 import MonthDay from "./MonthDay";
 
-type Props = { color: string; sessions: readonly DoneSession[]; initialMonth?: CalendarMonth };
+type Props = { hobby: Hobby; month: CalendarMonth; onMonthChange: (month: CalendarMonth) => void };
 
-export default function MonthCalendar({ color, sessions, initialMonth }: Props): ReactNode {
-	const today = useToday();
-	const [month, setMonth] = useState(initialMonth ?? getMonth(today));
-	const monthSessions = sessions.filter(({ practiceDate }) => getMonth(practiceDate) === month);
-	const sessionsByDate = groupBy(monthSessions, "practiceDate");
+export default function MonthCalendar({ hobby, month, onMonthChange }: Props): ReactNode {
+	const state = useFocusedUserState();
+	const doneSessions = selectMonthSessions(state, month, hobby.id).filter(isDoneSession);
 
 	return (
 		<Card style={styles.card}>
 			<PeriodPager
 				title={formatDate(month, "monthAndYear")}
-				caption={getText("session.count", { count: monthSessions.length })}
+				caption={formatPracticeTotals(doneSessions)}
 				previousLabel={getText("progress.previousMonth")}
 				nextLabel={getText("progress.nextMonth")}
-				hasNext={month < getMonth(today)}
-				onPage={(offset) => setMonth(addMonths(month, offset))}
+				hasNext={month < getMonth(state.today)}
+				onPage={(offset) => onMonthChange(addMonths(month, offset))}
 			/>
 			<View style={styles.grid}>
 				{WEEKDAYS.map((weekday) => (
@@ -50,16 +45,9 @@ export default function MonthCalendar({ color, sessions, initialMonth }: Props):
 						{formatWeekday(weekday, "weekdayInitial")}
 					</AppText>
 				))}
-				{listMonthCells(month).map((date, index) => (
+				{selectCalendarDays(state, hobby.id, month).map((day, index) => (
 					<View key={index} style={styles.cell}>
-						{date !== null && (
-							<MonthDay
-								date={date}
-								color={color}
-								isToday={date === today}
-								sessions={sessionsByDate[date] ?? []}
-							/>
-						)}
+						{day && <MonthDay day={day} color={hobby.color} today={state.today} />}
 					</View>
 				))}
 			</View>
@@ -68,7 +56,7 @@ export default function MonthCalendar({ color, sessions, initialMonth }: Props):
 }
 
 const styles = StyleSheet.create({
-	card: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+	card: { gap: SPACING.sm, padding: ROW_GAP },
 	grid: { flexDirection: "row", flexWrap: "wrap" },
 	cell: { width: "14.28%" },
 });

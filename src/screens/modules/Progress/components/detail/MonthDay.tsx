@@ -1,57 +1,90 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
-import type { Session } from "@whittle/contract/records";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/components/AppText";
+import HatchPattern from "@/components/HatchPattern";
+import Icon from "@/components/Icon";
+import MissedMark from "@/components/MissedMark";
 import Touchable from "@/components/Touchable";
+import { isDoneSession } from "@/domain/progress/practice";
 import { formatDate } from "@/i18n/formatDate";
 import { getText } from "@/i18n/getText";
-import { getTintColor } from "@/theme/colors";
+import type { CalendarDay } from "@/store/selectors/progressSelectors";
+import { FIXED_COLORS, getShadeColor } from "@/theme/colors";
 import { RADIUS, TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import { useOpenDay } from "../../hooks/useOpenDay";
 
-type Props = { date: CalendarDate; color: string; isToday: boolean; sessions: readonly Session[] };
+const MARKER_SIZE = 34;
 
-export default function MonthDay({ date, color, isToday, sessions }: Props): ReactNode {
+type Props = { day: CalendarDay; color: string; today: CalendarDate };
+
+export default function MonthDay({ day, color, today }: Props): ReactNode {
 	const openDay = useOpenDay();
-	const count = sessions.length;
-	const dayNumber = (
-		<AppText
-			variant={count > 0 || isToday ? "label" : "detail"}
-			color={isToday ? "primary" : "text"}
-			isCompact
+	const { date, state, sessions } = day;
+	const isToday = date === today;
+	const marker = (
+		<View
+			style={[
+				styles.marker,
+				state === "done" && { backgroundColor: getShadeColor(color) },
+				state === "planned" && [styles.planned, { borderColor: color }],
+			]}
 		>
-			{formatDate(date, "day")}
-		</AppText>
+			{(state === "timeOff" || state === "excused") && (
+				<HatchPattern style={StyleSheet.absoluteFill} />
+			)}
+			<AppText
+				variant={state === "done" || isToday ? "label" : "detail"}
+				color={isToday ? "primary" : "text"}
+				isCompact
+				style={state === "done" && styles.doneNumber}
+			>
+				{formatDate(date, "day")}
+			</AppText>
+			<View style={styles.subscript}>
+				{state === "missed" && <MissedMark size={20} />}
+				{state === "skipped" && <Icon name="remove" size={14} />}
+			</View>
+		</View>
 	);
 
-	if (count === 0) {
+	if (state === "free") {
 		return (
 			<View aria-hidden style={styles.day}>
-				{dayNumber}
+				{marker}
+			</View>
+		);
+	}
+	const stateText = getText(state === "timeOff" ? "progress.timeOff" : `session.status.${state}`);
+	const label = `${formatDate(date, "longDate")}, ${stateText}`;
+	if (sessions.length === 0 || date > today) {
+		return (
+			<View accessible aria-label={label} style={styles.day}>
+				{marker}
 			</View>
 		);
 	}
 	return (
 		<Touchable
-			aria-label={`${formatDate(date, "longDate")}, ${getText("session.count", { count })}`}
-			onPress={() => openDay(date, sessions)}
+			aria-label={label}
+			onPress={() => openDay(date, state === "done" ? sessions.filter(isDoneSession) : sessions)}
 			style={styles.day}
 		>
-			<View
-				style={[
-					styles.day,
-					styles.circle,
-					{ borderColor: color, backgroundColor: getTintColor(color) },
-				]}
-			>
-				{dayNumber}
-			</View>
+			{marker}
 		</Touchable>
 	);
 }
 
 const styles = StyleSheet.create({
 	day: { alignItems: "center", justifyContent: "center", height: TOUCH_TARGET_SIZE },
-	circle: { width: 34, height: 34, borderWidth: 2, borderRadius: RADIUS.full },
+	marker: {
+		alignItems: "center",
+		justifyContent: "center",
+		width: MARKER_SIZE,
+		height: MARKER_SIZE,
+		borderRadius: RADIUS.full,
+	},
+	planned: { borderWidth: 2 },
+	doneNumber: { color: FIXED_COLORS.white },
+	subscript: { position: "absolute", top: 22, height: 20, justifyContent: "center" },
 });

@@ -1,0 +1,41 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import Card from "@/components/Card";
+import EmptyState from "@/components/EmptyState";
+import type { HeatmapCell } from "@/domain/progress/listHeatmapCells";
+import { getText } from "@/i18n/getText";
+import { useTheme } from "@/theme/ThemeContext";
+import Heatmap from "./year/Heatmap";
+
+const ILLUSTRATION_WEEKS: HeatmapCell[][] = [
+	["low", "empty", "empty", "low", "empty", "empty", "empty"],
+	["low", "empty", "medium", "empty", "low", "empty", "medium"],
+	["medium", "empty", "medium", "low", "high", "empty", "medium"],
+	["high", "medium", "high", "empty", "high", "untracked", "untracked"],
+];
+
+export default function EmptyProgress(): ReactNode {
+	const navigation = useNavigation();
+	const { colors } = useTheme();
+	return (
+		<EmptyState
+			illustration={
+				<Card style={styles.illustration}>
+					<Heatmap cells={ILLUSTRATION_WEEKS.flat()} color={colors.primary} />
+				</Card>
+			}
+			title={getText("progress.emptyTitle")}
+			message={getText("progress.emptyMessage")}
+			action={{
+				icon: "add",
+				label: getText("hobby.add"),
+				onPress: () => navigation.navigate("HobbyEditor"),
+			}}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	illustration: { width: 220, transform: [{ rotate: "-3deg" }] },
+});

@@ -1,0 +1,68 @@
+import type { CalendarDate } from "@whittle/contract/primitives";
+import type { Hobby } from "@whittle/contract/records";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import AppText from "@/components/AppText";
+import Card from "@/components/Card";
+import Icon from "@/components/Icon";
+import WeekChartLink from "@/components/WeekChartLink";
+import { type CalendarMonth, getMonth } from "@/domain/calendar/calendarDate";
+import { useFocusedUserState } from "@/hooks/useFocusedUserState";
+import { formatDate } from "@/i18n/formatDate";
+import { formatTotalDuration } from "@/i18n/formatDuration";
+import { joinCaption } from "@/i18n/formatList";
+import { getText } from "@/i18n/getText";
+import { selectProgressSummary } from "@/store/selectors/progressSelectors";
+import { ROW_GAP } from "@/theme/metrics";
+import { getLevelColor } from "../../utils/getLevelColor";
+import MonthBar from "./MonthBar";
+
+type Props = { hobby: Hobby; onMonthPress: (month: CalendarMonth) => void };
+
+/** The hobby's practice time in each of the last twelve months. */
+export default function MonthlyChart({ hobby, onMonthPress }: Props): ReactNode {
+	const state = useFocusedUserState();
+	const { months, totalSec, bestMonth } = selectProgressSummary(state, hobby.id);
+	const maxSec = Math.max(...months.map(({ durationSec }) => durationSec ?? 0));
+
+	return (
+		<Card style={styles.card}>
+			<WeekChartLink hobbyId={hobby.id} style={styles.header}>
+				<View style={styles.headerText}>
+					<AppText variant="title">{formatTotalDuration(totalSec)}</AppText>
+					<AppText variant="caption" color="textMuted">
+						{joinCaption(
+							getText("progress.lastTwelveMonths"),
+							bestMonth !== null && formatBestMonth(bestMonth, state.today),
+						)}
+					</AppText>
+				</View>
+				<Icon name="chevron-forward" size={18} />
+			</WeekChartLink>
+			<View style={styles.bars}>
+				{months.map((summary) => (
+					<MonthBar
+						key={summary.month}
+						summary={summary}
+						maxSec={maxSec}
+						color={getLevelColor(hobby.color, summary.durationSec === maxSec ? "high" : "low")}
+						onPress={() => onMonthPress(summary.month)}
+					/>
+				))}
+			</View>
+		</Card>
+	);
+}
+
+function formatBestMonth(month: CalendarMonth, today: CalendarDate): string {
+	return month === getMonth(today)
+		? getText("progress.bestMonthIsCurrent")
+		: getText("progress.bestMonth", { month: formatDate(month, "month") });
+}
+
+const styles = StyleSheet.create({
+	card: { gap: ROW_GAP, paddingVertical: ROW_GAP },
+	header: { flexDirection: "row", alignItems: "center" },
+	headerText: { flex: 1 },
+	bars: { flexDirection: "row", marginHorizontal: -3 },
+});
