@@ -4,7 +4,7 @@ const commonConfig = {
 	modulePathIgnorePatterns: ["<rootDir>/.cache/"],
 	// These packages are published as ES modules or as Flow source.
 	transformIgnorePatterns: [
-		"/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|uuid|p-limit|yocto-queue|nanoevents))",
+		"/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|uuid|p-limit|yocto-queue|nanoevents|@iconify-icons))",
 		"/node_modules/react-native-reanimated/plugin/",
 		"/node_modules/@react-native/babel-preset/",
 	],
