@@ -41,8 +41,9 @@ const androidOptions = {
 	],
 };
 
-/** @type {[string, object][]} */
+/** @type {(string | [string, object])[]} */
 const widgetPlugins = [
+	"./plugins/withWidgetPrivacyManifest.js",
 	["expo-widgets", iosOptions],
 	["react-native-android-widget", androidOptions],
 ];

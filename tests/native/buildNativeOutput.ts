@@ -1,9 +1,16 @@
 import { execFileSync } from "node:child_process";
 import { cpSync, mkdirSync, rmSync, symlinkSync } from "node:fs";
 import path from "node:path";
-import { OUTPUT_DIRECTORY } from "./nativeOutput";
+import { API_URL, OUTPUT_DIRECTORY } from "./nativeOutput";
 
-const PREBUILD_INPUTS = ["package.json", "app.config.ts", "plugins", "assets"];
+const PREBUILD_INPUTS = [
+	"package.json",
+	"app.config.ts",
+	"metro.config.js",
+	"index.ts",
+	"plugins",
+	"assets",
+];
 
 function runExpo(args: string[], cwd: string): void {
 	const env = {
@@ -12,7 +19,7 @@ function runExpo(args: string[], cwd: string): void {
 		EXPO_OFFLINE: "1",
 		EXPO_NO_TELEMETRY: "1",
 		NODE_ENV: "production",
-		EXPO_PUBLIC_API_URL: "https://api.example.com",
+		EXPO_PUBLIC_API_URL: API_URL,
 	} as const;
 	execFileSync("npx", ["expo", ...args], { cwd, env, encoding: "utf8" });
 }

@@ -1,17 +1,20 @@
-import { readOutput } from "./nativeOutput";
+import { API_URL, getBundlePath, listBundleSources, readOutput } from "./nativeOutput";
 
 const HERMES_MAGIC_NUMBER = "c61fbc03c103191f";
 
 describe.each(["ios", "android"])("the %s bundle", (platform) => {
-	const bundlePath = `export/${JSON.parse(readOutput("export/metadata.json")).fileMetadata[platform].bundle}`;
+	const bundlePath = getBundlePath(platform);
+	const sources = listBundleSources(platform);
 
 	test("is Hermes bytecode", () => {
 		expect(readOutput(bundlePath, "hex").slice(0, 16)).toBe(HERMES_MAGIC_NUMBER);
 	});
 
-	test("contains the device services and nothing from dev/ or server/", () => {
-		const sources: string[] = JSON.parse(readOutput(`${bundlePath}.map`)).sources;
+	test("has the server's address", () => {
+		expect(readOutput(bundlePath, "latin1").includes(API_URL)).toBe(true);
+	});
 
+	test("contains the device services and nothing from dev/ or server/", () => {
 		expect(sources).toContain("/src/device/createDeviceServices.ts");
 		expect(sources.filter((source) => /^\/(dev|server)\//.test(source))).toEqual([]);
 	});

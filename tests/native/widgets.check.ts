@@ -2,7 +2,7 @@ import { readdirSync } from "node:fs";
 import path from "node:path";
 import { WIDGET_NAME } from "@/device/widget/widgetName";
 import { FONT_FAMILIES } from "@/theme/typography";
-import { OUTPUT_DIRECTORY, readOutput } from "./nativeOutput";
+import { listBundleSources, OUTPUT_DIRECTORY, readOutput } from "./nativeOutput";
 
 const APP_GROUP = "group.app.whittle";
 
@@ -36,6 +36,16 @@ describe("the Android widget", () => {
 		expect(manifest).toContain(`<receiver android:name=".widget.${WIDGET_NAME}"`);
 	});
 
+	test("serves an image only for a URI with the installation's random token", () => {
+		const provider = readOutput(
+			"node_modules/react-native-android-widget/android/src/main/java/com/reactnativeandroidwidget/RNWidgetImageProvider.java",
+		);
+
+		expect(provider).toMatch(
+			/!getAccessToken\(getContext\(\)\)\.equals\(uri\.getQueryParameter\("token"\)\)\) \{\s*throw/,
+		);
+	});
+
 	test("has the service that fills its lists", () => {
 		expect(manifest).toContain("com.reactnativeandroidwidget.RNWidgetCollectionService");
 	});
@@ -61,8 +71,7 @@ test.each([
 	["ios", "expo-widgets", /\/react-native-android-widget\//],
 	["android", "react-native-android-widget", /\/(expo-widgets|@expo\/ui)\//],
 ])("the %s bundle has %s as its only widget library", (platform, library, excludedPattern) => {
-	const { bundle } = JSON.parse(readOutput("export/metadata.json")).fileMetadata[platform];
-	const sources: string[] = JSON.parse(readOutput(`export/${bundle}.map`)).sources;
+	const sources = listBundleSources(platform);
 
 	expect(sources).toContainEqual(expect.stringContaining(`/node_modules/${library}/`));
 	expect(sources.filter((source) => excludedPattern.test(source))).toEqual([]);
