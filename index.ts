@@ -13,4 +13,4 @@ const runtime = createRuntime(createDeviceServices());
 void preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { runtime }));
 registerWidgetHandler(runtime.account.restoreAccount);
-registerDailyTask(() => runDailyTask(runtime));
+registerDailyTask(() => runDailyTask(runtime), runtime.services.reportError);

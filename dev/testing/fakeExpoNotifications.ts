@@ -6,9 +6,16 @@ export { AndroidImportance } from "expo-notifications/build/NotificationChannelM
 export { SchedulableTriggerInputTypes } from "expo-notifications/build/Notifications.types";
 export { IosAllowsPreviews };
 
+/** After this many denials the system shows no further prompt. */
+export const MAX_DENIAL_COUNT = Platform.select({ ios: 1, android: 2 });
+
 function createDefaultState() {
 	return {
-		status: "undetermined",
+		isGranted: false,
+		denialCount: 0,
+		/** The user's answer to the next permission prompt. */
+		willGrant: true,
+		promptCount: 0,
 		allowsPreviews: IosAllowsPreviews.WHEN_AUTHENTICATED,
 		lastResponse: null,
 		requests: new Map(),
@@ -24,6 +31,7 @@ export const system = {
 	...createDefaultState(),
 	reset: () => void Object.assign(system, createDefaultState()),
 	listRequests: () => [...system.requests.values()],
+	listFireDates: () => system.listRequests().map(({ trigger }) => getFireDate(trigger)),
 	readLockScreen({ content: { title, body, categoryIdentifier } }) {
 		if (Platform.OS === "android" || system.allowsPreviews === IosAllowsPreviews.ALWAYS) {
 			return { title, body };
@@ -37,14 +45,26 @@ export const system = {
 	},
 };
 
+/** A calendar trigger without a time zone matches the clock of the phone's current one. */
+function getFireDate({ type, date, year, month, day, hour, minute }) {
+	return type === "calendar" ? new Date(year, month - 1, day, hour, minute) : date;
+}
+
 export async function getPermissionsAsync() {
 	const ios = Platform.OS === "ios" ? { allowsPreviews: system.allowsPreviews } : undefined;
-	return { granted: system.status === "granted", canAskAgain: system.status !== "denied", ios };
+	return { granted: system.isGranted, canAskAgain: system.denialCount < MAX_DENIAL_COUNT, ios };
+}
+
+export async function requestPermissionsAsync() {
+	system.promptCount += 1;
+	system.isGranted = system.willGrant;
+	system.denialCount += system.willGrant ? 0 : 1;
 }
 
 export async function scheduleNotificationAsync(request) {
-	// The library's own parser throws for a trigger that it would not send to the phone.
-	parseTrigger(request.trigger);
+	if (Platform.OS === "android" && parseTrigger(request.trigger).type === "calendar") {
+		throw new Error("Android has no calendar trigger");
+	}
 	const kindId =
 		Platform.OS === "ios" ? request.content.categoryIdentifier : request.trigger.channelId;
 	if (!system.kinds.has(kindId)) {
@@ -58,7 +78,6 @@ export function addNotificationReceivedListener(receivedListener) {
 	return { remove() {} };
 }
 
-export const requestPermissionsAsync = async () => Object.assign(system, { status: "granted" });
 export const setNotificationHandler = (handler) => Object.assign(system, { handler });
 export const setNotificationChannelAsync = async (id, options) => system.kinds.set(id, options);
 export const setNotificationCategoryAsync = async (id, _actions, options) =>

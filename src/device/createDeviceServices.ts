@@ -5,10 +5,11 @@ import { Appearance } from "react-native";
 import type { Services } from "@/services/services";
 import { createAccountServices } from "./accountServices";
 import { createAmbientOutput } from "./audio/createAmbientOutput";
-import { createNotificationService } from "./createNotificationService";
 import DateTimeField from "./DateTimeField";
 import { lifecycle } from "./lifecycle";
 import { mediaServices } from "./media/mediaServices";
+import { createNotificationService } from "./notifications/createNotificationService";
+import { reportError } from "./reportError";
 import { requestConfirmation } from "./requestConfirmation";
 import { shareCsvFile } from "./shareCsvFile";
 import { subscribeToUrls } from "./subscribeToUrls";
@@ -20,17 +21,17 @@ export function createDeviceServices(): Services {
 		lifecycle,
 		getNow: () => new Date(),
 		createId: randomUUID,
-		reportError: (error) => console.error(error),
+		reportError,
 		requestConfirmation,
 		shareCsvFile,
-		playHaptic: () => void impactAsync(ImpactFeedbackStyle.Light),
+		playHaptic: () => void impactAsync(ImpactFeedbackStyle.Light).catch(reportError),
 		setAppearance: (appearance) =>
 			Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance),
 		subscribeToUrls,
 		DateTimeField,
 		ambientOutput: createAmbientOutput(),
 		widget: createWidgetService(),
-		notifications: createNotificationService(),
+		notifications: createNotificationService(AsyncStorage),
 		...createAccountServices(),
 		...mediaServices,
 	};

@@ -1,7 +1,10 @@
 import { reloadAppAsync } from "expo";
+import { nativeApplicationVersion, nativeBuildVersion } from "expo-application";
 import { getCalendars } from "expo-localization";
 import { AppState, Linking } from "react-native";
 import type { Lifecycle } from "@/services/system";
+
+const launchTimeZone = getCalendars()[0].timeZone;
 
 export const lifecycle: Lifecycle = {
 	subscribeToForeground(listener) {
@@ -13,7 +16,9 @@ export const lifecycle: Lifecycle = {
 		return () => subscription.remove();
 	},
 	isInForeground: () => AppState.currentState === "active",
-	getTimeZone: () => getCalendars()[0].timeZone,
+	hasTimeZoneChanged: () => getCalendars()[0].timeZone !== launchTimeZone,
 	reloadApp: () => reloadAppAsync(),
 	openSystemSettings: () => Linking.openSettings(),
+	openWebPage: (url) => Linking.openURL(url),
+	getAppVersion: () => `${nativeApplicationVersion} (${nativeBuildVersion})`,
 };

@@ -1,5 +1,6 @@
 import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
+import type { ReportError } from "@/services/system";
 
 const TASK_NAME = "whittle-daily";
 
@@ -7,12 +8,15 @@ const TASK_NAME = "whittle-daily";
 const MINIMUM_INTERVAL_MIN = 12 * 60;
 
 /** Must be called at module scope of the entry file, because a background launch renders nothing. */
-export function registerDailyTask(runTask: () => Promise<void>): void {
-	defineTask(TASK_NAME, () =>
-		runTask().then(
-			() => BackgroundTaskResult.Success,
-			() => BackgroundTaskResult.Failed,
-		),
-	);
-	void registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MIN });
+export function registerDailyTask(runTask: () => Promise<void>, reportError: ReportError): void {
+	defineTask(TASK_NAME, async () => {
+		try {
+			await runTask();
+			return BackgroundTaskResult.Success;
+		} catch (error) {
+			reportError(error);
+			return BackgroundTaskResult.Failed;
+		}
+	});
+	registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MIN }).catch(reportError);
 }

@@ -25,7 +25,11 @@ export function createRuntime(services: Services): Runtime {
 	const preferences = createPreferenceStore(services.storage, () =>
 		toasts.showToast({ message: getText("failure.write") }),
 	);
-	const ambientPlayer = createAmbientPlayer(services.ambientOutput, preferences);
+	const ambientPlayer = createAmbientPlayer(
+		services.ambientOutput,
+		preferences,
+		services.reportError,
+	);
 	const account = createAccount(services, (store, sendAuthorized) =>
 		startUserRuntime(store, sendAuthorized, { services, ambientPlayer }),
 	);
@@ -46,7 +50,7 @@ export function createRuntime(services: Services): Runtime {
 	// A toast can name a hobby and act on its user's store.
 	account.subscribe(toasts.dismissToast);
 	reloadOnTimeZoneChange(
-		services.lifecycle,
+		services,
 		async () => account.getState().userRuntime?.store.flushWrites() ?? true,
 	);
 	void account.restoreAccount();

@@ -1,4 +1,5 @@
 import { createFakeLifecycle } from "@dev/fakes/createFakeLifecycle";
+import { reportError } from "@dev/testing/reportedErrors";
 import { setTimeZone } from "@dev/testing/setTimeZone";
 import { reloadOnTimeZoneChange } from "./reloadOnTimeZoneChange";
 
@@ -9,7 +10,7 @@ test.each([
 ])("a return to the foreground %s", async (_description, timeZone, isWritten, expectedCount) => {
 	jest.useFakeTimers();
 	const lifecycle = { ...createFakeLifecycle(), reloadApp: jest.fn() };
-	reloadOnTimeZoneChange(lifecycle, async () => isWritten);
+	reloadOnTimeZoneChange({ lifecycle, reportError }, async () => isWritten);
 	setTimeZone(timeZone);
 
 	lifecycle.enterForeground();

@@ -1,17 +1,26 @@
-import type { Lifecycle } from "@/services/system";
+import type { Lifecycle, SystemServices } from "@/services/system";
+import type { UserStore } from "@/store/userStore";
 
-/**
- * Hermes caches the UTC offset until it restarts, so local dates would be wrong after travel. The
- * reload waits for a successful `flushWrites`, because it discards whatever is only in memory.
- */
+type FlushWrites = UserStore["flushWrites"];
+
+/** Hermes caches the UTC offset until it restarts, so local dates would be wrong after travel. */
 export function reloadOnTimeZoneChange(
-	lifecycle: Lifecycle,
-	flushWrites: () => Promise<boolean>,
+	{ lifecycle, reportError }: Pick<SystemServices, "lifecycle" | "reportError">,
+	flushWrites: FlushWrites,
 ): void {
-	const launchTimeZone = lifecycle.getTimeZone();
-	lifecycle.subscribeToForeground(async () => {
-		if ((await flushWrites()) && lifecycle.getTimeZone() !== launchTimeZone) {
-			await lifecycle.reloadApp();
+	lifecycle.subscribeToForeground(() => {
+		if (lifecycle.hasTimeZoneChanged()) {
+			flushAndReload(lifecycle, flushWrites).catch(reportError);
 		}
 	});
+}
+
+/** Does not reload if `flushWrites` fails, because a reload discards what is only in memory. */
+export async function flushAndReload(
+	lifecycle: Lifecycle,
+	flushWrites: FlushWrites,
+): Promise<void> {
+	if (await flushWrites()) {
+		await lifecycle.reloadApp();
+	}
 }

@@ -1,5 +1,6 @@
 import { buildHobby, buildSession, TEST_USER } from "@dev/testing/builders";
 import { createTestServices } from "@dev/testing/createTestServices";
+import { setTimeZone } from "@dev/testing/setTimeZone";
 import { storeAccount } from "@dev/testing/storeAccount";
 import { createRuntime } from "./createRuntime";
 import { runDailyTask } from "./runDailyTask";
@@ -24,6 +25,30 @@ test("offline and with no screen, it plans the week for the reminders and the wi
 		{ fireAt: new Date("2027-03-22T18:00") },
 	]);
 	expect(services.widget.getPages().medium.rows[0].sessionId).toBe(buildSession("2027-03-22").id);
+});
+
+test("in a new process after travel, it moves a reminder to its local time", async () => {
+	const services = await createServicesAfterThreeWeeks();
+	await runDailyTask(createRuntime(services));
+	setTimeZone("America/Vancouver");
+	const { notifications } = services;
+
+	await runDailyTask(createRuntime({ ...createTestServices(services), notifications }));
+
+	expect(notifications.listScheduled()).toMatchObject([
+		{ fireAt: new Date("2027-03-22T18:00-07:00") },
+	]);
+});
+
+test("in a process that started before travel, it reloads the app", async () => {
+	const services = await createServicesAfterThreeWeeks();
+	const reloadApp = jest.spyOn(services.lifecycle, "reloadApp");
+	const runtime = createRuntime(services);
+	setTimeZone("America/Vancouver");
+
+	await runDailyTask(runtime);
+
+	expect(reloadApp).toHaveBeenCalledTimes(1);
 });
 
 test("it sends a completion from the widget to the server", async () => {

@@ -7,7 +7,7 @@ export type TrackId = (typeof TRACK_IDS)[number];
 /** One looping player that continues while the phone is locked. */
 export type AmbientOutput = {
 	/**
-	 * Replaces the current track. `title` is shown on the lock screen. Throws if the system refuses
+	 * Replaces the current track. `title` is shown on the lock screen. Throws if the system denies
 	 * playback, as iOS does during a call.
 	 */
 	playTrack: (trackId: TrackId, title: string) => void;

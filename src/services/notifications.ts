@@ -9,6 +9,7 @@ export type NotificationPayload = {
 
 export type LocalNotification = {
 	id: string;
+	/** A reminder keeps this local time after travel where the platform can. A countdown does not. */
 	fireAt: Date;
 	title: string;
 	body: string;
@@ -37,5 +38,5 @@ export type NotificationService = {
 	subscribeToDeliveries: (listener: (payload: NotificationPayload) => void) => Unsubscribe;
 };
 
-/** iOS refuses a date trigger that is in the past by the time it is registered. */
+/** iOS rejects a date trigger that is in the past by the time it is registered. */
 export const MIN_TRIGGER_DELAY_MS = 2000;

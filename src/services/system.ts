@@ -18,9 +18,14 @@ export type ReportError = (error: unknown) => void;
 export type Lifecycle = {
 	subscribeToForeground: (listener: () => void) => Unsubscribe;
 	isInForeground: () => boolean;
-	getTimeZone: () => string | null;
+	/** True if the phone has left the time zone in which the JavaScript runtime started. */
+	hasTimeZoneChanged: () => boolean;
 	reloadApp: () => Promise<void>;
 	openSystemSettings: () => Promise<void>;
+	/** Opens `url` in the browser. */
+	openWebPage: (url: string) => Promise<void>;
+	/** Returns the installed version and build number, as in "1.1.0 (7)". */
+	getAppVersion: () => string;
 };
 
 export type ConfirmationRequest = {

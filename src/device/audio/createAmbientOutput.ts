@@ -7,6 +7,7 @@ import lofi from "../../../assets/sounds/lofi.wav";
 import piano from "../../../assets/sounds/piano.wav";
 import rain from "../../../assets/sounds/rain.wav";
 import river from "../../../assets/sounds/river.wav";
+import { reportError } from "../reportError";
 import { PLAYBACK_MODE } from "./audioModes";
 
 const TRACK_ASSETS = { rain, river, birds, lofi, piano };
@@ -16,6 +17,7 @@ export function createAmbientOutput(): AmbientOutput {
 	// Created on first use, so that a launch for a background task creates no player.
 	let player: AudioPlayer | undefined;
 	let volume = 0;
+	let hasLockScreenControls = false;
 
 	function createPlayer(): AudioPlayer {
 		// Without keepAudioSessionActive, a pause ends the iOS audio session, even under a voice memo.
@@ -24,23 +26,31 @@ export function createAmbientOutput(): AmbientOutput {
 		return newPlayer;
 	}
 
+	/** On iOS each activation adds a headset handler, so a change of track only updates the title. */
+	function showOnLockScreen(activePlayer: AudioPlayer, title: string): void {
+		const metadata = { title, artist: getText("common.appName") };
+		if (hasLockScreenControls) {
+			activePlayer.updateLockScreenMetadata(metadata);
+		} else {
+			activePlayer.setActiveForLockScreen(true, metadata, { isLiveStream: true });
+			hasLockScreenControls = true;
+		}
+	}
+
 	return {
 		playTrack(trackId, title) {
-			void setAudioModeAsync(PLAYBACK_MODE);
+			setAudioModeAsync(PLAYBACK_MODE).catch(reportError);
 			player ??= createPlayer();
 			player.replace(TRACK_ASSETS[trackId]);
 			player.loop = true;
 			player.volume = volume;
 			player.play();
-			player.setActiveForLockScreen(
-				true,
-				{ title, artist: getText("common.appName") },
-				{ isLiveStream: true },
-			);
+			showOnLockScreen(player, title);
 		},
 		stopPlayback() {
 			player?.pause();
 			player?.clearLockScreenControls();
+			hasLockScreenControls = false;
 		},
 		setVolume(nextVolume) {
 			volume = nextVolume;

@@ -1,5 +1,7 @@
 import { createStore } from "zustand/vanilla";
 import { createFakeAmbientOutput } from "@dev/fakes/createFakeAmbientOutput";
+import { InjectedError } from "@dev/fakes/InjectedError";
+import { reportError, takeReportedErrors } from "@dev/testing/reportedErrors";
 import { createAmbientPlayer } from "./createAmbientPlayer";
 
 const FADE_MS = 700;
@@ -8,7 +10,7 @@ function startRain(elapsedMs = FADE_MS + 50) {
 	jest.useFakeTimers();
 	const output = createFakeAmbientOutput();
 	const preferences = createStore(() => ({ volume: 0.8, shouldStopSound: true }));
-	const player = createAmbientPlayer(output, preferences);
+	const player = createAmbientPlayer(output, preferences, reportError);
 	player.selectTrack("rain");
 	output.emitStatus(true);
 	jest.advanceTimersByTime(elapsedMs);
@@ -38,7 +40,7 @@ test("a volume change applies during playback", () => {
 	expect(output.volume).toBe(0.2);
 });
 
-test("a fade-out finishes on playback reports while JS timers are suspended", () => {
+test("a fade-out finishes on status events while JS timers are suspended", () => {
 	const { output, player } = startRain();
 	player.selectTrack(null);
 	jest.spyOn(performance, "now").mockReturnValue(performance.now() + FADE_MS);
@@ -48,27 +50,46 @@ test("a fade-out finishes on playback reports while JS timers are suspended", ()
 	expect(output.trackId).toBeNull();
 });
 
-test("a suspension silences the track at once and ends by resuming it", () => {
+test("suspendSound stops the track without a fade", () => {
 	const { output, player } = startRain();
 
+	player.suspendSound();
+
+	expect(output.trackId).toBeNull();
+});
+
+test("the track resumes after a suspension", () => {
+	const { output, player } = startRain();
 	const resumeSound = player.suspendSound();
 	output.emitStatus(false);
-	expect(output.trackId).toBeNull();
 
 	resumeSound();
+
 	expect(output.trackId).toBe("rain");
 });
 
-test("a track that the system refuses to play is deselected", () => {
-	const { output, player } = startRain();
-	jest.spyOn(output, "playTrack").mockImplementation(() => {
-		throw new Error("a call is in progress");
+describe("when playTrack throws", () => {
+	const error = new InjectedError("a call is in progress");
+
+	function selectFailingTrack() {
+		const { output, player } = startRain();
+		jest.spyOn(output, "playTrack").mockImplementation(() => {
+			throw error;
+		});
+		player.selectTrack("piano");
+		jest.runAllTimers();
+		return player;
+	}
+
+	test("the track is deselected", () => {
+		expect(selectFailingTrack().getState().selectedTrackId).toBeNull();
 	});
 
-	player.selectTrack("piano");
-	jest.runAllTimers();
+	test("the error is reported", () => {
+		selectFailingTrack();
 
-	expect(player.getState().selectedTrackId).toBeNull();
+		expect(takeReportedErrors()).toEqual([error]);
+	});
 });
 
 test("a track that the system paused restarts when it is selected again", () => {

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { AmbientOutput, TrackId } from "@/services/audio";
+import type { ReportError } from "@/services/system";
 import type { Preferences } from "@/settings/preferenceStore";
 import { createTrackFader } from "./createTrackFader";
 
@@ -21,15 +22,17 @@ export type AmbientPlayer = StoreApi<AmbientState> & {
 export function createAmbientPlayer(
 	output: AmbientOutput,
 	preferences: StoreApi<Preferences>,
+	reportError: ReportError,
 ): AmbientPlayer {
 	const store = createStore<AmbientState>(() => ({ selectedTrackId: null, isInterrupted: false }));
-	const fader = createTrackFader(
-		output,
-		() => preferences.getState().volume,
-		() => store.setState({ selectedTrackId: null }),
-	);
+	const fader = createTrackFader(output, () => preferences.getState().volume, handlePlaybackError);
 	let suspensionCount = 0;
 	let wasPlaying = false;
+
+	function handlePlaybackError(error: unknown): void {
+		store.setState({ selectedTrackId: null });
+		reportError(error);
+	}
 
 	function selectTrack(selectedTrackId: TrackId | null): void {
 		if (store.getState().isInterrupted) {
@@ -61,7 +64,7 @@ export function createAmbientPlayer(
 			store.setState({ isInterrupted: !isPlaying });
 		}
 		wasPlaying = isPlaying;
-		// Android suspends JS timers in the background, so a fade there advances on these reports.
+		// Android suspends JS timers in the background, so a fade there advances on status events.
 		if (isPlaying && !fader.isFadeComplete()) {
 			fader.updateOutput();
 		}

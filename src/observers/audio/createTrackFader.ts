@@ -15,11 +15,11 @@ export type TrackFader = {
 	updateOutput: () => void;
 };
 
-/** A fade follows the clock, so it finishes however seldom `updateOutput` is called. */
+/** The gain changes with the elapsed time, so a fade finishes at any rate of `updateOutput` calls. */
 export function createTrackFader(
 	output: AmbientOutput,
 	getVolume: () => number,
-	onPlaybackError: () => void,
+	onPlaybackError: (error: unknown) => void,
 ): TrackFader {
 	let playingTrackId: TrackId | null = null;
 	let targetTrackId: TrackId | null = null;
@@ -34,14 +34,15 @@ export function createTrackFader(
 	function switchToTarget(): void {
 		playingTrackId = targetTrackId;
 		if (playingTrackId === null) {
-			return output.stopPlayback();
+			output.stopPlayback();
+			return;
 		}
 		try {
 			output.playTrack(playingTrackId, getText(`sounds.tracks.${playingTrackId}`));
-		} catch {
+		} catch (error) {
 			playingTrackId = null;
 			targetTrackId = null;
-			onPlaybackError();
+			onPlaybackError(error);
 		}
 	}
 

@@ -24,9 +24,14 @@ export function startCountdownObserver(
 	ambientPlayer: AmbientPlayer,
 	services: Services,
 ): () => Promise<void> {
-	const { notifications } = services;
-	const enqueueUpdate = pLimit(1);
+	const { notifications, reportError } = services;
+	const runSerially = pLimit(1);
+	let latestUpdate = Promise.resolve();
 	let timeout: ReturnType<typeof setTimeout> | undefined;
+
+	function enqueueUpdate(update: () => Promise<void>): void {
+		latestUpdate = runSerially(update).catch(reportError);
+	}
 
 	function checkDeadline(): void {
 		finishExpiredCountdown(store);
@@ -48,18 +53,23 @@ export function startCountdownObserver(
 	}
 
 	function handleCountdownChange(countdown: FocusTimerState, previous: FocusTimerState): void {
-		const now = store.getNow();
+		if (previous.running && isFinished(countdown)) {
+			handleFinish(previous);
+			return;
+		}
 		if (countdown.running && !previous.running) {
-			void enqueueUpdate(notifications.requestPermission);
+			enqueueUpdate(notifications.requestPermission);
 		}
-		if (!previous.running || !isFinished(countdown)) {
-			void enqueueUpdate(() => setNotificationTime(getDeadline(countdown)));
-			return checkDeadline();
-		}
+		enqueueUpdate(() => setNotificationTime(getDeadline(countdown)));
+		checkDeadline();
+	}
+
+	function handleFinish(previous: FocusTimerState): void {
+		const now = store.getNow();
 		ambientPlayer.stopIfPreferred();
 		// At its deadline the scheduled notification fires. An adjustment can end it before that.
 		if (getRemainingSec(previous, now) > 0) {
-			void enqueueUpdate(() => setNotificationTime(now));
+			enqueueUpdate(() => setNotificationTime(now));
 		}
 	}
 
@@ -70,20 +80,20 @@ export function startCountdownObserver(
 			}
 		}),
 		services.lifecycle.subscribeToForeground(checkDeadline),
-		// Android suspends JS timers in the background, where only playback reports arrive.
+		// Android suspends JS timers in the background, where only the player's status events arrive.
 		services.ambientOutput.subscribeToStatus(checkDeadline),
 	];
 	checkDeadline();
 	// A sign-out, or a force-stop on Android, has removed the notification of a running countdown.
 	const initialDeadline = getDeadline(store.getState().focus.countdown);
 	if (initialDeadline) {
-		void enqueueUpdate(() => setNotificationTime(initialDeadline));
+		enqueueUpdate(() => setNotificationTime(initialDeadline));
 	}
 
 	return () => {
 		clearTimeout(timeout);
 		subscriptions.forEach((unsubscribe) => unsubscribe());
-		return enqueueUpdate(async () => {});
+		return latestUpdate;
 	};
 }
 

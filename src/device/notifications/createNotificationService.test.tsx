@@ -11,21 +11,14 @@ import { createNotificationService } from "./createNotificationService";
 
 jest.mock("expo-notifications", () => jest.requireActual("@dev/testing/fakeExpoNotifications"));
 
-const { system } = Notifications;
+const { system, MAX_DENIAL_COUNT } = Notifications;
 const hobbies = [buildHobby({ weekdays: [2, 6], reminderMode: "custom", reminderTime: "18:00" })];
 
 beforeEach(() => system.reset());
 
-function renderWithAdapter(options) {
-	return renderApp({
-		hobbies,
-		services: { ...createTestServices(), notifications: createNotificationService() },
-		...options,
-	});
-}
-
-function listTriggerDates() {
-	return system.listRequests().map(({ trigger }) => trigger.date);
+function renderWithAdapter(options = {}, services = createTestServices()) {
+	const notifications = createNotificationService(services.storage);
+	return renderApp({ hobbies, services: { ...services, notifications }, ...options });
 }
 
 test("acceptance check 7: a reminder 1 min ahead reads Session reminder on the lock screen, without the hobby", async () => {
@@ -38,7 +31,7 @@ test("acceptance check 7: a reminder 1 min ahead reads Session reminder on the l
 	await pressButton("Save");
 
 	const [request] = system.listRequests();
-	expect(request.trigger.date).toEqual(new Date("2027-03-01T10:01"));
+	expect(system.listFireDates()[0]).toEqual(new Date("2027-03-01T10:01"));
 	expect(system.readLockScreen(request)).toEqual({
 		title: "Session reminder",
 		body: expect.not.stringContaining("Guitar"),
@@ -46,7 +39,7 @@ test("acceptance check 7: a reminder 1 min ahead reads Session reminder on the l
 });
 
 test("the body names the hobby on iOS, which hides it until unlock, and not on Android", async () => {
-	await renderWithAdapter({});
+	await renderWithAdapter();
 
 	expect(system.listRequests()[0].content.body).toBe(
 		Platform.select({ ios: "Time for Guitar", android: "You have a session planned." }),
@@ -54,7 +47,7 @@ test("the body names the hobby on iOS, which hides it until unlock, and not on A
 });
 
 test("a phone that starts to show previews when locked gets its reminders again without the name", async () => {
-	const { services } = await renderWithAdapter({});
+	const { services } = await renderWithAdapter();
 	system.allowsPreviews = Notifications.IosAllowsPreviews.ALWAYS;
 
 	await act(async () => services.lifecycle.enterForeground());
@@ -68,16 +61,39 @@ test("a phone that starts to show previews when locked gets its reminders again 
 test("permission is not requested while no reminder is on", async () => {
 	await renderWithAdapter({ hobbies: [buildHobby()] });
 
-	expect(system.status).toBe("undetermined");
+	expect(system.promptCount).toBe(0);
 });
 
 test("Settings shows a banner when permission is denied", async () => {
-	system.status = "denied";
-	await renderWithAdapter({});
+	system.denialCount = MAX_DENIAL_COUNT;
+	await renderWithAdapter();
 
 	await openTab("Settings");
 
 	expect(screen.getByRole("alert")).toHaveTextContent(/^Notifications are off/);
+});
+
+describe("after the user denies the first prompt", () => {
+	beforeEach(() => {
+		system.willGrant = false;
+	});
+
+	test("the next launch does not prompt again", async () => {
+		const { services } = await renderWithAdapter();
+		screen.unmount();
+
+		await renderWithAdapter({}, createTestServices(services));
+
+		expect(system.promptCount).toBe(1);
+	});
+
+	test("Settings shows a banner", async () => {
+		await renderWithAdapter();
+
+		await openTab("Settings");
+
+		expect(screen.getByRole("alert")).toHaveTextContent(/^Notifications are off/);
+	});
 });
 
 test("after Tuesday's session is done, the next reminder is Saturday's", async () => {
@@ -85,7 +101,7 @@ test("after Tuesday's session is done, the next reminder is Saturday's", async (
 
 	await pressControl("checkbox", "Guitar, Tuesday 2 March, done");
 
-	expect(listTriggerDates()).toEqual([new Date("2027-03-06T18:00")]);
+	expect(system.listFireDates()).toEqual([new Date("2027-03-06T18:00")]);
 });
 
 test("a launch in Tokyo replaces the reminders with ones at 18:00 local time", async () => {
@@ -95,7 +111,7 @@ test("a launch in Tokyo replaces the reminders with ones at 18:00 local time", a
 
 	await renderWithAdapter({ now: "2027-03-23T08:00" });
 
-	expect(listTriggerDates()).toEqual([
+	expect(system.listFireDates()).toEqual([
 		new Date("2027-03-23T09:00Z"),
 		new Date("2027-03-27T09:00Z"),
 	]);
@@ -117,7 +133,7 @@ test("Monday's reminder tapped on Tuesday opens Monday's session on a cold start
 });
 
 test("in the foreground a reminder is a quiet banner of the app that names the hobby", async () => {
-	await renderWithAdapter({});
+	await renderWithAdapter();
 
 	const behavior = await act(() => system.deliverInForeground(system.listRequests()[0]));
 
@@ -126,7 +142,7 @@ test("in the foreground a reminder is a quiet banner of the app that names the h
 });
 
 test("signing out cancels every reminder", async () => {
-	await renderWithAdapter({});
+	await renderWithAdapter();
 	await openTab("Settings");
 
 	await pressButton("Sign out");

@@ -2,19 +2,15 @@ import * as Notifications from "expo-notifications";
 import once from "lodash/once";
 import { Platform } from "react-native";
 import { getText } from "@/i18n/getText";
-import {
-	type LocalNotification,
-	MIN_TRIGGER_DELAY_MS,
-	type NotificationPayload,
-	type NotificationPermission,
-	type NotificationService,
-} from "@/services/notifications";
-import type { Unsubscribe } from "@/services/system";
+import type { NotificationPayload, NotificationService } from "@/services/notifications";
+import type { KeyValueStorage, Unsubscribe } from "@/services/system";
+import { buildRequest } from "./buildRequest";
+import { getPermission, requestPermissionOnce } from "./permission";
 
 /** Each kind is an Android channel and an iOS category with the same id. */
 const KINDS = ["reminder", "countdown"] as const;
 
-export function createNotificationService(): NotificationService {
+export function createNotificationService(storage: KeyValueStorage): NotificationService {
 	// One at a time, because on iOS a concurrent registration overwrites the other category.
 	const registerKinds = once(async () => {
 		for (const kind of KINDS) {
@@ -36,19 +32,15 @@ export function createNotificationService(): NotificationService {
 	});
 
 	return {
-		getPermission,
+		getPermission: () => getPermission(storage),
 		async requestPermission() {
 			// Android 13 shows its prompt only once a channel exists.
 			await registerKinds();
-			if ((await getPermission()).status === "undetermined") {
-				await Notifications.requestPermissionsAsync({
-					ios: { allowAlert: true, allowSound: true },
-				});
-			}
+			await requestPermissionOnce(storage);
 		},
 		async scheduleNotification(notification) {
 			await registerKinds();
-			await Notifications.scheduleNotificationAsync(toRequest(notification));
+			await Notifications.scheduleNotificationAsync(buildRequest(notification));
 		},
 		cancelNotification: Notifications.cancelScheduledNotificationAsync,
 		listScheduledIds: async () =>
@@ -81,41 +73,6 @@ async function registerKind(kind: NotificationPayload["kind"]): Promise<void> {
 		name: getText(`notifications.channels.${kind}`),
 		importance: kind === "countdown" ? HIGH : DEFAULT,
 	});
-}
-
-async function getPermission(): Promise<NotificationPermission> {
-	const { granted, canAskAgain, ios } = await Notifications.getPermissionsAsync();
-	const statusWithoutGrant = canAskAgain ? "undetermined" : "denied";
-	return {
-		status: granted ? "granted" : statusWithoutGrant,
-		// Most Android phones show a notification in full on the lock screen, whatever the app sets.
-		isBodyHiddenWhenLocked:
-			ios?.allowsPreviews === Notifications.IosAllowsPreviews.WHEN_AUTHENTICATED,
-	};
-}
-
-function toRequest({
-	id,
-	fireAt,
-	title,
-	body,
-	payload,
-}: LocalNotification): Notifications.NotificationRequestInput {
-	const channelId = payload.kind;
-	const isDue = fireAt.getTime() - Date.now() < MIN_TRIGGER_DELAY_MS;
-	return {
-		identifier: id,
-		content: {
-			title,
-			body,
-			data: payload,
-			sound: true,
-			...(Platform.OS === "ios" && { categoryIdentifier: payload.kind }),
-		},
-		trigger: isDue
-			? { channelId }
-			: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: fireAt, channelId },
-	};
 }
 
 function subscribeToTaps(listener: (payload: NotificationPayload) => void): Unsubscribe {
