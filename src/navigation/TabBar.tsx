@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { createThemedStyles } from "@/theme/createThemedStyles";
-import { RADIUS, SPACING } from "@/theme/metrics";
+import { SPACING } from "@/theme/metrics";
 import type { TabParams } from "@/types/navigation";
 import TabButton from "./TabButton";
 
@@ -35,9 +35,8 @@ const useStyles = createThemedStyles((colors) => ({
 	bar: {
 		flexDirection: "row",
 		paddingHorizontal: SPACING.xs,
-		borderTopLeftRadius: RADIUS.sheet,
-		borderTopRightRadius: RADIUS.sheet,
+		borderTopWidth: 1,
+		borderTopColor: colors.separator,
 		backgroundColor: colors.surface,
-		boxShadow: `0 -1px 0 ${colors.separator}`,
 	},
 }));

@@ -39,7 +39,7 @@ export default function TabButton({ name, isSelected, onPress }: Props): ReactNo
 				color={isSelected ? "surface" : "textMuted"}
 			/>
 			<Animated.View style={[styles.indicator, indicatorStyle]}>
-				<Icon name={TAB_ICONS[name]} size={24} color="onPrimary" />
+				<Icon name={TAB_ICONS[name]} size={22} color="onPrimary" />
 			</Animated.View>
 			<AppText variant="small" color={isSelected ? "primary" : "textMuted"} isCompact>
 				{getText(`tabs.${name}`)}
@@ -52,11 +52,11 @@ const useStyles = createThemedStyles((colors) => ({
 	tab: { flex: 1, alignItems: "center", gap: SPACING.xs, paddingTop: ROW_GAP },
 	indicator: {
 		position: "absolute",
-		top: -21,
+		top: -14,
 		alignItems: "center",
 		justifyContent: "center",
-		width: 60,
-		height: 60,
+		width: 54,
+		height: 54,
 		borderWidth: 4,
 		borderColor: colors.background,
 		borderRadius: RADIUS.full,

@@ -4,20 +4,18 @@ import {
 	type FocusMode,
 	type FocusTimerState,
 	getRemainingSec,
-	isFinished,
+	resetFocusTimer,
+	startFocusTimer,
 } from "@/domain/timing/focusTimer";
-import { pauseTimer, startTimer, ZERO_TIMER } from "@/domain/timing/timer";
+import { pauseTimer } from "@/domain/timing/timer";
 import type { UserStore } from "../userStore";
 
 export function setFocusMode(store: UserStore, selectedMode: FocusMode): void {
 	store.setState(({ focus }) => ({ focus: { ...focus, selectedMode } }));
 }
 
-/** Starts the timer, from its full length if it is a finished countdown. */
 export function startFocus(store: UserStore, mode: FocusMode): void {
-	updateFocusTimer(store, mode, (timer, now) =>
-		startTimer(isFinished(timer) ? { ...timer, ...ZERO_TIMER } : timer, now),
-	);
+	updateFocusTimer(store, mode, startFocusTimer);
 }
 
 export function pauseFocus(store: UserStore, mode: FocusMode): void {
@@ -29,7 +27,7 @@ export function adjustFocus(store: UserStore, mode: FocusMode, deltaSec: number)
 }
 
 export function resetFocus(store: UserStore, mode: FocusMode): void {
-	updateFocusTimer(store, mode, (timer) => ({ ...timer, ...ZERO_TIMER }));
+	updateFocusTimer(store, mode, resetFocusTimer);
 }
 
 export function finishExpiredCountdown(store: UserStore): void {

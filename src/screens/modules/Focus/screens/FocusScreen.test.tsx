@@ -10,6 +10,12 @@ async function startCountdown() {
 	return app;
 }
 
+async function subtractMinutes(minuteCount) {
+	for (let pressCount = 0; pressCount < minuteCount / 5; pressCount++) {
+		await pressButton("Subtract 5 minutes");
+	}
+}
+
 function listNotificationTimes({ notifications }) {
 	return notifications.listScheduled().map(({ fireAt }) => fireAt);
 }
@@ -32,6 +38,64 @@ test("−5 with 5 min remaining ends the countdown with its notification", async
 
 	expect(screen.getByText("Time's up")).toBeOnTheScreen();
 	expect(listNotificationTimes(services)).toEqual([new Date("2027-03-01T10:20")]);
+});
+
+describe("after −5 has ended a countdown that started at 30 min", () => {
+	beforeEach(async () => {
+		await renderApp();
+		await openTab("Focus");
+		await pressButton("Add 5 minutes");
+		await pressButton("Start");
+		await subtractMinutes(30);
+	});
+
+	test.each(["Reset", "Start"])("%s returns to 30 min", async (buttonName) => {
+		await pressButton(buttonName);
+
+		expect(screen.getByRole("timer")).toHaveTextContent("30:00");
+	});
+});
+
+test("resuming an adjusted countdown does not change the length that Reset returns to", async () => {
+	await startCountdown();
+	await advanceTime(1000);
+	await pressButton("Pause");
+	await pressButton("Add 5 minutes");
+	await pressButton("Start");
+
+	await pressButton("Reset");
+
+	expect(screen.getByRole("timer")).toHaveTextContent("25:00");
+});
+
+test("Reset undoes the adjustments of a countdown that has not started", async () => {
+	await renderApp();
+	await openTab("Focus");
+	await subtractMinutes(10);
+
+	await pressButton("Reset");
+
+	expect(screen.getByRole("timer")).toHaveTextContent("25:00");
+});
+
+test("Reset stops the sound", async () => {
+	await startCountdown();
+	await pressControl("switch", "Rain");
+
+	await pressButton("Reset");
+
+	expect(screen.getByRole("switch", { name: "Rain" })).not.toBeChecked();
+});
+
+test("resetting the stopwatch keeps the sound of a running countdown", async () => {
+	await startCountdown();
+	await pressControl("switch", "Rain");
+	await pressControl("radio", "Stopwatch");
+	await pressButton("Start");
+
+	await pressButton("Reset");
+
+	expect(screen.getByRole("switch", { name: "Rain" })).toBeChecked();
 });
 
 test("an adjustment reschedules the notification", async () => {

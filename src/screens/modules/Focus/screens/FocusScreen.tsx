@@ -7,40 +7,54 @@ import SectionTitle from "@/components/SectionTitle";
 import SegmentedControl from "@/components/SegmentedControl";
 import TrackButton from "@/components/sound/TrackButton";
 import VolumeSlider from "@/components/sound/VolumeSlider";
+import TimerControls from "@/components/timer/TimerControls";
 import { useUserState, useUserStore } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
 import { TRACK_IDS } from "@/services/audio";
-import { setFocusMode } from "@/store/actions/focusActions";
+import { adjustFocus, pauseFocus, setFocusMode, startFocus } from "@/store/actions/focusActions";
 import { SPACING } from "@/theme/metrics";
-import FocusControls from "../components/FocusControls";
 import FocusRing from "../components/FocusRing";
+import ResetButton from "../components/ResetButton";
 
 export default function FocusScreen(): ReactNode {
 	const store = useUserStore();
 	const timer = useUserState(({ focus }) => focus[focus.selectedMode]);
+	const { mode, running } = timer;
 
 	return (
 		<Screen>
-			<ScreenTitle title={getText("tabs.Focus")} />
+			<ScreenTitle title={getText("tabs.Focus")} trailing={<ResetButton timer={timer} />} />
 			<ScrollContent>
 				<SegmentedControl
 					label={getText("tabs.Focus")}
 					options={["countdown", "stopwatch"]}
-					value={timer.mode}
-					getOptionLabel={(mode) => getText(`focus.modes.${mode}`)}
-					onChange={(mode) => setFocusMode(store, mode)}
+					value={mode}
+					getOptionLabel={(option) => getText(`focus.modes.${option}`)}
+					onChange={(option) => setFocusMode(store, option)}
 				/>
 				<View style={styles.timer}>
 					<FocusRing timer={timer} />
-					<FocusControls timer={timer} />
+					<TimerControls
+						size={76}
+						isRunning={running}
+						canAdjust
+						onAdjust={(deltaSec) => adjustFocus(store, mode, deltaSec)}
+						onToggle={() => (running ? pauseFocus(store, mode) : startFocus(store, mode))}
+					/>
 				</View>
-				<SectionTitle title={getText("sounds.title")} />
+				<SectionTitle
+					title={getText("sounds.title")}
+					trailing={
+						<View style={styles.volume}>
+							<VolumeSlider />
+						</View>
+					}
+				/>
 				<View style={styles.tracks}>
 					{TRACK_IDS.map((trackId) => (
 						<TrackButton key={trackId} trackId={trackId} layout="tile" />
 					))}
 				</View>
-				<VolumeSlider />
 			</ScrollContent>
 		</Screen>
 	);
@@ -48,5 +62,6 @@ export default function FocusScreen(): ReactNode {
 
 const styles = StyleSheet.create({
 	timer: { flexGrow: 1, justifyContent: "space-evenly", gap: SPACING.md, paddingTop: SPACING.sm },
+	volume: { width: "56%" },
 	tracks: { flexDirection: "row", gap: SPACING.sm },
 });
