@@ -4,6 +4,7 @@ import { createRuntime } from "@/runtime/createRuntime";
 import type { LocalChanges } from "@/store/actions/recordChanges";
 import App from "../../App";
 import { createTestServices, type TestServices } from "./createTestServices";
+import { renderWithTextCheck } from "./renderWithTextCheck";
 import { storeAccount } from "./storeAccount";
 
 type Options = LocalChanges & {
@@ -33,7 +34,10 @@ async function launchApp(services: TestServices, launchUrl?: string) {
 	if (launchUrl) {
 		services.openUrl(launchUrl);
 	}
-	render(<App runtime={runtime} />);
+	// The check walks the whole tree after each update, which would distort a benchmark.
+	const isBenchmark = expect.getState().testPath.includes(".benchmark.");
+	const renderElement = isBenchmark ? render : renderWithTextCheck;
+	renderElement(<App runtime={runtime} />);
 	await advanceTime(0);
 
 	/** Kills the app, keeps only what it stored, and launches it again at `now`. */
