@@ -65,9 +65,11 @@ const SHADE_FACTOR = 0.82;
 
 /** Darkens a `#RRGGBB` hobby color, so that white text on it has a contrast of 4.5. */
 export function getShadeColor(color: string): string {
-	return color.replace(/[0-9a-f]{2}/gi, (channel) =>
-		Math.round(parseInt(channel, 16) * SHADE_FACTOR)
-			.toString(16)
-			.padStart(2, "0"),
-	);
+	const channels = parseChannels(color).map((channel) => Math.round(channel * SHADE_FACTOR));
+	return `#${channels.map((channel) => channel.toString(16).padStart(2, "0")).join("")}`;
+}
+
+/** Returns the red, green and blue of a `#RRGGBB` color, each from 0 to 255. */
+export function parseChannels(color: string): number[] {
+	return [1, 3, 5].map((index) => parseInt(color.slice(index, index + 2), 16));
 }

@@ -1,5 +1,4 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { Figtree_400Regular } from "@expo-google-fonts/figtree/400Regular";
 import { Figtree_500Medium } from "@expo-google-fonts/figtree/500Medium";
 import { Figtree_600SemiBold } from "@expo-google-fonts/figtree/600SemiBold";
@@ -11,5 +10,4 @@ export const FONT_ASSETS = {
 	Figtree_600SemiBold,
 	Figtree_700Bold,
 	...Ionicons.font,
-	...MaterialCommunityIcons.font,
 };

@@ -1,12 +1,27 @@
 import { clickControl } from "../fixtures";
 import { describeVariants, test } from "./harness";
 
+const LONG_NAME = "Botanical watercolour illustration study";
+
 describeVariants(() => {
 	test("hobby editor", async ({ page, saveScreenshot, signInWithHistory }) => {
 		await signInWithHistory({ hobbyCount: 4, dayCount: 14 });
+		await clickControl(page, "Add a hobby");
+		await clickControl(page, "Set days", "radio");
+		await clickControl(page, "Save");
+		await saveScreenshot("editor-errors");
+
+		await page.getByRole("textbox", { name: "Name" }).fill(LONG_NAME);
+		await clickControl(page, "Times a week", "radio");
+		await saveScreenshot("editor-new");
+
+		await clickControl(page, "Colour and icon");
+		await saveScreenshot("editor-icons");
+
+		await clickControl(page, "Save");
 		await clickControl(page, "Plan", "tab");
-		await saveScreenshot("plan");
-		await clickControl(page, /^Edit Pottery/);
-		await saveScreenshot("editor");
+		await clickControl(page, /^Edit Botanical/);
+		await clickControl(page, "Pause hobby");
+		await saveScreenshot("editor-paused");
 	});
 });

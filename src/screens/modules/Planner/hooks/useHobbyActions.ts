@@ -6,8 +6,9 @@ import { useUserStore } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
 import { deleteHobby, pauseHobby, resumeHobby } from "@/store/actions/hobbyActions";
 import { selectHasHobbyCapacity } from "@/store/selectors/hobbySelectors";
-import { selectHobbyMedia } from "@/store/selectors/mediaSelectors";
+import { selectMediaOfSessions } from "@/store/selectors/mediaSelectors";
 import { selectHobbySessions } from "@/store/selectors/sessionSelectors";
+import { formatDeleteMessage } from "../utils/formatDeleteMessage";
 import { formatMovedHobbies } from "../utils/formatMovedHobbies";
 
 type HobbyActions = {
@@ -41,12 +42,10 @@ export function useHobbyActions(): HobbyActions {
 
 	async function confirmAndDelete({ id, name }: Hobby): Promise<boolean> {
 		const state = store.getState();
+		const sessions = selectHobbySessions(state, id);
 		const isConfirmed = await services.requestConfirmation({
 			title: getText("editor.deleteTitle", { name }),
-			message: getText("editor.deleteMessage", {
-				sessions: getText("session.count", { count: selectHobbySessions(state, id).length }),
-				media: getText("backup.mediaCount", { count: selectHobbyMedia(state, id).length }),
-			}),
+			message: formatDeleteMessage(sessions, selectMediaOfSessions(state, sessions).length),
 			confirmLabel: getText("common.delete"),
 			cancelLabel: getText("common.cancel"),
 		});

@@ -6,8 +6,8 @@ import type { z } from "zod";
 import { DEFAULT_REMINDER_TIME } from "@/domain/calendar/timeOfDay";
 import { useUserState } from "@/hooks/useUserStore";
 import { selectHobbies } from "@/store/selectors/hobbySelectors";
-import { HOBBY_COLORS } from "@/theme/colors";
-import { HOBBY_ICONS } from "@/theme/hobbyIcons";
+import { DEFAULT_HOBBY_ICON } from "@/theme/hobbyIcons";
+import { suggestHobbyColor } from "../utils/suggestHobbyColor";
 
 const DEFAULT_PER_WEEK = 3;
 
@@ -17,27 +17,39 @@ const hobbyFormSchema = hobbyDraftSchema.safeExtend({
 });
 
 export type HobbyFormValues = z.infer<typeof hobbyFormSchema>;
+export type Starter = Pick<Hobby, "name" | "icon" | "color">;
 
 /** Every field has a value in every mode, so switching modes back and forth loses no input. */
-export function useHobbyForm(hobby: Hobby | undefined): UseFormReturn<HobbyFormValues> {
-	const dailyReminderTime = useUserState((state) => state.user.dailyReminderTime);
-	const usedColors = useUserState((state) => selectHobbies(state).map(({ color }) => color));
-	const unusedColor = Object.values(HOBBY_COLORS).find((color) => !usedColors.includes(color));
+export function useHobbyForm(
+	hobby: Hobby | undefined,
+	starter?: Starter,
+): UseFormReturn<HobbyFormValues> {
+	const hobbies = useUserState(selectHobbies);
+	const storedDailyTime = useUserState((state) => state.user.dailyReminderTime);
+	const { name, icon, color } = hobby ??
+		starter ?? {
+			name: "",
+			icon: DEFAULT_HOBBY_ICON,
+			color: suggestHobbyColor(hobbies.map(({ color }) => color)),
+		};
+	// If other hobbies use a daily reminder that is off, the user turned it off, and it stays so.
+	const shouldEnableDailyTime =
+		!hobby && !hobbies.some(({ reminderMode }) => reminderMode === "daily");
 
 	return useForm({
 		resolver: zodResolver(hobbyFormSchema),
 		// A change from another phone reaches the fields that the user has not edited.
 		resetOptions: { keepDirtyValues: true },
 		values: {
-			name: hobby?.name ?? "",
-			color: hobby?.color ?? unusedColor ?? HOBBY_COLORS.orange,
-			icon: hobby?.icon ?? HOBBY_ICONS[0],
+			name,
+			color,
+			icon,
 			scheduleMode: hobby?.scheduleMode ?? "count",
 			weekdays: hobby?.weekdays ?? [],
 			perWeek: hobby?.perWeek ?? hobby?.weekdays.length ?? DEFAULT_PER_WEEK,
-			reminderMode: hobby?.reminderMode ?? "off",
+			reminderMode: hobby?.reminderMode ?? "daily",
 			reminderTime: hobby?.reminderTime ?? DEFAULT_REMINDER_TIME,
-			dailyReminderTime,
+			dailyReminderTime: storedDailyTime ?? (shouldEnableDailyTime ? DEFAULT_REMINDER_TIME : null),
 		},
 	});
 }

@@ -2,44 +2,11 @@ import { act, screen } from "@testing-library/react-native";
 import { range } from "lodash";
 import { applyServerRecords } from "@/store/actions/syncActions";
 import { buildDoneSession, buildHobby, buildMedia } from "@dev/testing/builders";
-import { openTab, pressButton, pressControl, renderApp, typeText } from "@dev/testing/renderApp";
-
-async function openNewHobby(options = {}) {
-	const app = await renderApp(options);
-	await pressButton("Add a hobby");
-	return app;
-}
-
-async function openGuitar(options = {}) {
-	const app = await renderApp({ hobbies: [buildHobby()], ...options });
-	await openTab("Plan");
-	await pressButton(/^Edit Guitar/);
-	return app;
-}
-
-test.each([
-	["   ", "Give your hobby a name."],
-	["x".repeat(41), "Use up to 40 characters."],
-])("the name %p gets an inline error", async (name, message) => {
-	await openNewHobby();
-	await typeText("Name", name);
-
-	await pressButton("Save");
-
-	expect(screen.getByRole("alert")).toHaveTextContent(message);
-});
-
-test("a name is trimmed and counted in characters, not UTF-16 units", async () => {
-	const { store } = await openNewHobby();
-	await typeText("Name", ` ${"🎸".repeat(40)} `);
-
-	await pressButton("Save");
-
-	expect(store.getState().hobbies).toMatchObject([{ name: "🎸".repeat(40) }]);
-});
+import { openGuitarEditor, openNewHobbyEditor } from "@dev/testing/hobbyEditor";
+import { openTab, pressButton, pressControl, typeText } from "@dev/testing/renderApp";
 
 test("Set days with no day gets an inline error", async () => {
-	await openNewHobby();
+	await openNewHobbyEditor();
 	await typeText("Name", "Guitar");
 	await pressControl("radio", "Set days");
 
@@ -49,7 +16,7 @@ test("Set days with no day gets an inline error", async () => {
 });
 
 test("the preview names a hobby that saving would move", async () => {
-	await openNewHobby({ hobbies: [buildHobby({ perWeek: 3, weekdays: [1, 3, 5] })] });
+	await openNewHobbyEditor({ hobbies: [buildHobby({ perWeek: 3, weekdays: [1, 3, 5] })] });
 	await pressControl("radio", "Set days");
 
 	for (const weekday of ["Monday", "Wednesday", "Friday"]) {
@@ -60,31 +27,9 @@ test("the preview names a hobby that saving would move", async () => {
 	expect(screen.getByLabelText("Tuesday: Guitar")).toBeOnTheScreen();
 });
 
-test("a custom reminder stores the picked time", async () => {
-	const { store } = await openGuitar();
-	await pressControl("radio", "Custom");
-	await typeText("Remind me at", "07:45");
-
-	await pressButton("Save");
-
-	expect(store.getState().hobbies).toMatchObject([
-		{ reminderMode: "custom", reminderTime: "07:45" },
-	]);
-});
-
-test("Daily time asks for the account's daily time when none is set", async () => {
-	const { store } = await openGuitar();
-	await pressControl("radio", "Daily time");
-	await typeText("Daily reminder", "19:15");
-
-	await pressButton("Save");
-
-	expect(store.getState().user.dailyReminderTime).toBe("19:15");
-});
-
 describe("when another phone's schedule arrives during a rename", () => {
 	async function renameDuringSync() {
-		const app = await openGuitar();
+		const app = await openGuitarEditor();
 		await typeText("Name", "Bass");
 		await act(async () =>
 			applyServerRecords(app.store, { hobbies: [buildHobby({ weekdays: [2, 6] })] }),
@@ -109,26 +54,8 @@ describe("when another phone's schedule arrives during a rename", () => {
 	});
 });
 
-test("a rename leaves a daily reminder off", async () => {
-	const { store } = await openGuitar({ hobbies: [buildHobby({ reminderMode: "daily" })] });
-	await typeText("Name", "Bass");
-
-	await pressButton("Save");
-
-	expect(store.getState().user.dailyReminderTime).toBeNull();
-});
-
-test("a daily reminder that is off can be turned on", async () => {
-	const { store } = await openGuitar({ hobbies: [buildHobby({ reminderMode: "daily" })] });
-
-	await pressButton("Turn on");
-	await pressButton("Save");
-
-	expect(store.getState().user.dailyReminderTime).toBe("18:00");
-});
-
 test("declining the discard prompt keeps the edits", async () => {
-	const { services } = await openNewHobby();
+	const { services } = await openNewHobbyEditor();
 	services.requestConfirmation.mockResolvedValue(false);
 	await typeText("Name", "Guitar");
 
@@ -138,7 +65,7 @@ test("declining the discard prompt keeps the edits", async () => {
 });
 
 test("Cancel without edits closes without a prompt", async () => {
-	const { services } = await openNewHobby();
+	const { services } = await openNewHobbyEditor();
 
 	await pressButton("Cancel");
 
@@ -147,7 +74,7 @@ test("Cancel without edits closes without a prompt", async () => {
 });
 
 test("Pause hobby lists the hobby as paused on the Plan tab", async () => {
-	await openGuitar();
+	await openGuitarEditor();
 
 	await pressButton("Pause hobby");
 	await pressButton("Cancel");
@@ -155,20 +82,41 @@ test("Pause hobby lists the hobby as paused on the Plan tab", async () => {
 	expect(screen.getByRole("button", { name: "Resume Guitar" })).toBeOnTheScreen();
 });
 
-test("Delete hobby says what goes with it, then deletes it", async () => {
+test("the delete prompt counts done sessions and media", async () => {
 	const session = buildDoneSession("2027-02-22");
-	const { services } = await openGuitar({ sessions: [session], media: [buildMedia(session.id)] });
+	const { services } = await openGuitarEditor({
+		sessions: [session],
+		media: [buildMedia(session.id)],
+	});
 
 	await pressButton("Delete hobby");
 
 	expect(services.requestConfirmation.mock.lastCall[0].message).toMatch(
-		"7 sessions and 1 media file",
+		"deletes 1 done session and 1 media file.",
 	);
+});
+
+test("the delete prompt of a hobby that was never practised counts nothing", async () => {
+	const { services } = await openGuitarEditor();
+
+	await pressButton("Delete hobby");
+
+	expect(services.requestConfirmation.mock.lastCall[0].message).toBe(
+		"You haven't practised it yet, so only its plan goes with it.",
+	);
+});
+
+test("deleting the only hobby returns Home to its empty state", async () => {
+	await openGuitarEditor();
+
+	await pressButton("Delete hobby");
+	await openTab("Home");
+
 	expect(screen.getByText("What would you like to keep up?")).toBeOnTheScreen();
 });
 
-test("a 51st active hobby is refused with the reason", async () => {
-	await openNewHobby({
+test("a 51st active hobby is rejected with the reason", async () => {
+	await openNewHobbyEditor({
 		hobbies: range(50).map((index) => buildHobby({ name: `Hobby ${index}`, weekdays: [7] })),
 	});
 

@@ -26,13 +26,17 @@ export default function HobbyEditorScreen({ route }: ScreenProps<"HobbyEditor">)
 	const [hobbyId] = useState(() => route.params?.hobbyId ?? store.createId());
 	const hobby = useUserState((state) => selectHobby(state, hobbyId));
 	const isOverLimit = useUserState((state) => !hobby && !selectHasHobbyCapacity(state));
-	const form = useHobbyForm(hobby);
-	const { isDirty, dirtyFields } = form.formState;
+	const isNewHobby = route.params?.hobbyId === undefined;
+	const form = useHobbyForm(hobby, route.params?.starter);
+	const { isDirty } = form.formState;
 	const handleCancelPress = useCloseScreen();
 	const closeEditor = useDiscardPrompt(isDirty);
 
 	function saveValues({ dailyReminderTime, ...draft }: HobbyFormValues): void {
-		if (draft.reminderMode === "daily" && dirtyFields.dailyReminderTime) {
+		if (
+			draft.reminderMode === "daily" &&
+			dailyReminderTime !== store.getState().user.dailyReminderTime
+		) {
 			setDailyReminderTime(store, dailyReminderTime);
 		}
 		saveHobby(store, hobbyId, draft);
@@ -42,7 +46,7 @@ export default function HobbyEditorScreen({ route }: ScreenProps<"HobbyEditor">)
 	return (
 		<Screen isModal>
 			<NavigationHeader
-				title={getText(route.params ? "editor.editTitle" : "editor.newTitle")}
+				title={getText(isNewHobby ? "editor.newTitle" : "editor.editTitle")}
 				leading={
 					<Button
 						variant="plain"
@@ -69,7 +73,7 @@ export default function HobbyEditorScreen({ route }: ScreenProps<"HobbyEditor">)
 							message={getText("editor.limitReached", { max: MAX_ACTIVE_HOBBY_COUNT })}
 						/>
 					)}
-					<IdentityFields />
+					<IdentityFields isNewHobby={isNewHobby} />
 					<ScheduleFields hobbyId={hobbyId} />
 					<ReminderFields />
 					{hobby && <HobbyManagement hobby={hobby} onDeleted={closeEditor} />}

@@ -1,49 +1,39 @@
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import HobbyIcon from "@/components/HobbyIcon";
-import OptionScroller from "@/components/OptionScroller";
-import Touchable from "@/components/Touchable";
 import { getText } from "@/i18n/getText";
-import { getTintColor } from "@/theme/colors";
-import { createThemedStyles } from "@/theme/createThemedStyles";
+import { FIXED_COLORS } from "@/theme/colors";
 import { HOBBY_ICONS } from "@/theme/hobbyIcons";
-import { RADIUS, TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
+import OptionGrid from "./OptionGrid";
+
+/** In a narrower window, each of seven columns would be smaller than a touch target. */
+const MIN_SEVEN_COLUMN_WINDOW_WIDTH = 375;
 
 type Props = { value: string; color: string; onChange: (icon: string) => void };
 
 export default function IconOptions({ value, color, onChange }: Props): ReactNode {
-	const styles = useStyles();
 	const { colors } = useTheme();
-	const selectedStyle = {
-		borderWidth: 2,
-		borderColor: color,
-		backgroundColor: getTintColor(color),
-	};
+	const { width } = useWindowDimensions();
+	const options = HOBBY_ICONS.map(({ name: icon }) => ({
+		value: icon,
+		label: getText(`hobbyIcons.${icon}`),
+		backgroundColor: icon === value ? color : colors.background,
+		content: (
+			<HobbyIcon
+				icon={icon}
+				size={24}
+				color={icon === value ? FIXED_COLORS.white : colors.textMuted}
+			/>
+		),
+	}));
 	return (
-		<OptionScroller label={getText("editor.icon")}>
-			{HOBBY_ICONS.map((icon) => (
-				<Touchable
-					key={icon}
-					role="radio"
-					aria-label={getText(`hobbyIcons.${icon}`)}
-					aria-checked={icon === value}
-					onPress={() => onChange(icon)}
-					style={[styles.option, icon === value && selectedStyle]}
-				>
-					<HobbyIcon icon={icon} size={23} color={icon === value ? color : colors.textMuted} />
-				</Touchable>
-			))}
-		</OptionScroller>
+		<OptionGrid
+			label={getText("editor.icon")}
+			options={options}
+			columnCount={width < MIN_SEVEN_COLUMN_WINDOW_WIDTH ? 5 : 7}
+			value={value}
+			onChange={onChange}
+		/>
 	);
 }
-
-const useStyles = createThemedStyles((colors) => ({
-	option: {
-		alignItems: "center",
-		justifyContent: "center",
-		width: TOUCH_TARGET_SIZE,
-		height: TOUCH_TARGET_SIZE,
-		borderRadius: RADIUS.field,
-		backgroundColor: colors.fill,
-	},
-}));

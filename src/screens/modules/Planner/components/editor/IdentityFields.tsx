@@ -1,57 +1,67 @@
-import { MAX_HOBBY_NAME_LENGTH } from "@whittle/contract/limits";
-import { removeUnstorableCharacters } from "@whittle/contract/primitives";
-import type { ReactNode } from "react";
-import { Controller, useController } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { type ReactNode, useState } from "react";
+import { useController } from "react-hook-form";
+import { Keyboard, StyleSheet, View } from "react-native";
 import Card from "@/components/Card";
-import HobbyBadge from "@/components/HobbyBadge";
-import TextField from "@/components/TextField";
-import { getText } from "@/i18n/getText";
-import { ROW_GAP } from "@/theme/metrics";
+import Separator from "@/components/Separator";
+import { DEFAULT_HOBBY_ICON } from "@/theme/hobbyIcons";
+import { ROW_GAP, SPACING } from "@/theme/metrics";
 import type { HobbyFormValues } from "../../hooks/useHobbyForm";
+import { suggestHobbyIcon } from "../../utils/suggestHobbyIcon";
+import BadgeButton from "./BadgeButton";
 import ColorOptions from "./ColorOptions";
 import IconOptions from "./IconOptions";
+import NameField from "./NameField";
 
-export default function IdentityFields(): ReactNode {
+type Props = { isNewHobby: boolean };
+
+/** The color and icon grids open from the badge, so that the schedule starts in view. */
+export default function IdentityFields({ isNewHobby }: Props): ReactNode {
 	const color = useController<HobbyFormValues, "color">({ name: "color" }).field;
 	const icon = useController<HobbyFormValues, "icon">({ name: "icon" }).field;
+	const [isExpanded, setIsExpanded] = useState(false);
+	const [hasPickedIcon, setHasPickedIcon] = useState(false);
+
+	function handleNameChange(name: string): void {
+		if (isNewHobby && !hasPickedIcon) {
+			icon.onChange(suggestHobbyIcon(name) ?? DEFAULT_HOBBY_ICON);
+		}
+	}
+
+	function handleIconChange(iconName: string): void {
+		setHasPickedIcon(true);
+		icon.onChange(iconName);
+	}
+
+	function handleBadgePress(): void {
+		Keyboard.dismiss();
+		setIsExpanded(!isExpanded);
+	}
 
 	return (
 		<Card style={styles.card}>
 			<View style={styles.nameRow}>
-				<HobbyBadge hobby={{ color: color.value, icon: icon.value }} size={72} />
+				<BadgeButton
+					hobby={{ color: color.value, icon: icon.value }}
+					isExpanded={isExpanded}
+					onPress={handleBadgePress}
+				/>
 				<View style={styles.nameField}>
-					<Controller<HobbyFormValues, "name">
-						name="name"
-						render={({ field, fieldState }) => (
-							<TextField
-								ref={field.ref}
-								isOnCard
-								label={getText("editor.name")}
-								placeholder={getText("editor.namePlaceholder")}
-								returnKeyType="done"
-								value={field.value}
-								error={fieldState.invalid ? formatNameError(field.value) : undefined}
-								onChangeText={(text) => field.onChange(removeUnstorableCharacters(text))}
-							/>
-						)}
-					/>
+					<NameField onChange={handleNameChange} />
 				</View>
 			</View>
-			<ColorOptions value={color.value} onChange={color.onChange} />
-			<IconOptions value={icon.value} color={color.value} onChange={icon.onChange} />
+			{isExpanded && (
+				<>
+					<ColorOptions value={color.value} onChange={color.onChange} />
+					<Separator />
+					<IconOptions value={icon.value} color={color.value} onChange={handleIconChange} />
+				</>
+			)}
 		</Card>
 	);
 }
 
-function formatNameError(name: string): string {
-	return name.trim() === ""
-		? getText("editor.nameMissing")
-		: getText("editor.nameInvalid", { max: MAX_HOBBY_NAME_LENGTH });
-}
-
 const styles = StyleSheet.create({
 	card: { gap: ROW_GAP },
-	nameRow: { flexDirection: "row", gap: ROW_GAP },
+	nameRow: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.md },
 	nameField: { flex: 1 },
 });

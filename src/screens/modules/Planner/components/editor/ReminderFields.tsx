@@ -8,13 +8,11 @@ import SectionTitle from "@/components/SectionTitle";
 import SegmentedControl from "@/components/SegmentedControl";
 import TimeOfDayRow from "@/components/TimeOfDayRow";
 import { DEFAULT_REMINDER_TIME } from "@/domain/calendar/timeOfDay";
-import { useUserState } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
 import { SPACING } from "@/theme/metrics";
 import type { HobbyFormValues } from "../../hooks/useHobbyForm";
 
 export default function ReminderFields(): ReactNode {
-	const hasDailyTime = useUserState((state) => state.user.dailyReminderTime !== null);
 	const mode = useController<HobbyFormValues, "reminderMode">({ name: "reminderMode" }).field;
 	const customTime = useController<HobbyFormValues, "reminderTime">({ name: "reminderTime" }).field;
 	const dailyTime = useController<HobbyFormValues, "dailyReminderTime">({
@@ -65,7 +63,7 @@ export default function ReminderFields(): ReactNode {
 							onChange={dailyTime.onChange}
 						/>
 						<AppText variant="caption" color="textMuted">
-							{getText(hasDailyTime ? "editor.dailyReminderShared" : "editor.dailyReminderMissing")}
+							{getText("editor.dailyReminderShared")}
 						</AppText>
 					</>
 				)}
