@@ -38,7 +38,8 @@ export default function NavigationHeader({
 					role="heading"
 					variant="bodyStrong"
 					isCompact
-					numberOfLines={1}
+					isCentered
+					numberOfLines={2}
 					style={styles.title}
 				>
 					{title}
@@ -57,6 +58,6 @@ const styles = StyleSheet.create({
 		paddingVertical: SPACING.sm,
 	},
 	leading: { flex: 1, alignItems: "flex-start" },
-	title: { maxWidth: "50%" },
+	title: { maxWidth: "56%" },
 	trailing: { flex: 1, alignItems: "flex-end" },
 });

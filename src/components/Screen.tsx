@@ -1,7 +1,7 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { type ReactNode, use } from "react";
+import type { ReactNode } from "react";
 import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useBottomInset } from "@/hooks/useBottomInset";
 import { FIXED_COLORS } from "@/theme/colors";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { SPACING } from "@/theme/metrics";
@@ -11,20 +11,28 @@ type Props = {
 	/** Set for a route with the "modal" presentation, which iOS places below the status bar. */
 	isModal?: boolean;
 	isBlack?: boolean;
+	/** Lets a scrolling body pass beneath the home bar. Its content must add `useBottomInset`. */
+	isEdgeToEdge?: boolean;
 	floatingButton?: ReactNode;
 	children: ReactNode;
 };
 
-export default function Screen({ isModal, isBlack, floatingButton, children }: Props): ReactNode {
+export default function Screen({
+	isModal,
+	isBlack,
+	isEdgeToEdge,
+	floatingButton,
+	children,
+}: Props): ReactNode {
 	const styles = useStyles();
 	const insets = useSafeAreaInsets();
-	const isInTabs = use(BottomTabBarHeightContext) !== undefined;
+	const bottomInset = useBottomInset();
 	const paddingTop = isModal && Platform.OS === "ios" ? 0 : insets.top;
-	const paddingBottom = isInTabs ? 0 : insets.bottom;
+	const paddingBottom = isEdgeToEdge ? 0 : bottomInset;
 	return (
 		<View style={[styles.screen, isBlack && styles.black, { paddingTop, paddingBottom }]}>
 			{children}
-			<View style={[styles.overlay, { bottom: paddingBottom + SPACING.lg }]}>
+			<View style={[styles.overlay, { bottom: bottomInset + SPACING.lg }]}>
 				{floatingButton}
 				<Notices />
 			</View>

@@ -4,6 +4,7 @@ import {
 	KeyboardAwareScrollView,
 	type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
+import { useBottomInset } from "@/hooks/useBottomInset";
 import { useScrollDivider } from "@/hooks/useScrollDivider";
 import { SPACING } from "@/theme/metrics";
 
@@ -19,13 +20,14 @@ type Props = {
 /** A screen's scrolling body. It keeps the focused field above the keyboard. */
 export default function ScrollContent({ ref, style, children }: Props): ReactNode {
 	const dividerProps = useScrollDivider();
+	const paddingBottom = SPACING.xl + useBottomInset();
 	return (
 		<KeyboardAwareScrollView
 			ref={ref}
 			{...dividerProps}
 			bottomOffset={KEYBOARD_OFFSET}
 			keyboardShouldPersistTaps="handled"
-			contentContainerStyle={[styles.content, style]}
+			contentContainerStyle={[styles.content, { paddingBottom }, style]}
 		>
 			{children}
 		</KeyboardAwareScrollView>
@@ -38,6 +40,5 @@ const styles = StyleSheet.create({
 		gap: SPACING.sm,
 		paddingTop: SPACING.xs,
 		paddingHorizontal: SPACING.md,
-		paddingBottom: SPACING.xl,
 	},
 });

@@ -1,6 +1,7 @@
 import clamp from "lodash/clamp";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Circle } from "react-native-svg";
 import AppText from "@/components/AppText";
 import ClockText from "@/components/timer/ClockText";
@@ -13,8 +14,9 @@ import { getText } from "@/i18n/getText";
 import { useTheme } from "@/theme/ThemeContext";
 
 const SIZE = 256;
-/** In a shorter window the ring shrinks, so that the sound tiles stay in view. */
-const FULL_SIZE_WINDOW_HEIGHT = 840;
+const MIN_SIZE = 160;
+/** The height of the rest of the screen. The ring shrinks to keep all of that in view. */
+const RESERVED_HEIGHT = 455;
 const STROKE_WIDTH = 12;
 const CIRCLE = {
 	cx: SIZE / 2,
@@ -30,7 +32,9 @@ type Props = { timer: FocusTimerState };
 export default function FocusRing({ timer }: Props): ReactNode {
 	const { colors } = useTheme();
 	const elapsedSec = useElapsedSec(timer);
-	const size = SIZE * clamp(useWindowDimensions().height / FULL_SIZE_WINDOW_HEIGHT, 0.7, 1);
+	const insets = useSafeAreaInsets();
+	const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
+	const size = clamp(safeHeight - RESERVED_HEIGHT, MIN_SIZE, SIZE);
 	const isCountdown = timer.mode === "countdown";
 	const shownSec = isCountdown ? Math.max(0, timer.targetSec - elapsedSec) : elapsedSec;
 	const arcFraction = isCountdown ? shownSec / timer.targetSec : (shownSec % 60) / 60;

@@ -44,7 +44,7 @@ export default function HobbyEditorScreen({ route }: ScreenProps<"HobbyEditor">)
 	}
 
 	return (
-		<Screen isModal>
+		<Screen isModal isEdgeToEdge>
 			<NavigationHeader
 				title={getText(isNewHobby ? "editor.newTitle" : "editor.editTitle")}
 				leading={
