@@ -16,6 +16,8 @@ export const hobbyEditor = {
 		hobbyMoves: "%{name} moves to %{weekdays} to keep your week even.",
 		hobbyMovesNextWeek: "%{name} moves to %{weekdays} from next week to keep your week even.",
 		hobbiesMove: "%{names} move to keep your week even.",
+		unavailableOn: "Not free on %{weekday}",
+		unavailableLimit: "One day has to stay free.",
 		pausedNote: "This hobby is paused. Whittle plans it again when you resume it.",
 		reminder: "Reminder",
 		reminderMode: { off: "Off", daily: "Daily time", custom: "Custom" },
