@@ -10,7 +10,9 @@ export default function FakeCameraPreview({
 }: CameraPreviewProps): ReactNode {
 	const resolveRecording = useRef<(uri: string) => void>(null);
 
-	useEffect(onReady, [onReady]);
+	useEffect(() => {
+		onReady();
+	}, [onReady]);
 	useImperativeHandle(ref, () => ({
 		takePhoto: async () => "file:///cache/capture.jpg",
 		recordVideo: () =>

@@ -7,7 +7,7 @@ type Options = {
 	getUri: FileService["getUri"];
 };
 
-/** Holds files as blobs, and transfers them to and from the real server with fetch. */
+/** Holds files as blobs, and transfers them with fetch, which reports no progress. */
 export function createFakeFiles({ blobs, readTemporaryFile, getUri }: Options): FileService {
 	const listPaths = (directoryPath: string): string[] =>
 		[...blobs.keys()].filter((path) => path.startsWith(`${directoryPath}/`));
@@ -29,7 +29,11 @@ export function createFakeFiles({ blobs, readTemporaryFile, getUri }: Options): 
 			Object.entries(fields).forEach(([name, value]) => body.append(name, value));
 			body.append("file", blobs.get(path) ?? new Blob());
 			const response = await fetch(url, { method: "POST", headers, body, signal });
-			return { status: response.status, body: await response.text() };
+			return {
+				status: response.status,
+				headers: Object.fromEntries(response.headers),
+				body: await response.text(),
+			};
 		},
 		async downloadFile({ url, headers, path, signal }) {
 			const response = await fetch(url, { headers, signal });

@@ -1,9 +1,10 @@
-import type { FileService } from "@/services/files";
+import type { FileService, UploadResult } from "@/services/files";
+import { InjectedError } from "./InjectedError";
 
 export type FakeUploader = {
 	uploadFile: FileService["uploadFile"];
-	/** A response to give in place of a key, or "network" to give none. */
-	failure: { status: number; body: string } | "network" | null;
+	/** Overrides the successful response. "network" rejects the upload with no response. */
+	failure: Partial<UploadResult> | "network" | null;
 	delayMs: number;
 };
 
@@ -12,17 +13,16 @@ export function createFakeUploader(): FakeUploader {
 	const uploader: FakeUploader = {
 		failure: null,
 		delayMs: 0,
-		async uploadFile({ fields }) {
-			await new Promise((resolve) => setTimeout(resolve, uploader.delayMs));
+		async uploadFile({ fields, signal }) {
+			await new Promise((resolve, reject) => {
+				setTimeout(resolve, uploader.delayMs);
+				signal.addEventListener("abort", () => reject(new Error("the upload was aborted")));
+			});
 			if (uploader.failure === "network") {
-				throw new Error('failure is "network", so the upload got no response');
+				throw new InjectedError('failure is "network", so the upload got no response');
 			}
-			return (
-				uploader.failure ?? {
-					status: 200,
-					body: JSON.stringify({ remoteKey: `fake/${fields.id}` }),
-				}
-			);
+			const body = JSON.stringify({ remoteKey: `fake/${fields.id}` });
+			return { status: 200, headers: {}, body, ...uploader.failure };
 		},
 	};
 	return uploader;

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { createFakeFiles } from "@dev/fakes/createFakeFiles";
 import { createFakeUploader } from "@dev/fakes/createFakeUploader";
 import FakeCameraPreview from "@dev/fakes/FakeCameraPreview";
+import { InjectedError } from "@dev/fakes/InjectedError";
 
 function useFakePlayback() {
 	const [isPlaying, setIsPlaying] = useState(false);
@@ -11,6 +12,7 @@ function useFakePlayback() {
 		isPlaying,
 		positionSec,
 		durationSec: 48,
+		hasFailed: false,
 		togglePlayback: () => setIsPlaying(!isPlaying),
 		seekTo,
 		view: null,
@@ -27,14 +29,20 @@ export function createTestMediaServices(blobs = new Map()) {
 	return {
 		blobs,
 		uploader,
-		files: { ...files, uploadFile: uploader.uploadFile },
+		files: {
+			...files,
+			uploadFile: uploader.uploadFile,
+			downloadFile: jest.fn().mockRejectedValue(new InjectedError("the phone is offline")),
+		},
 		checkPermission: jest.fn().mockResolvedValue(true),
 		processPhoto: jest.fn(async (uri) => uri),
+		processVideo: jest.fn(async (uri) => uri),
 		createThumbnail: async (uri) => uri,
 		pickFromLibrary: jest.fn().mockResolvedValue([]),
 		saveToLibrary: jest.fn().mockResolvedValue(true),
+		shareFile: jest.fn().mockResolvedValue(undefined),
 		CameraPreview: FakeCameraPreview,
-		useVoiceRecorder: () => ({
+		useVoiceRecorder: jest.fn(() => ({
 			durationSec: 48,
 			level: 0.5,
 			startRecording: async () => {},
@@ -43,7 +51,7 @@ export function createTestMediaServices(blobs = new Map()) {
 				uri: "file:///cache/memo.m4a",
 				durationSec: 48,
 			}),
-		}),
+		})),
 		useAudioPlayback: useFakePlayback,
 		useVideoPlayback: useFakePlayback,
 	};

@@ -3,10 +3,10 @@ import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Hobby } from "@whittle/contract/records";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { countDaysBetween, DAYS_PER_WEEK } from "@/domain/calendar/calendarDate";
+import { countDaysBetween } from "@/domain/calendar/calendarDate";
 import { getDisplayDate } from "@/domain/records";
 import { useToday, useUserState } from "@/hooks/useUserStore";
-import { formatDate, formatRelativeDate } from "@/i18n/formatDate";
+import { formatNearbyDate, formatRelativeDate } from "@/i18n/formatDate";
 import { joinCaption } from "@/i18n/formatList";
 import { getText } from "@/i18n/getText";
 import { selectSessionMedia } from "@/store/selectors/mediaSelectors";
@@ -67,11 +67,10 @@ export default function LastTimeNote({ hobby, sessionId, isOnCard }: Props): Rea
 	);
 }
 
-/** Like formatRelativeDate, but the weekday alone for a `date` from 2 to 6 days before `today`. */
+/** Returns "Today", "Yesterday", "Wed" or "Tue 29 Dec" for a `date` up to `today`. */
 function formatRecentDate(date: CalendarDate, today: CalendarDate): string {
-	const dayCount = countDaysBetween(date, today);
-	return dayCount > 1 && dayCount < DAYS_PER_WEEK
-		? formatDate(date, "shortWeekday")
+	return countDaysBetween(date, today) > 1
+		? formatNearbyDate(date, today, "shortWeekday")
 		: formatRelativeDate(date, today);
 }
 

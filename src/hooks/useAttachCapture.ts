@@ -1,22 +1,29 @@
+import { UnreadableMediaError } from "@/domain/media/UnreadableMediaError";
 import { getText } from "@/i18n/getText";
 import { attachCapture, type Attachment, FileTooLargeError } from "@/observers/media/attachCapture";
 import { useRuntime } from "./useRuntime";
 import { useUserStore } from "./useUserStore";
 
-/** Returns a function that attaches whatever `getAttachments` yields, and shows any failure. */
+/** Returns a function that attaches the results of `getAttachments`, and shows any failure. */
 export function useAttachCapture(): (getAttachments: () => Promise<Attachment[]>) => Promise<void> {
 	const { services, toasts } = useRuntime();
 	const store = useUserStore();
 
-	function showError(error: unknown): void {
-		const reason = error instanceof FileTooLargeError ? "tooLarge" : "saveFailed";
-		toasts.showToast({ message: getText(`media.errors.${reason}`) });
+	function handleError(error: unknown): void {
+		if (error instanceof FileTooLargeError) {
+			toasts.showToast({ message: getText("media.errors.tooLarge") });
+		} else if (error instanceof UnreadableMediaError) {
+			toasts.showToast({ message: getText("media.errors.unreadable") });
+		} else {
+			services.reportError(error);
+			toasts.showToast({ message: getText("media.errors.saveFailed") });
+		}
 	}
 
 	return async (getAttachments) => {
-		const attachments = await getAttachments().catch(showError);
+		const attachments = await getAttachments().catch(handleError);
 		for (const attachment of attachments ?? []) {
-			await attachCapture({ store, services }, attachment).catch(showError);
+			await attachCapture({ store, services }, attachment).catch(handleError);
 		}
 	};
 }

@@ -1,30 +1,61 @@
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
+import { isExpectedLoadError } from "@/observers/media/createMediaLoader";
+import { getBackoffMs } from "@/utils/createRetryingTask";
 import { useServices } from "./useRuntime";
 
 export type MediaUri = { uri: string | null; hasFailed: boolean; retryLoad: () => void };
 
-/** Calls `loadUri` for `mediaId`, unless that is null, and again on reconnect after a failure. */
+/** A null `uri` is a failure. */
+type LoadResult = { mediaId: string; uri: string | null; attemptNumber: number };
+
+/**
+ * Calls `loadUri` for `mediaId`, unless that is null. With `shouldAutoRetry`, a failure is retried
+ * with backoff and on reconnect.
+ */
 export function useMediaUri(
 	loadUri: (mediaId: string) => Promise<string>,
 	mediaId: string | null,
+	{ shouldAutoRetry = true } = {},
 ): MediaUri {
-	const { subscribeToReconnect } = useServices();
-	const [result, setResult] = useState<{ mediaId: string; uri: string | null } | null>(null);
-	const isSettled = result !== null && result.mediaId === mediaId;
-	const hasFailed = isSettled && result.uri === null;
+	const { subscribeToReconnect, reportError } = useServices();
+	const [attemptNumber, setAttemptNumber] = useState(1);
+	const [latestResult, setLatestResult] = useState<LoadResult | null>(null);
+	const result = latestResult?.mediaId === mediaId ? latestResult : null;
+	const hasFailed = result?.uri === null && result.attemptNumber === attemptNumber;
+	const retryLoad = useCallback(() => setAttemptNumber((number) => number + 1), []);
 
 	useEffect(() => {
-		if (mediaId !== null && !isSettled) {
-			void loadUri(mediaId)
-				.catch(() => null)
-				.then((uri) => setResult({ mediaId, uri }));
+		if (mediaId === null) {
+			return;
 		}
-	}, [loadUri, mediaId, isSettled]);
+		let isCancelled = false;
+		const setResult = (uri: string | null): void => {
+			if (!isCancelled) {
+				setLatestResult({ mediaId, uri, attemptNumber });
+			}
+		};
+		loadUri(mediaId).then(setResult, (error) => {
+			setResult(null);
+			if (!isExpectedLoadError(error)) {
+				reportError(error);
+			}
+		});
+		return () => {
+			isCancelled = true;
+		};
+	}, [loadUri, mediaId, attemptNumber, reportError]);
 
-	useEffect(
-		() => (hasFailed ? subscribeToReconnect(() => setResult(null)) : undefined),
-		[hasFailed, subscribeToReconnect],
-	);
+	useEffect(() => {
+		if (!hasFailed || !shouldAutoRetry) {
+			return;
+		}
+		const timeout = setTimeout(retryLoad, getBackoffMs(attemptNumber));
+		const unsubscribe = subscribeToReconnect(retryLoad);
+		return () => {
+			clearTimeout(timeout);
+			unsubscribe();
+		};
+	}, [hasFailed, shouldAutoRetry, attemptNumber, retryLoad, subscribeToReconnect]);
 
-	return { uri: isSettled ? result.uri : null, hasFailed, retryLoad: () => setResult(null) };
+	return { uri: result?.uri ?? null, hasFailed, retryLoad };
 }

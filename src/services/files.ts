@@ -1,11 +1,15 @@
-export type TransferRequest = {
+export type TransferControl = {
+	signal: AbortSignal;
+	/** Called whenever bytes have been sent or received. */
+	onProgress: () => void;
+};
+export type TransferRequest = TransferControl & {
 	url: string;
 	headers: Record<string, string>;
 	path: string;
-	signal: AbortSignal;
 };
 export type UploadRequest = TransferRequest & { fields: Record<string, string> };
-export type UploadResult = { status: number; body: string };
+export type UploadResult = { status: number; headers: Record<string, string>; body: string };
 
 /** Each `path` is relative to the documents directory. */
 export type FileService = {
@@ -20,7 +24,7 @@ export type FileService = {
 	deleteDirectory: (directoryPath: string) => void;
 	/** Ignores a `uri` outside the app's cache, which can be the user's own library file. */
 	deleteTemporaryFile: (uri: string) => void;
-	/** Deletes whatever captures, picks, uploads and exports have left in the cache. */
+	/** Deletes the cached copies of captured, picked, uploaded, shared and exported files. */
 	clearTemporaryFiles: () => void;
 	/** Streams a file as the multipart part `file`. Resolves for any HTTP status. */
 	uploadFile: (request: UploadRequest) => Promise<UploadResult>;

@@ -37,23 +37,31 @@ export type Playback = {
 	isPlaying: boolean;
 	positionSec: number;
 	durationSec: number;
+	/** True if the player cannot decode the file. */
+	hasFailed: boolean;
 	togglePlayback: () => void;
 	seekTo: (positionSec: number) => void;
 };
 
+/** A function that decodes a file rejects with UnreadableMediaError if it cannot. */
 export type MediaServices = {
 	files: FileService;
 	/** Resolves to whether the permission is granted. `canPrompt` allows the system's prompt. */
 	checkPermission: (name: PermissionName, canPrompt: boolean) => Promise<boolean>;
-	/** Resolves to a temporary JPEG of limited size, without location data, with `filter` applied. */
+	/** Resolves to a temporary opaque image of limited size, with `filter` and without location. */
 	processPhoto: (uri: string, filter: Filter) => Promise<string>;
+	/** Resolves to a temporary video without location. */
+	processVideo: (uri: string) => Promise<string>;
 	/** Resolves to a small temporary JPEG of a photo or of a video's first frame. */
 	createThumbnail: (uri: string, kind: MediaKind) => Promise<string>;
 	pickFromLibrary: () => Promise<Capture[]>;
 	/** Resolves to false if the user denies access to the library. */
 	saveToLibrary: (uri: string) => Promise<boolean>;
+	/** Opens the system's share sheet with a copy of `uri`, named `baseName` plus its extension. */
+	shareFile: (uri: string, baseName: string) => Promise<void>;
 	CameraPreview: ComponentType<CameraPreviewProps>;
-	useVoiceRecorder: () => VoiceRecorder;
+	/** Calls `onBackground` when the app enters the background, where it cannot record. */
+	useVoiceRecorder: (onBackground: () => void) => VoiceRecorder;
 	useAudioPlayback: (uri: string) => Playback;
 	useVideoPlayback: (uri: string) => Playback & { view: ReactNode };
 };

@@ -117,7 +117,7 @@ test("all of 250 photos open on a new phone although one download is interrupted
 	jest
 		.spyOn(newPhone.services.files, "downloadFile")
 		.mockRejectedValueOnce(new Error("connection reset"));
-	await expect(loadFile(listMedia(newPhone)[0].id)).rejects.toThrow("connection reset");
+	await expect(loadFile(listMedia(newPhone)[0].id)).rejects.toThrow("no response");
 
 	for (const { id } of listMedia(newPhone)) {
 		await loadFile(id);

@@ -4,7 +4,7 @@ import { pickFromLibrary } from "@/device/media/pickFromLibrary";
 import { useVideoPlayback } from "@/device/media/useVideoPlayback";
 import type { MediaServices } from "@/services/media";
 import BrowserCameraPreview from "./BrowserCameraPreview";
-import { createThumbnail, processPhoto } from "./canvasProcessing";
+import { createThumbnail, processPhoto, processVideo } from "./canvasProcessing";
 import { createBrowserFiles } from "./createBrowserFiles";
 
 export function downloadUri(href: string, fileName: string): void {
@@ -18,12 +18,14 @@ export async function createBrowserMediaServices(): Promise<MediaServices> {
 		checkPermission: async (name) =>
 			(await navigator.permissions.query({ name })).state !== "denied",
 		processPhoto,
+		processVideo,
 		createThumbnail,
 		pickFromLibrary,
 		async saveToLibrary(uri) {
 			downloadUri(uri, "whittle");
 			return true;
 		},
+		shareFile: async (uri, baseName) => downloadUri(uri, baseName),
 		CameraPreview: BrowserCameraPreview,
 		useVoiceRecorder,
 		useAudioPlayback,

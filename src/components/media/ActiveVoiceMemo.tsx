@@ -8,7 +8,7 @@ type Props = VoiceMemoProps & { uri: string };
 /** Holds the native player of `uri`, and starts it on mount. */
 export default function ActiveVoiceMemo({ uri, ...barProps }: Props): ReactNode {
 	const { useAudioPlayback } = useServices();
-	const { isPlaying, positionSec, durationSec, togglePlayback } = useAudioPlayback(uri);
+	const { isPlaying, positionSec, durationSec, hasFailed, togglePlayback } = useAudioPlayback(uri);
 	const startPlayback = useEffectEvent(togglePlayback);
 
 	useSuspendedSound(isPlaying);
@@ -16,6 +16,9 @@ export default function ActiveVoiceMemo({ uri, ...barProps }: Props): ReactNode 
 		startPlayback();
 	}, []);
 
+	if (hasFailed) {
+		return <VoiceMemoBar {...barProps} status="unreadable" onPress={togglePlayback} />;
+	}
 	return (
 		<VoiceMemoBar
 			{...barProps}

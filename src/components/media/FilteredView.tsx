@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import type { Filter } from "@/domain/media/filters";
-import { FIXED_COLORS } from "@/theme/colors";
+
+/** Any gray desaturates. A black one would look like a broken camera if the blend failed. */
+const DESATURATION_COLOR = "#808080";
 
 type Props = { filter: Filter; style: StyleProp<ViewStyle>; children: ReactNode };
 
@@ -38,5 +40,5 @@ const styles = StyleSheet.create({
 	container: { overflow: "hidden", isolation: "isolate" },
 	grayscale: { filter: "grayscale(1)" },
 	layer: { ...StyleSheet.absoluteFill, pointerEvents: "none" },
-	desaturation: { backgroundColor: FIXED_COLORS.black, mixBlendMode: "saturation" },
+	desaturation: { backgroundColor: DESATURATION_COLOR, mixBlendMode: "saturation" },
 });

@@ -10,16 +10,25 @@ type Props = { name: PermissionName; children: ReactNode };
 
 /** Asks for a permission, and renders `children` once granted, or else the reason it is needed. */
 export default function PermissionGate({ name, children }: Props): ReactNode {
-	const { checkPermission, lifecycle } = useServices();
+	const { checkPermission, lifecycle, reportError } = useServices();
 	const [isGranted, setIsGranted] = useState<boolean | null>(null);
 
 	useEffect(() => {
-		void checkPermission(name, true).then(setIsGranted);
-		return lifecycle.subscribeToForeground(() => checkPermission(name, false).then(setIsGranted));
-	}, [name, checkPermission, lifecycle]);
+		function updatePermission({ canPrompt }: { canPrompt: boolean }): void {
+			checkPermission(name, canPrompt).then(setIsGranted, reportError);
+		}
+		updatePermission({ canPrompt: true });
+		const unsubscribe = lifecycle.subscribeToForeground(() =>
+			updatePermission({ canPrompt: false }),
+		);
+		return () => unsubscribe();
+	}, [name, checkPermission, lifecycle, reportError]);
 
-	if (isGranted !== false) {
-		return isGranted && children;
+	if (isGranted === null) {
+		return null;
+	}
+	if (isGranted) {
+		return children;
 	}
 	return (
 		<EmptyState

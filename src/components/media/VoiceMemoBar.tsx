@@ -11,7 +11,12 @@ import Touchable from "../Touchable";
 import { formatMediaLabel, getUploadBadge } from "./mediaLabels";
 import { useOpenViewer } from "./useOpenViewer";
 
-const STATUS_ICONS = { paused: "play", playing: "pause", downloadFailed: "refresh" } as const;
+const STATUS_ICONS = {
+	paused: "play",
+	playing: "pause",
+	downloadFailed: "refresh",
+	unreadable: "alert",
+} as const;
 const DISC_SIZE = 32;
 const DISC_MARGIN = (TOUCH_TARGET_SIZE - DISC_SIZE) / 2;
 
@@ -42,7 +47,9 @@ export default function VoiceMemoBar({
 	const playedPercent = progress ? (100 * progress.positionSec) / progress.durationSec : 0;
 	const displayedSec = progress?.positionSec ?? media.durationSec;
 	const caption =
-		status === "downloadFailed" ? getText("media.loadFailedTitle") : getUploadBadge(media)?.text;
+		status === "downloadFailed" || status === "unreadable"
+			? getText(`media.failures.${status}.title`)
+			: getUploadBadge(media)?.text;
 
 	return (
 		<View style={[styles.bar, tint]}>

@@ -9,7 +9,10 @@ import VoiceMemoBar, { type VoiceMemoProps } from "./VoiceMemoBar";
 export default function VoiceMemoPlayer(props: VoiceMemoProps): ReactNode {
 	const { loadFile } = useUserRuntime().mediaTransfer;
 	const { isActive, activatePlayer } = useExclusivePlayer();
-	const { uri, hasFailed, retryLoad } = useMediaUri(loadFile, isActive ? props.media.id : null);
+	const { uri, hasFailed, retryLoad } = useMediaUri(loadFile, isActive ? props.media.id : null, {
+		// An automatic retry would start the sound long after the press.
+		shouldAutoRetry: false,
+	});
 
 	if (uri !== null) {
 		return <ActiveVoiceMemo {...props} uri={uri} />;

@@ -33,6 +33,7 @@ export default function TimerControls({
 			<Touchable
 				aria-label={getText("timer.subtractMinutes")}
 				disabled={!canAdjust}
+				isRepeatable
 				onPress={() => onAdjust(-ADJUSTMENT_STEP_SEC)}
 				style={stepStyle}
 			>
@@ -52,6 +53,7 @@ export default function TimerControls({
 			<Touchable
 				aria-label={getText("timer.addMinutes")}
 				disabled={!canAdjust}
+				isRepeatable
 				onPress={() => onAdjust(ADJUSTMENT_STEP_SEC)}
 				style={stepStyle}
 			>

@@ -1,7 +1,7 @@
 import { MAX_MEDIA_FILE_BYTES, MAX_VIDEO_DURATION_SEC } from "@whittle/contract/limits";
 import { CameraView } from "expo-camera";
 import { useKeepAwake } from "expo-keep-awake";
-import { type ReactNode, useImperativeHandle, useRef } from "react";
+import { type ReactNode, useEffect, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import type { CameraPreviewProps } from "@/services/media";
 
@@ -24,8 +24,16 @@ export default function CameraPreview({
 }: CameraPreviewProps): ReactNode {
 	const cameraRef = useRef<CameraView>(null);
 	const earliestStopMs = useRef(0);
+	const [mountedMode, setMountedMode] = useState<CameraPreviewProps["mode"] | null>(null);
 	// An automatic screen lock would end a recording.
 	useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+	// Each mode gets a new view, because iOS fires onCameraReady once per mount. It mounts one frame
+	// after the previous view unmounts, because on Android that unmount unbinds every camera.
+	useEffect(() => {
+		const frameId = requestAnimationFrame(() => setMountedMode(mode));
+		return () => cancelAnimationFrame(frameId);
+	}, [mode]);
 
 	useImperativeHandle(ref, () => ({
 		takePhoto: async () => getCaptureUri(await cameraRef.current?.takePictureAsync()),
@@ -41,10 +49,11 @@ export default function CameraPreview({
 		},
 	}));
 
+	if (mountedMode !== mode) {
+		return null;
+	}
 	return (
 		<CameraView
-			// iOS fires onCameraReady once per mount.
-			key={mode}
 			ref={cameraRef}
 			mode={mode === "photo" ? "picture" : "video"}
 			facing={facing}

@@ -23,15 +23,17 @@ function parseColor(color) {
 	return color.match(/\w\w/g).map((hex) => parseInt(hex, 16));
 }
 
-function bakeImage(color, filter) {
+function renderImage(color, filter) {
 	const surface = Skia.Surface.Make(32, 16);
 	surface.getCanvas().clear(Skia.Color(color));
 	const bytes = applyFilter(surface.makeImageSnapshot().encodeToBytes(), filter);
 	return Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes));
 }
 
-function bakeChannels(filter) {
-	return SOURCE_COLORS.flatMap((color) => [...bakeImage(color, filter).readPixels().slice(-4, -1)]);
+function renderChannels(filter) {
+	return SOURCE_COLORS.flatMap((color) => [
+		...renderImage(color, filter).readPixels().slice(-4, -1),
+	]);
 }
 
 /** What the live preview shows: CSS grayscale, then the tint composited over it. */
@@ -49,27 +51,33 @@ function getLargestDifference(leftChannels, rightChannels) {
 	return Math.max(...zipWith(leftChannels, rightChannels, (left, right) => Math.abs(left - right)));
 }
 
-describe.each(FILTER_IDS)("the baked %s filter", (filterId) => {
+describe.each(FILTER_IDS)("a photo with the %s filter", (filterId) => {
 	const filter = FILTERS[filterId];
 
 	test("matches its live preview", () => {
 		expect(
-			getLargestDifference(bakeChannels(filter), calculatePreviewChannels(filter)),
+			getLargestDifference(renderChannels(filter), calculatePreviewChannels(filter)),
 		).toBeLessThanOrEqual(JPEG_TOLERANCE);
 	});
 
 	test("differs visibly from every other filter", () => {
 		const otherFilters = Object.values(FILTERS).filter((otherFilter) => otherFilter !== filter);
 		const differences = otherFilters.map((otherFilter) =>
-			getLargestDifference(bakeChannels(filter), bakeChannels(otherFilter)),
+			getLargestDifference(renderChannels(filter), renderChannels(otherFilter)),
 		);
 
 		expect(Math.min(...differences)).toBeGreaterThan(25);
 	});
 });
 
-test("baking keeps the photo's size", () => {
-	const image = bakeImage("#C8502A", FILTERS.warm);
+test("a transparent pixel becomes white", () => {
+	const pixels = renderImage("#00000000", FILTERS.original).readPixels();
+
+	expect([...pixels.slice(0, 3)]).toEqual([255, 255, 255]);
+});
+
+test("a filter keeps the photo's size", () => {
+	const image = renderImage("#C8502A", FILTERS.warm);
 
 	expect([image.width(), image.height()]).toEqual([32, 16]);
 });

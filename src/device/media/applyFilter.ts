@@ -7,7 +7,7 @@ const JPEG_QUALITY = 90;
 const LUMA_ROW = [0.2126, 0.7152, 0.0722, 0, 0];
 const GRAYSCALE_MATRIX = [...LUMA_ROW, ...LUMA_ROW, ...LUMA_ROW, 0, 0, 0, 1, 0];
 
-/** Returns `imageBytes` as a JPEG with `filter` applied. */
+/** Returns `imageBytes` as a JPEG on a white background, with `filter` applied. */
 export function applyFilter(imageBytes: Uint8Array, { isMonochrome, tint }: Filter): Uint8Array {
 	const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(imageBytes));
 	const surface = image && Skia.Surface.Make(image.width(), image.height());
@@ -16,6 +16,7 @@ export function applyFilter(imageBytes: Uint8Array, { isMonochrome, tint }: Filt
 	}
 
 	const canvas = surface.getCanvas();
+	canvas.clear(Skia.Color("white"));
 	const imagePaint = Skia.Paint();
 	if (isMonochrome) {
 		imagePaint.setColorFilter(Skia.ColorFilter.MakeMatrix(GRAYSCALE_MATRIX));

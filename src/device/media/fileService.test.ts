@@ -74,12 +74,21 @@ test("deleteTemporaryFile deletes only inside the cache", () => {
 	expect(files.map(({ exists }) => exists)).toEqual([false, true]);
 });
 
-test("clearTemporaryFiles deletes captures and exports, and keeps the app's own assets", () => {
-	const files = ["ImagePicker/picked.jpg", "Whittle/sessions.csv", "ExponentAsset-font.ttf"].map(
-		(path) => createFile(Paths.cache, path),
-	);
+test.each(["ImagePicker/picked.jpg", "Whittle/sessions.csv", "uploads/multipart-body"])(
+	"clearTemporaryFiles deletes %s from the cache",
+	(path) => {
+		const file = createFile(Paths.cache, path);
+
+		fileService.clearTemporaryFiles();
+
+		expect(file.exists).toBe(false);
+	},
+);
+
+test("clearTemporaryFiles keeps the app's cached assets", () => {
+	const file = createFile(Paths.cache, "ExponentAsset-font.ttf");
 
 	fileService.clearTemporaryFiles();
 
-	expect(files.map(({ exists }) => exists)).toEqual([false, false, true]);
+	expect(file.exists).toBe(true);
 });

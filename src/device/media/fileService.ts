@@ -22,6 +22,10 @@ export function getTemporaryFile(fileName: string): File {
 	return new File(directory, fileName);
 }
 
+export function isTemporaryUri(uri: string): boolean {
+	return uri.startsWith(Paths.cache.uri);
+}
+
 function getFile(path: string): File {
 	return new File(Paths.document, path);
 }
@@ -53,25 +57,26 @@ export const fileService: FileService = {
 	deleteFile: (path) => deleteIfPresent(getFile(path)),
 	deleteDirectory: (directoryPath) => deleteIfPresent(new Directory(Paths.document, directoryPath)),
 	deleteTemporaryFile(uri) {
-		if (uri.startsWith(Paths.cache.uri)) {
+		if (isTemporaryUri(uri)) {
 			deleteIfPresent(new File(uri));
 		}
 	},
 	clearTemporaryFiles: () =>
 		TEMPORARY_DIRECTORY_NAMES.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name))),
 	// axios would buffer the whole file in memory on iOS.
-	uploadFile: ({ url, headers, path, fields, signal }) =>
+	uploadFile: ({ url, headers, path, fields, signal, onProgress }) =>
 		getFile(path).upload(url, {
 			uploadType: UploadType.MULTIPART,
 			fieldName: "file",
 			parameters: fields,
 			headers,
 			signal,
+			onProgress,
 		}),
-	async downloadFile({ url, headers, path, signal }) {
+	async downloadFile({ url, headers, path, signal, onProgress }) {
 		const temporaryFile = getTemporaryFile(randomUUID());
 		try {
-			await File.downloadFileAsync(url, temporaryFile, { headers, signal });
+			await File.downloadFileAsync(url, temporaryFile, { headers, signal, onProgress });
 			await importFile(temporaryFile.uri, path);
 		} finally {
 			deleteIfPresent(temporaryFile);

@@ -7,6 +7,8 @@ import { checkPermission } from "./checkPermission";
 import { fileService } from "./fileService";
 import { createThumbnail, processPhoto } from "./imageProcessing";
 import { pickFromLibrary } from "./pickFromLibrary";
+import { processVideo } from "./processVideo";
+import { shareFile } from "./shareFile";
 import { useVideoPlayback } from "./useVideoPlayback";
 
 async function saveToLibrary(uri: string): Promise<boolean> {
@@ -22,9 +24,11 @@ export const mediaServices: MediaServices = {
 	files: fileService,
 	checkPermission,
 	processPhoto,
+	processVideo,
 	createThumbnail,
 	pickFromLibrary,
 	saveToLibrary,
+	shareFile,
 	CameraPreview,
 	useVoiceRecorder,
 	useAudioPlayback,

@@ -13,13 +13,13 @@ export function useVideoPlayback(uri: string): Playback & { view: ReactNode } {
 	});
 	const { isPlaying } = useEvent(player, "playingChange", { isPlaying: player.playing });
 	const positionSec = useEvent(player, "timeUpdate")?.currentTime ?? 0;
-	// The duration is known once the status has changed to readyToPlay.
-	useEvent(player, "statusChange");
+	const { status } = useEvent(player, "statusChange", { status: player.status });
 
 	return {
 		isPlaying,
 		positionSec,
 		durationSec: player.duration,
+		hasFailed: status === "error",
 		togglePlayback: () => (isPlaying ? player.pause() : player.play()),
 		seekTo: (targetSec) => player.seekBy(targetSec - player.currentTime),
 		// Android's default SurfaceView ignores the `grayscale` style of a filter.

@@ -1,7 +1,7 @@
 /** A translucent layer of one `#RRGGBB` color. */
 export type Tint = { color: string; opacity: number };
 
-/** The one definition behind a filter's live preview, its baked photos and its video playback. */
+/** Defines a filter for the live preview, for saved photos and for video playback. */
 export type Filter = { isMonochrome: boolean; tint: Tint | null };
 
 export const FILTERS = {

@@ -1,8 +1,8 @@
 import { MAX_MEDIA_FILE_BYTES } from "@whittle/contract/limits";
-import attempt from "lodash/attempt";
 import { type FilterId, getFilter } from "@/domain/media/filters";
 import { buildMediaPath } from "@/domain/media/mediaPaths";
 import type { Capture } from "@/services/media";
+import type { Services } from "@/services/services";
 import { addMedia } from "@/store/actions/mediaActions";
 import type { MediaContext } from "./mediaContext";
 
@@ -12,13 +12,12 @@ export class FileTooLargeError extends RangeError {}
 
 type Context = Omit<MediaContext, "sendAuthorized">;
 
-/** Attaches a capture to its session, and deletes its temporary file whether or not that works. */
+/** Attaches a capture to its session. Its source, which can hold a location, is always deleted. */
 export async function attachCapture(context: Context, attachment: Attachment): Promise<void> {
 	try {
 		await storeCapture(context, attachment);
 	} finally {
-		// A photo's source holds its location. A failure to delete it does not undo the attachment.
-		attempt(() => context.services.files.deleteTemporaryFile(attachment.capture.uri));
+		deleteSourceFile(context.services, attachment.capture);
 	}
 }
 
@@ -28,8 +27,7 @@ async function storeCapture(
 	{ sessionId, capture, filterId = "original" }: Attachment,
 ): Promise<void> {
 	const { kind, durationSec } = capture;
-	const uri =
-		kind === "photo" ? await services.processPhoto(capture.uri, getFilter(filterId)) : capture.uri;
+	const uri = await processCapture(services, capture, filterId);
 	const sizeBytes = await services.files.getSizeBytes(uri);
 	if (sizeBytes > MAX_MEDIA_FILE_BYTES) {
 		throw new FileTooLargeError(
@@ -46,4 +44,28 @@ async function storeCapture(
 		durationSec: durationSec === null ? null : Math.round(durationSec),
 		filterId: kind === "video" && filterId !== "original" ? filterId : null,
 	});
+}
+
+async function processCapture(
+	services: Services,
+	{ kind, uri }: Capture,
+	filterId: FilterId,
+): Promise<string> {
+	switch (kind) {
+		case "photo":
+			return services.processPhoto(uri, getFilter(filterId));
+		case "video":
+			return services.processVideo(uri);
+		case "audio":
+			return uri;
+	}
+}
+
+/** A failure does not undo the attachment. The next launch deletes the file. */
+function deleteSourceFile({ files, reportError }: Services, { uri }: Capture): void {
+	try {
+		files.deleteTemporaryFile(uri);
+	} catch (error) {
+		reportError(error);
+	}
 }

@@ -1,16 +1,34 @@
 import pLimit from "p-limit";
 import { buildMediaPath, buildThumbnailPath } from "@/domain/media/mediaPaths";
+import { UnreadableMediaError } from "@/domain/media/UnreadableMediaError";
+import { ApiError } from "@/services/api/ApiError";
 import { getAuthorizationHeaders } from "@/services/api/createRequestSender";
 import { updateFileState } from "@/store/actions/mediaActions";
 import { selectMedia } from "@/store/selectors/mediaSelectors";
 import type { StoredMedia } from "@/store/storedRecords";
 import type { MediaContext } from "./mediaContext";
+import { runTransfer } from "./runTransfer";
 
 /** Each function resolves to a local URI, and downloads the file first if this phone lacks it. */
 export type MediaLoader = {
 	loadFile: (mediaId: string) => Promise<string>;
 	loadThumbnail: (mediaId: string) => Promise<string>;
 };
+
+class MediaUnavailableError extends Error {
+	constructor(mediaId: string) {
+		super(`media ${mediaId} was deleted, or its user has signed out`);
+	}
+}
+
+/** A load is expected to fail when offline, after a deletion and for a corrupt file. */
+export function isExpectedLoadError(error: unknown): boolean {
+	return (
+		error instanceof ApiError ||
+		error instanceof MediaUnavailableError ||
+		error instanceof UnreadableMediaError
+	);
+}
 
 export function createMediaLoader(
 	{ store, services, sendAuthorized }: MediaContext,
@@ -19,15 +37,17 @@ export function createMediaLoader(
 	const { files, api } = services;
 	const userId = store.getState().user.id;
 	const activeDownloads = new Map<string, Promise<string>>();
-	// Decoding a photo takes tens of megabytes, so thumbnails are made one at a time.
+	// Decoding a photo takes tens of megabytes, so thumbnails are created one at a time.
 	const enqueueThumbnail = pLimit(1);
 
+	function findMedia(mediaId: string): StoredMedia | undefined {
+		return signal.aborted ? undefined : selectMedia(store.getState(), mediaId);
+	}
+
 	function getMedia(mediaId: string): StoredMedia {
-		const media = selectMedia(store.getState(), mediaId);
-		if (!media || signal.aborted) {
-			throw new RangeError(
-				`mediaId must identify live media of the signed-in user, received ${mediaId}`,
-			);
+		const media = findMedia(mediaId);
+		if (!media) {
+			throw new MediaUnavailableError(mediaId);
 		}
 		return media;
 	}
@@ -36,7 +56,9 @@ export function createMediaLoader(
 		const url = `${api.baseUrl}/media/${media.id}/file`;
 		const path = buildMediaPath(userId, media, media.remoteKey ?? "");
 		await sendAuthorized((token) =>
-			files.downloadFile({ url, headers: getAuthorizationHeaders(token), path, signal }),
+			runTransfer(signal, (control) =>
+				files.downloadFile({ url, headers: getAuthorizationHeaders(token), path, ...control }),
+			),
 		);
 		updateFileState(store, media.id, { localPath: path });
 		return files.getUri(path);
@@ -54,15 +76,24 @@ export function createMediaLoader(
 		return download;
 	}
 
+	async function storeThumbnail(mediaId: string, sourceUri: string, path: string): Promise<void> {
+		// An earlier task in the queue can have stored it.
+		if (files.hasFile(path)) {
+			return;
+		}
+		const thumbnailUri = await services.createThumbnail(sourceUri, getMedia(mediaId).kind);
+		if (!findMedia(mediaId)) {
+			files.deleteTemporaryFile(thumbnailUri);
+			throw new MediaUnavailableError(mediaId);
+		}
+		await files.importFile(thumbnailUri, path);
+	}
+
 	async function loadThumbnail(mediaId: string): Promise<string> {
 		const path = buildThumbnailPath(userId, mediaId);
 		if (!files.hasFile(path)) {
-			const uri = await loadFile(mediaId);
-			await enqueueThumbnail(async () => {
-				const thumbnailUri = await services.createThumbnail(uri, getMedia(mediaId).kind);
-				// A deletion or a sign-out in the meantime must not leave a thumbnail behind.
-				await files.importFile(thumbnailUri, buildThumbnailPath(userId, getMedia(mediaId).id));
-			});
+			const sourceUri = await loadFile(mediaId);
+			await enqueueThumbnail(() => storeThumbnail(mediaId, sourceUri, path));
 		}
 		return files.getUri(path);
 	}

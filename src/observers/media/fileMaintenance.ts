@@ -1,12 +1,25 @@
 import { buildThumbnailPath, getMediaDirectory, parseMediaPath } from "@/domain/media/mediaPaths";
 import type { FileService } from "@/services/files";
+import type { Services } from "@/services/services";
 import { addMedia, updateFileState } from "@/store/actions/mediaActions";
 import { selectDeletedMediaFiles } from "@/store/selectors/mediaSelectors";
 import { selectSession } from "@/store/selectors/sessionSelectors";
 import { findRecord } from "@/store/tables/shards";
 import type { UserStore } from "@/store/userStore";
 
-/** Records each file that a kill or a full disk left stored but unrecorded. */
+/**
+ * Deletes the temporary files of a killed process, such as the copy that iOS makes for an upload.
+ * It is not retried, because a later run would delete files that are in use.
+ */
+export function deleteStaleTemporaryFiles({ files, reportError }: Services): void {
+	try {
+		files.clearTemporaryFiles();
+	} catch (error) {
+		reportError(error);
+	}
+}
+
+/** Restores the record of each file whose record write was lost to a kill or a full disk. */
 export function recoverUnrecordedFiles(store: UserStore, files: FileService): void {
 	for (const localPath of files.listFilePaths(getMediaDirectory(store.getState().user.id))) {
 		const identity = parseMediaPath(localPath);

@@ -2,7 +2,11 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { type FailureKind, getFailureKind } from "@/services/api/ApiError";
 import { createRetryingTask } from "@/utils/createRetryingTask";
 import { createMediaLoader, type MediaLoader } from "./createMediaLoader";
-import { deleteObsoleteFiles, recoverUnrecordedFiles } from "./fileMaintenance";
+import {
+	deleteObsoleteFiles,
+	deleteStaleTemporaryFiles,
+	recoverUnrecordedFiles,
+} from "./fileMaintenance";
 import type { MediaContext } from "./mediaContext";
 import { uploadQueuedMedia } from "./uploadMedia";
 
@@ -59,6 +63,7 @@ export function startMediaTransfer(context: MediaContext): MediaTransfer {
 			}
 		}),
 	];
+	deleteStaleTemporaryFiles(services);
 	tasks.forEach((task) => void task.runNow());
 
 	return {

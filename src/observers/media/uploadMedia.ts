@@ -1,14 +1,16 @@
-import { type ErrorCode, uploadResponseSchema } from "@whittle/contract/api";
-import attempt from "lodash/attempt";
+import type { ErrorCode } from "@whittle/contract/api";
 import { getText, type TextKey } from "@/i18n/getText";
-import { ApiError, hasErrorCode, isNonRetryableError } from "@/services/api/ApiError";
+import { type ApiError, hasErrorCode, isNonRetryableError } from "@/services/api/ApiError";
 import { getAuthorizationHeaders } from "@/services/api/createRequestSender";
-import { deleteMedia, updateFileState } from "@/store/actions/mediaActions";
+import { updateFileState } from "@/store/actions/mediaActions";
 import { selectMedia } from "@/store/selectors/mediaSelectors";
 import { selectUploadQueue } from "@/store/selectors/syncSelectors";
+import type { UserStore } from "@/store/userStore";
 import type { MediaContext } from "./mediaContext";
+import { parseUploadResult } from "./parseUploadResult";
+import { runTransfer } from "./runTransfer";
 
-const REFUSAL_TEXT_KEYS: Partial<Record<ErrorCode, TextKey>> = {
+const ERROR_TEXT_KEYS: Partial<Record<ErrorCode, TextKey>> = {
 	payload_too_large: "media.errors.tooLarge",
 	quota_exceeded: "media.errors.quotaExceeded",
 	unsupported_media_type: "media.errors.unsupportedType",
@@ -23,16 +25,19 @@ export async function uploadQueuedMedia(
 	signal: AbortSignal,
 	onRetryableError: (error: unknown) => void,
 ): Promise<void> {
+	const { store } = context;
 	const retryableErrors: unknown[] = [];
-	for (const { id } of selectUploadQueue(context.store.getState())) {
+	for (const { id } of selectUploadQueue(store.getState())) {
 		if (signal.aborted) {
 			return;
 		}
 		try {
 			await uploadMedia(context, id, signal);
 		} catch (error) {
-			recordFailure(context, id, error);
-			if (!isNonRetryableError(error)) {
+			if (isPermanentFailure(error)) {
+				updateFileState(store, id, { uploadState: "failed", syncError: formatUploadError(error) });
+			} else {
+				markFailed(store, id);
 				retryableErrors.push(error);
 				onRetryableError(error);
 			}
@@ -59,39 +64,33 @@ async function uploadMedia(
 			syncError: getText("media.errors.missingFile"),
 		});
 	}
-	const { remoteKey } = await sendAuthorized(async (token) => {
-		const url = `${services.api.baseUrl}/media`;
+	const url = `${services.api.baseUrl}/media`;
+	const fields = { id, sessionId, kind };
+	const remoteKey = await sendAuthorized(async (token) => {
 		const headers = getAuthorizationHeaders(token);
-		const { status, body } = await services.files
-			.uploadFile({
-				url,
-				headers,
-				path,
-				fields: { id, sessionId, kind },
-				signal,
-			})
-			.catch((cause) => {
-				throw new ApiError(null, undefined, { cause });
-			});
-		const json: unknown = attempt(JSON.parse, body);
-		if (status >= 400) {
-			throw new ApiError(status, json);
-		}
-		return uploadResponseSchema.parse(json);
+		const result = await runTransfer(signal, (control) =>
+			services.files.uploadFile({ url, headers, path, fields, ...control }),
+		);
+		return parseUploadResult(url, result);
 	});
 	updateFileState(store, id, { remoteKey, uploadState: "uploaded" });
 }
 
-function recordFailure({ store }: MediaContext, id: string, error: unknown): void {
-	if (hasErrorCode(error, "media_deleted")) {
-		deleteMedia(store, id);
-	} else if (isNonRetryableError(error)) {
-		const textKey = error.code && REFUSAL_TEXT_KEYS[error.code];
-		updateFileState(store, id, {
-			uploadState: "failed",
-			syncError: textKey ? getText(textKey) : error.message,
-		});
-	} else if (selectMedia(store.getState(), id)?.uploadState === "pending") {
+function isPermanentFailure(error: unknown): error is ApiError {
+	// The next sync resolves these: it deletes the media, or restores its session on the server.
+	const isResolvedBySync =
+		hasErrorCode(error, "media_deleted") || hasErrorCode(error, "parent_not_found");
+	return isNonRetryableError(error) && !isResolvedBySync;
+}
+
+function formatUploadError({ code, message }: ApiError): string {
+	const textKey = code && ERROR_TEXT_KEYS[code];
+	return textKey ? getText(textKey) : message;
+}
+
+/** A repeated failure writes nothing. */
+function markFailed(store: UserStore, id: string): void {
+	if (selectMedia(store.getState(), id)?.uploadState === "pending") {
 		updateFileState(store, id, { uploadState: "failed" });
 	}
 }

@@ -1,42 +1,59 @@
+import type { CalendarDate } from "@whittle/contract/primitives";
+import orderBy from "lodash/orderBy";
 import sortBy from "lodash/sortBy";
 import { weakMapMemoize } from "reselect";
-import { isNotDeleted } from "@/domain/records";
-import { getGroup, listRecords } from "@/utils/recordIndex";
+import { getDisplayDate, isNotDeleted } from "@/domain/records";
+import { getGroup } from "@/utils/recordIndex";
 import type { StoredMedia } from "../storedRecords";
 import { findRecord } from "../tables/shards";
 import type { UserState } from "../userStore";
-import { selectHobbySessions } from "./sessionSelectors";
+import { selectMonths, selectMonthSessions } from "./monthSelectors";
+
+/** `date` is the date of the media's session. */
+export type DatedMedia = { media: StoredMedia; date: CalendarDate };
+
+type MediaFile = { id: string; localPath: string };
 
 const sortNewestFirst = weakMapMemoize((media: readonly StoredMedia[]) =>
 	sortBy(media, "createdAt", "id").reverse(),
 );
 
-/** Returns the live media record `mediaId`. */
+const listDeletedFiles = weakMapMemoize((shard: readonly StoredMedia[]): MediaFile[] =>
+	shard.flatMap(({ id, localPath, deletedAt }) =>
+		deletedAt !== null && localPath !== null ? { id, localPath } : [],
+	),
+);
+
+/** Returns the media record `mediaId`, unless it is deleted. */
 export function selectMedia(state: UserState, mediaId: string): StoredMedia | undefined {
 	const media = findRecord(state.media.byShard, mediaId);
 	return media && isNotDeleted(media) ? media : undefined;
 }
 
-export function selectDeletedMediaFiles(state: UserState): { id: string; localPath: string }[] {
-	return listRecords(state.media.byShard).flatMap(({ id, localPath, deletedAt }) =>
-		deletedAt !== null && localPath !== null ? { id, localPath } : [],
-	);
+/** Returns the files of deleted media that are still on this phone. */
+export function selectDeletedMediaFiles(state: UserState): MediaFile[] {
+	return [...state.media.byShard.values()].flatMap((shard) => listDeletedFiles(shard));
 }
 
-/** Returns a session's live media, newest first. */
+/** Returns a session's media, newest first. */
 export function selectSessionMedia(state: UserState, sessionId: string): StoredMedia[] {
 	return sortNewestFirst(getGroup(state.media.bySessionId, sessionId));
 }
 
-/** Returns the live media of `sessions`, newest first. */
-export function selectMediaOfSessions(
-	state: UserState,
-	sessions: readonly { id: string }[],
-): StoredMedia[] {
-	return sortNewestFirst(sessions.flatMap(({ id }) => getGroup(state.media.bySessionId, id)));
+/** Returns a hobby's media by session date and then by createdAt, newest first. */
+export function selectDatedHobbyMedia(state: UserState, hobbyId: string): DatedMedia[] {
+	const sessions = selectMonths(state)
+		.flatMap((month) => selectMonthSessions(state, month, hobbyId))
+		.filter(({ id }) => state.media.bySessionId.has(id));
+	return orderBy(sessions, [getDisplayDate, "completedAt", "id"], ["desc", "desc", "asc"]).flatMap(
+		(session) => {
+			const date = getDisplayDate(session) ?? state.today;
+			return selectSessionMedia(state, session.id).map((media) => ({ media, date }));
+		},
+	);
 }
 
-/** Returns a hobby's live media, newest first. It scans the whole history. */
+/** Like selectDatedHobbyMedia, without the dates. */
 export function selectHobbyMedia(state: UserState, hobbyId: string): StoredMedia[] {
-	return selectMediaOfSessions(state, selectHobbySessions(state, hobbyId));
+	return selectDatedHobbyMedia(state, hobbyId).map(({ media }) => media);
 }

@@ -1,5 +1,7 @@
 export type RecordParams = {
-	Record: { sessionId: string; shouldPromptForDuration?: boolean };
+	/** `durationText` is the initial text of the prompt. */
+	Record: { sessionId: string; shouldPromptForDuration?: boolean; durationText?: string };
+	SessionMenu: { sessionId: string };
 	/** A new `linkId` remounts a camera that is still open, so that it chooses its session again. */
 	Camera: { sessionId?: string; linkId?: string };
 	VoiceMemo: { sessionId: string };

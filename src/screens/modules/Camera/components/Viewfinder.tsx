@@ -6,7 +6,6 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import EmptyState from "@/components/EmptyState";
 import IconSlider from "@/components/IconSlider";
 import FilteredView from "@/components/media/FilteredView";
-import FittedFrame from "@/components/media/FittedFrame";
 import { FILTERS } from "@/domain/media/filters";
 import { useServices } from "@/hooks/useRuntime";
 import { getText } from "@/i18n/getText";
@@ -14,6 +13,7 @@ import type { CameraHandle } from "@/services/media";
 import { FIXED_COLORS } from "@/theme/colors";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import type { CameraPartProps } from "./cameraPartProps";
+import FittedFrame from "./FittedFrame";
 import ViewfinderOverlay from "./ViewfinderOverlay";
 
 /** The zoom that is added when the distance between the fingers doubles. */
@@ -41,7 +41,13 @@ export default function Viewfinder({
 	// The camera is released while another screen covers this one, unless it is capturing.
 	const isActive = (useIsFocused() || shutter.isBusy) && !hasFailed;
 
-	useEffect(() => (isActive ? () => onReadyChange(false) : undefined), [isActive, onReadyChange]);
+	useEffect(() => {
+		if (!isActive) {
+			return;
+		}
+		// CameraPreview reports when it is ready, but not when it unmounts.
+		return () => onReadyChange(false);
+	}, [isActive, onReadyChange]);
 
 	if (hasFailed) {
 		return (

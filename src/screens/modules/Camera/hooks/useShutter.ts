@@ -46,9 +46,12 @@ export function useShutter(
 		// On iOS the self-timer keeps counting in the background, where the camera is stopped.
 		if (camera && lifecycle.isInForeground()) {
 			setIsCapturing(true);
-			activeCapture.current = attachCaptures(async () => [
-				{ capture: await captureMedia(camera), filterId, sessionId: resolveSessionId() },
-			]).then(() => setIsCapturing(false));
+			activeCapture.current = attachCaptures(async () => {
+				const capture = await captureMedia(camera);
+				// This can create a session, so it runs only after the capture has succeeded.
+				const sessionId = resolveSessionId();
+				return [{ sessionId, capture, filterId }];
+			}).then(() => setIsCapturing(false));
 		}
 	}
 

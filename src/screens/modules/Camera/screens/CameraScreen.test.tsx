@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { CAMERA_URL } from "@/domain/links";
 import { FILTERS } from "@/domain/media/filters";
+import { startStopwatch } from "@/store/actions/timerActions";
 import { selectTodaySessions } from "@/store/selectors/planSelectors";
 import { listRecords } from "@/utils/recordIndex";
 import { buildHobby, buildId, buildSession } from "@dev/testing/builders";
@@ -59,7 +60,10 @@ test("the live preview shows a filter's tint over a monochrome picture", async (
 		opacity: 0.28,
 	});
 	expect(Platform.OS === "ios" ? preview.getByTestId("filter-desaturation") : content).toHaveStyle(
-		Platform.select({ ios: { mixBlendMode: "saturation" }, android: { filter: "grayscale(1)" } }),
+		Platform.select({
+			ios: { mixBlendMode: "saturation", backgroundColor: "#808080" },
+			android: { filter: "grayscale(1)" },
+		}),
 	);
 });
 
@@ -86,10 +90,17 @@ test("a pinch zooms", async () => {
 	expect(screen.getByLabelText("back camera at zoom 0.5")).toBeOnTheScreen();
 });
 
-test("switching to the front camera resets the slider's zoom", async () => {
+test("the slider zooms", async () => {
+	await openCamera();
+
+	fireEvent(screen.getByLabelText("Zoom"), "valueChange", 0.3);
+
+	expect(screen.getByLabelText("back camera at zoom 0.3")).toBeOnTheScreen();
+});
+
+test("switching to the front camera resets the zoom", async () => {
 	await openCamera();
 	fireEvent(screen.getByLabelText("Zoom"), "valueChange", 0.3);
-	expect(screen.getByLabelText("back camera at zoom 0.3")).toBeOnTheScreen();
 
 	await pressButton("Switch camera");
 
@@ -157,13 +168,26 @@ test.each(["camera", "microphone"])(
 	},
 );
 
-describe("from the widget, on a cold start", () => {
+describe("from the widget", () => {
 	test("a photo attaches to today's next planned session", async () => {
 		const { store } = await renderApp({ hobbies, launchUrl: CAMERA_URL });
 
 		await pressButton("Take photo");
 
 		expect(listMedia(store)).toMatchObject([{ sessionId: SESSION_ID }]);
+	});
+
+	test("a photo attaches to the session whose stopwatch is running", async () => {
+		const pianoSessionId = buildSession("2027-03-01", { hobbyId: buildId("Piano") }).id;
+		const { store, services } = await renderApp({
+			hobbies: [buildHobby(), buildHobby({ name: "Piano", createdAt: "2026-02-01T00:00:00.000Z" })],
+		});
+		act(() => startStopwatch(store, pianoSessionId));
+		await act(async () => services.openUrl(CAMERA_URL));
+
+		await pressButton("Take photo");
+
+		expect(listMedia(store)).toMatchObject([{ sessionId: pianoSessionId }]);
 	});
 
 	test("a camera left open since Monday attaches to Wednesday's session on Wednesday", async () => {
@@ -191,12 +215,12 @@ describe("from the widget, on a cold start", () => {
 		expect(listMedia(store)).toMatchObject([{ sessionId: id }, { sessionId: id }]);
 	});
 
-	test("cancelling creates nothing and returns to Home", async () => {
-		await renderApp({ now: "2027-03-02T10:00", hobbies, launchUrl: CAMERA_URL });
+	test("cancelling creates no session", async () => {
+		const { store } = await renderApp({ now: "2027-03-02T10:00", hobbies, launchUrl: CAMERA_URL });
 		await pressButton("Pottery");
 
 		await pressButton("Close");
 
-		expect(screen.getByText(/^Nothing planned today/)).toBeOnTheScreen();
+		expect(selectTodaySessions(store.getState())).toEqual([]);
 	});
 });

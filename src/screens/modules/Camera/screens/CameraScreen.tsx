@@ -1,10 +1,11 @@
+import type { Session } from "@whittle/contract/records";
 import { type ReactNode, useState } from "react";
 import DarkScreen from "@/components/DarkScreen";
 import { useUserState, useUserStore } from "@/hooks/useUserStore";
 import { addUnscheduledSession } from "@/store/actions/sessionActions";
 import { selectHobby } from "@/store/selectors/hobbySelectors";
 import { selectTodaySessions } from "@/store/selectors/planSelectors";
-import { selectSession } from "@/store/selectors/sessionSelectors";
+import { selectRunningTimer, selectSession } from "@/store/selectors/sessionSelectors";
 import type { UserState } from "@/store/userStore";
 import type { ScreenProps } from "@/types/navigation";
 import CaptureView from "../components/CaptureView";
@@ -45,8 +46,14 @@ function selectInitialTarget(
 	sessionId: string | undefined,
 ): CaptureTarget | null {
 	const session =
-		sessionId === undefined
-			? selectTodaySessions(state).find(({ status }) => status === "planned")
-			: selectSession(state, sessionId);
+		sessionId === undefined ? selectNextSession(state) : selectSession(state, sessionId);
 	return session ? { hobbyId: session.hobbyId, sessionId: session.id } : null;
+}
+
+/** Returns the session whose stopwatch is running, or else today's first planned one. */
+function selectNextSession(state: UserState): Session | undefined {
+	const runningTimer = selectRunningTimer(state);
+	return runningTimer
+		? selectSession(state, runningTimer.sessionId)
+		: selectTodaySessions(state).find(({ status }) => status === "planned");
 }

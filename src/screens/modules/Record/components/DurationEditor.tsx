@@ -18,15 +18,17 @@ type Props = { sessionId: string; draft: DurationDraft };
 
 export default function DurationEditor({ sessionId, draft }: Props): ReactNode {
 	const { getNow } = useServices();
-	const isRequired = useUserState((state) => selectExceedsMaxDuration(state, sessionId, getNow()));
+	const exceedsMaxDuration = useUserState((state) =>
+		selectExceedsMaxDuration(state, sessionId, getNow()),
+	);
 	const text = draft.text ?? "";
 	const durationSec = parseDurationSec(text);
 	useAnnouncement(durationSec === null ? null : formatDuration(durationSec));
 	return (
 		<Card style={styles.card}>
-			{isRequired && (
+			{exceedsMaxDuration && (
 				<AppText variant="caption" color="warning">
-					{getText("record.lengthRequired")}
+					{getText("record.exceedsMaxDuration")}
 				</AppText>
 			)}
 			<TextField
@@ -34,12 +36,13 @@ export default function DurationEditor({ sessionId, draft }: Props): ReactNode {
 				autoFocus
 				label={getText("record.length")}
 				placeholder={getText("record.lengthPlaceholder")}
-				// Number pads have no colon.
+				// Number pads have no colon or letters.
 				keyboardType="numbers-and-punctuation"
 				returnKeyType="done"
+				autoCapitalize="none"
 				autoCorrect={false}
 				value={text}
-				error={draft.isInvalid ? getText("record.lengthInvalid") : undefined}
+				error={draft.error ? getText(`record.lengthErrors.${draft.error}`) : undefined}
 				onChangeText={draft.setText}
 				onSubmitEditing={draft.submitDraft}
 			/>
@@ -57,5 +60,5 @@ export default function DurationEditor({ sessionId, draft }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	card: { flex: 1, justifyContent: "space-between", gap: ROW_GAP },
+	card: { flexGrow: 1, justifyContent: "space-between", gap: ROW_GAP },
 });

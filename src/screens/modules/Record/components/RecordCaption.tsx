@@ -1,25 +1,61 @@
-import type { Session } from "@whittle/contract/records";
 import type { ReactNode } from "react";
-import SessionCaption from "@/components/SessionCaption";
+import { StyleSheet, View } from "react-native";
+import AppText from "@/components/AppText";
+import WeekChartLink from "@/components/WeekChartLink";
 import { getDisplayDate } from "@/domain/records";
-import { useToday } from "@/hooks/useUserStore";
-import { formatRelativeDate } from "@/i18n/formatDate";
+import { useUserState } from "@/hooks/useUserStore";
+import { formatRelativeDate, formatShortDate } from "@/i18n/formatDate";
 import { joinCaption } from "@/i18n/formatList";
-import { formatPracticeTime } from "@/i18n/formatSession";
+import { formatCompletionTime, formatUsualLength } from "@/i18n/formatSession";
 import { getText } from "@/i18n/getText";
+import { selectSession, selectUsualLengthSec } from "@/store/selectors/sessionSelectors";
+import type { UserState } from "@/store/userStore";
+import type { SessionSummary } from "../utils/selectSessionSummary";
 
-type Props = { session: Session };
+type Props = { session: SessionSummary };
 
-export default function RecordCaption({ session }: Props): ReactNode {
-	const today = useToday();
-	const plannedText = joinCaption(
-		formatRelativeDate(getDisplayDate(session) ?? today, today),
-		session.status === "skipped" && getText("session.status.skipped"),
+/** The session's date and state, followed by the usual length while it is planned. */
+export default function RecordCaption({ session: { id, hobbyId, status } }: Props): ReactNode {
+	const text = useUserState((state) => selectCaptionText(state, id));
+	const usualLengthSec = useUserState((state) =>
+		status === "planned" ? selectUsualLengthSec(state, hobbyId) : null,
 	);
+
 	return (
-		<SessionCaption
-			session={session}
-			text={session.status === "done" ? formatPracticeTime(session, today) : plannedText}
-		/>
+		<View style={styles.row}>
+			<AppText variant="caption" color="textMuted">
+				{usualLengthSec === null ? text : `${text} ·`}
+			</AppText>
+			{usualLengthSec !== null && (
+				<WeekChartLink hobbyId={hobbyId}>
+					<AppText variant="caption" color="textMuted">
+						{formatUsualLength(usualLengthSec)}
+					</AppText>
+				</WeekChartLink>
+			)}
+		</View>
 	);
 }
+
+function selectCaptionText(state: UserState, sessionId: string): string {
+	const session = selectSession(state, sessionId);
+	if (!session) {
+		return "";
+	}
+	const { today } = state;
+	if (session.status === "done") {
+		return joinCaption(
+			getText("record.doneOn", { date: formatShortDate(session.practiceDate ?? today, today) }),
+			formatCompletionTime(session),
+		);
+	}
+	const sessionState = session.status;
+	return joinCaption(
+		formatRelativeDate(getDisplayDate(session) ?? today, today),
+		sessionState !== "planned" && getText(`session.status.${sessionState}`),
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", flexWrap: "wrap", columnGap: 3 },
+});

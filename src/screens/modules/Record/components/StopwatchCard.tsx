@@ -1,4 +1,3 @@
-import type { Session } from "@whittle/contract/records";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import AppText from "@/components/AppText";
@@ -7,27 +6,35 @@ import ClockText from "@/components/timer/ClockText";
 import ElapsedClock from "@/components/timer/ElapsedClock";
 import TimerControls from "@/components/timer/TimerControls";
 import Touchable from "@/components/Touchable";
-import { getTimerStatus } from "@/domain/timing/timer";
+import { getTimerStatus, ZERO_TIMER } from "@/domain/timing/timer";
 import { useUserState, useUserStore } from "@/hooks/useUserStore";
 import { formatDuration } from "@/i18n/formatDuration";
 import { getText } from "@/i18n/getText";
 import { adjustStopwatch, pauseStopwatch, startStopwatch } from "@/store/actions/timerActions";
-import { selectTimer } from "@/store/selectors/sessionSelectors";
+import { selectSession, selectTimer } from "@/store/selectors/sessionSelectors";
 import { SPACING } from "@/theme/metrics";
+import type { SessionSummary } from "../utils/selectSessionSummary";
 
 /** The digits' size relative to the window's width: 58 pt on a 390 pt phone. */
 const FONT_SIZE_RATIO = 0.15;
 
-type Props = { session: Session; onEdit: () => void };
+type Props = { session: SessionSummary; onEdit: () => void };
 
 export default function StopwatchCard({ session, onEdit }: Props): ReactNode {
 	const store = useUserStore();
-	const timer = useUserState((state) => selectTimer(state, session));
+	const timer = useUserState((state) => {
+		const storedSession = selectSession(state, session.id);
+		return storedSession ? selectTimer(state, storedSession) : ZERO_TIMER;
+	});
 	const fontSize = Math.min(60, useWindowDimensions().width * FONT_SIZE_RATIO);
 	const isDone = session.status === "done";
 
 	function handleToggle(): void {
-		(timer.running ? pauseStopwatch : startStopwatch)(store, session.id);
+		if (timer.running) {
+			pauseStopwatch(store, session.id);
+		} else {
+			startStopwatch(store, session.id);
+		}
 	}
 
 	return (
@@ -61,5 +68,5 @@ export default function StopwatchCard({ session, onEdit }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	card: { flex: 1, justifyContent: "space-evenly", gap: SPACING.sm, paddingHorizontal: 0 },
+	card: { flexGrow: 1, justifyContent: "space-evenly", gap: SPACING.sm, paddingHorizontal: 0 },
 });

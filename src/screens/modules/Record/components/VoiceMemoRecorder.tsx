@@ -17,15 +17,19 @@ import LevelMeter from "./LevelMeter";
 
 type Props = { sessionId: string };
 
-/** Leaving the screen in any way stops and saves the recording. */
+/** Leaving the screen or the app in any way stops and saves the recording. */
 export default function VoiceMemoRecorder({ sessionId }: Props): ReactNode {
 	const navigation = useNavigation();
-	const { useVoiceRecorder } = useServices();
-	const recorder = useVoiceRecorder();
+	const { useVoiceRecorder, reportError } = useServices();
 	const attachCaptures = useAttachCapture();
 	const [status, setStatus] = useState<"idle" | "starting" | "recording" | "failed">("idle");
 	const pendingSave = useRef<Promise<void> | null>(null);
 	const isRecording = status === "recording";
+	const recorder = useVoiceRecorder(() => {
+		if (isRecording) {
+			navigation.goBack();
+		}
+	});
 	const hasReachedLimit = recorder.durationSec >= MAX_VOICE_MEMO_DURATION_SEC;
 
 	function saveRecording(): Promise<void> {
@@ -35,12 +39,15 @@ export default function VoiceMemoRecorder({ sessionId }: Props): ReactNode {
 		return pendingSave.current;
 	}
 
-	function handleStartPress(): void {
+	async function handleStartPress(): Promise<void> {
 		setStatus("starting");
-		recorder.startRecording().then(
-			() => setStatus("recording"),
-			() => setStatus("failed"),
-		);
+		try {
+			await recorder.startRecording();
+			setStatus("recording");
+		} catch (error) {
+			reportError(error);
+			setStatus("failed");
+		}
 	}
 
 	useSuspendedSound();

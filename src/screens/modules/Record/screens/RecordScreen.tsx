@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 import MissingSessionSheet from "@/components/sheet/MissingSessionSheet";
 import { useUserState } from "@/hooks/useUserStore";
-import { selectHobby } from "@/store/selectors/hobbySelectors";
-import { selectSession } from "@/store/selectors/sessionSelectors";
+import { selectSessionHobby } from "@/store/selectors/sessionSelectors";
 import type { ScreenProps } from "@/types/navigation";
 import RecordSheet from "../components/RecordSheet";
+import { selectSessionSummary } from "../utils/selectSessionSummary";
 
 export default function RecordScreen({ route }: ScreenProps<"Record">): ReactNode {
-	const { sessionId, shouldPromptForDuration = false } = route.params;
-	const session = useUserState((state) => selectSession(state, sessionId));
-	const hobby = useUserState((state) => session && selectHobby(state, session.hobbyId));
+	const { sessionId, shouldPromptForDuration = false, durationText = "" } = route.params;
+	const session = useUserState((state) => selectSessionSummary(state, sessionId));
+	const hobby = useUserState((state) => selectSessionHobby(state, sessionId));
 	if (!session || !hobby) {
 		return <MissingSessionSheet />;
 	}
@@ -18,7 +18,7 @@ export default function RecordScreen({ route }: ScreenProps<"Record">): ReactNod
 			key={sessionId}
 			session={session}
 			hobby={hobby}
-			shouldPromptForDuration={shouldPromptForDuration}
+			initialDurationText={shouldPromptForDuration ? durationText : null}
 		/>
 	);
 }

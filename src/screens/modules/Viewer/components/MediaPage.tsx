@@ -1,54 +1,33 @@
-import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { View } from "react-native";
+import type { Size } from "react-native-zoom-toolkit";
 import EmptyState from "@/components/EmptyState";
-import { useMediaUri } from "@/hooks/useMediaUri";
-import { useUserRuntime } from "@/hooks/useUserStore";
+import { useUserState } from "@/hooks/useUserStore";
+import { formatClock } from "@/i18n/formatDuration";
 import { getText } from "@/i18n/getText";
-import type { StoredMedia } from "@/store/storedRecords";
-import { FIXED_COLORS } from "@/theme/colors";
-import AudioPage from "./AudioPage";
-import VideoPage from "./VideoPage";
+import { selectMedia } from "@/store/selectors/mediaSelectors";
+import FittedImage from "./FittedImage";
 
-type Props = { media: StoredMedia };
+type Props = { mediaId: string; pageSize: Size<number> };
 
-export default function MediaPage({ media }: Props): ReactNode {
-	const { uri, hasFailed, retryLoad } = useMediaUri(
-		useUserRuntime().mediaTransfer.loadFile,
-		media.id,
-	);
-	if (hasFailed) {
+/** The static content of a page: a photo, a video's first frame or a voice memo's cover. */
+export default function MediaPage({ mediaId, pageSize }: Props): ReactNode {
+	const media = useUserState((state) => selectMedia(state, mediaId));
+	// A photo is preloaded beside the visible page. Other files are downloaded only when visible.
+	if (!media || (media.kind !== "photo" && media.localPath === null)) {
+		return null;
+	}
+	if (media.kind === "audio") {
 		return (
-			<EmptyState
-				icon="cloud-download-outline"
-				title={getText("media.loadFailedTitle")}
-				message={getText("media.loadFailedMessage")}
-				action={{ label: getText("common.retry"), onPress: retryLoad }}
-			/>
+			<View style={{ width: pageSize.width }}>
+				<EmptyState
+					icon="mic"
+					title={getText("media.kinds.audio")}
+					message={media.durationSec === null ? "" : formatClock(media.durationSec)}
+				/>
+			</View>
 		);
 	}
-	if (uri === null) {
-		return <ActivityIndicator size="large" color={FIXED_COLORS.white} style={styles.page} />;
-	}
-	switch (media.kind) {
-		case "photo":
-			return (
-				<Image
-					accessible
-					accessibilityLabel={getText("media.kinds.photo")}
-					source={uri}
-					cachePolicy="memory"
-					contentFit="contain"
-					style={styles.page}
-				/>
-			);
-		case "video":
-			return <VideoPage media={media} uri={uri} />;
-		case "audio":
-			return <AudioPage uri={uri} />;
-	}
+	// The key restarts a failed load once a retry elsewhere has downloaded the file.
+	return <FittedImage key={media.localPath} media={media} containerSize={pageSize} />;
 }
-
-const styles = StyleSheet.create({
-	page: { flex: 1 },
-});

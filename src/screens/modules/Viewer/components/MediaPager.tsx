@@ -1,47 +1,104 @@
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactNode, useState } from "react";
-import { FlatList, type LayoutRectangle, useWindowDimensions, View } from "react-native";
+import { type ReactNode, useRef, useState } from "react";
+import {
+	type AccessibilityActionEvent,
+	type LayoutChangeEvent,
+	StyleSheet,
+	useWindowDimensions,
+	View,
+} from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { Gallery, type GalleryRefType, type Size } from "react-native-zoom-toolkit";
+import { useMediaUri } from "@/hooks/useMediaUri";
+import { useUserRuntime } from "@/hooks/useUserStore";
+import { getText } from "@/i18n/getText";
 import type { StoredMedia } from "@/store/storedRecords";
+import { SPACING } from "@/theme/metrics";
 import MediaPage from "./MediaPage";
+import PageOverlay from "./PageOverlay";
+
+const PAGE_GAP = SPACING.md;
+const MAX_ZOOM_SCALE = 4;
+const PAGING_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 type Props = {
-	mediaList: readonly StoredMedia[];
-	index: number;
-	onIndexChange: (index: number) => void;
+	mediaIds: string[];
+	/** The media of the visible page. */
+	media: StoredMedia;
+	positionText: string;
+	onMediaIdChange: (mediaId: string) => void;
 };
 
-export default function MediaPager({ mediaList, index, onIndexChange }: Props): ReactNode {
-	const windowSize = useWindowDimensions();
-	const [layout, setLayout] = useState<LayoutRectangle>();
-	const { width, height } = layout ?? windowSize;
-	const [initialIndex] = useState(index);
+/**
+ * Pages by swiping, and zooms photos by pinch and double tap. Gallery's pages receive no touches, so
+ * the visible page's player and buttons are an overlay that scrolls with it.
+ */
+export default function MediaPager({
+	mediaIds,
+	media,
+	positionText,
+	onMediaIdChange,
+}: Props): ReactNode {
+	const galleryRef = useRef<GalleryRefType>(null);
+	const isFocused = useIsFocused();
+	const [pageSize, setPageSize] = useState<Size<number>>(useWindowDimensions());
+	const file = useMediaUri(useUserRuntime().mediaTransfer.loadFile, media.id);
+	const index = mediaIds.indexOf(media.id);
+	const pageOffset = index * (pageSize.width + PAGE_GAP);
+	const scrollOffset = useSharedValue(pageOffset);
+	const overlayStyle = useAnimatedStyle(() => ({
+		transform: [{ translateX: pageOffset - scrollOffset.get() }],
+	}));
 
-	// Only the visible page holds a player, or downloads a video.
-	const activeIndex = useIsFocused() ? index : null;
+	function handleScroll(offset: number): void {
+		"worklet";
+		scrollOffset.set(offset);
+	}
+
+	function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+		setPageSize({ width: layout.width, height: layout.height });
+	}
+
+	function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+		galleryRef.current?.setIndex(nativeEvent.actionName === "increment" ? index + 1 : index - 1);
+	}
+
 	return (
-		<FlatList
-			// The list applies initialScrollIndex once, at the page width that it is mounted with.
-			key={width}
-			testID="media-pager"
-			horizontal
-			pagingEnabled
-			data={mediaList}
-			initialScrollIndex={Math.min(initialIndex, mediaList.length - 1)}
-			initialNumToRender={1}
-			windowSize={3}
-			showsHorizontalScrollIndicator={false}
-			getItemLayout={(_data, itemIndex) => ({
-				index: itemIndex,
-				length: width,
-				offset: width * itemIndex,
-			})}
-			onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setLayout(nativeEvent.layout)}
-			onScroll={({ nativeEvent }) => onIndexChange(Math.round(nativeEvent.contentOffset.x / width))}
-			renderItem={({ item, index: itemIndex }) => (
-				<View style={{ width, height }}>
-					{(itemIndex === activeIndex || item.kind === "photo") && <MediaPage media={item} />}
-				</View>
+		<View onLayout={handleLayout} style={styles.pager}>
+			<View
+				accessible
+				accessibilityRole="adjustable"
+				aria-label={getText(`media.kinds.${media.kind}`)}
+				aria-valuetext={positionText}
+				accessibilityActions={PAGING_ACTIONS}
+				onAccessibilityAction={handleAccessibilityAction}
+				style={styles.pager}
+			>
+				<Gallery
+					ref={galleryRef}
+					data={mediaIds}
+					initialIndex={index}
+					windowSize={3}
+					gap={PAGE_GAP}
+					maxScale={MAX_ZOOM_SCALE}
+					zoomEnabled={media.kind === "photo"}
+					tapOnEdgeToItem={false}
+					keyExtractor={(mediaId) => mediaId}
+					renderItem={(mediaId) => <MediaPage mediaId={mediaId} pageSize={pageSize} />}
+					onIndexChange={(nextIndex) => onMediaIdChange(mediaIds[nextIndex] ?? media.id)}
+					onScroll={handleScroll}
+				/>
+			</View>
+			{isFocused && (
+				<Animated.View style={[styles.overlay, overlayStyle]}>
+					<PageOverlay key={media.id} media={media} file={file} pageSize={pageSize} />
+				</Animated.View>
 			)}
-		/>
+		</View>
 	);
 }
+
+const styles = StyleSheet.create({
+	pager: { flex: 1, overflow: "hidden" },
+	overlay: { ...StyleSheet.absoluteFill, justifyContent: "center", pointerEvents: "box-none" },
+});

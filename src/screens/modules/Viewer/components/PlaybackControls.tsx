@@ -7,25 +7,29 @@ import { useSuspendedSound } from "@/hooks/useSuspendedSound";
 import { formatClock } from "@/i18n/formatDuration";
 import { getText } from "@/i18n/getText";
 import type { Playback } from "@/services/media";
-import { SPACING } from "@/theme/metrics";
+import { FIXED_COLORS } from "@/theme/colors";
+import { RADIUS, SPACING } from "@/theme/metrics";
+import FailureMessage from "./FailureMessage";
 
 type Props = { playback: Playback };
 
 export default function PlaybackControls({ playback }: Props): ReactNode {
 	const { isPlaying, positionSec, durationSec } = playback;
 	useSuspendedSound();
+	if (playback.hasFailed) {
+		return <FailureMessage reason="unreadable" />;
+	}
 	return (
 		<View style={styles.row}>
 			<IconButton
 				variant="primary"
-				size={52}
 				icon={isPlaying ? "pause" : "play"}
-				label={getText(isPlaying ? "timer.pause" : "media.play")}
+				label={getText(isPlaying ? "timer.pause" : "viewer.play")}
 				onPress={playback.togglePlayback}
 			/>
 			<View style={styles.slider}>
 				<IconSlider
-					label={getText("media.seek")}
+					label={getText("viewer.seek")}
 					value={durationSec > 0 ? positionSec / durationSec : 0}
 					onRelease={(fraction) => playback.seekTo(fraction * durationSec)}
 				/>
@@ -38,7 +42,18 @@ export default function PlaybackControls({ playback }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	row: { flexDirection: "row", alignItems: "center", padding: SPACING.md },
+	row: {
+		position: "absolute",
+		left: SPACING.md,
+		right: SPACING.md,
+		bottom: SPACING.sm,
+		flexDirection: "row",
+		alignItems: "center",
+		padding: SPACING.xs,
+		paddingRight: SPACING.md,
+		borderRadius: RADIUS.full,
+		backgroundColor: FIXED_COLORS.scrim,
+	},
 	slider: { flex: 1 },
 	position: { fontVariant: ["tabular-nums"] },
 });

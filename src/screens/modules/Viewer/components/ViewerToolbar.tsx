@@ -1,79 +1,92 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import Button from "@/components/Button";
-import DeleteButton from "@/components/DeleteButton";
-import IconButton from "@/components/IconButton";
+import type { CalendarDate } from "@whittle/contract/primitives";
+import isMatch from "lodash/isMatch";
+import { type ReactNode, useState } from "react";
+import { Platform, StyleSheet, View } from "react-native";
 import { useRuntime } from "@/hooks/useRuntime";
 import { useUserRuntime } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
 import { deleteMedia } from "@/store/actions/mediaActions";
 import type { StoredMedia } from "@/store/storedRecords";
-import { SPACING } from "@/theme/metrics";
+import ToolbarButton from "./ToolbarButton";
 
-type Props = { media: StoredMedia; hasSessionLink: boolean; onDeleted: () => void };
+type Props = {
+	media: StoredMedia;
+	hobbyId: string;
+	/** The date of the media's session. */
+	date: CalendarDate;
+	onBeforeDelete: () => void;
+};
 
-export default function ViewerToolbar({ media, hasSessionLink, onDeleted }: Props): ReactNode {
+export default function ViewerToolbar({ media, hobbyId, date, onBeforeDelete }: Props): ReactNode {
 	const navigation = useNavigation();
 	const { services, toasts } = useRuntime();
 	const { store, mediaTransfer } = useUserRuntime();
+	const [isSharing, setIsSharing] = useState(false);
+	const { id: mediaId, sessionId } = media;
 
-	async function handleSavePress(): Promise<void> {
+	async function handleSharePress(): Promise<void> {
+		setIsSharing(true);
 		try {
-			const isSaved = await services.saveToLibrary(await mediaTransfer.loadFile(media.id));
-			const action = {
-				label: getText("common.openSettings"),
-				onPress: services.lifecycle.openSystemSettings,
-			};
-			toasts.showToast(
-				isSaved
-					? { message: getText("media.saved") }
-					: { message: getText("media.saveDenied"), action },
-			);
-		} catch {
-			toasts.showToast({ message: getText("media.errors.saveFailed") });
+			const baseName = `whittle-${date}-${mediaId.slice(0, 4)}`;
+			await services.shareFile(await mediaTransfer.loadFile(mediaId), baseName);
+		} catch (error) {
+			services.reportError(error);
+			toasts.showToast({ message: getText("viewer.shareFailed") });
+		}
+		setIsSharing(false);
+	}
+
+	function handleSessionPress(): void {
+		const previousRoute = navigation.getState()?.routes.at(-2) ?? {};
+		if (isMatch(previousRoute, { name: "Record", params: { sessionId } })) {
+			navigation.goBack();
+		} else {
+			navigation.navigate("Record", { sessionId });
 		}
 	}
 
-	function handleDeleteConfirm(): void {
-		deleteMedia(store, media.id);
-		onDeleted();
+	async function handleDeletePress(): Promise<void> {
+		const isConfirmed = await services.requestConfirmation({
+			title: getText(`viewer.deleteTitle.${media.kind}`),
+			message: getText("viewer.deleteMessage"),
+			confirmLabel: getText("common.delete"),
+			cancelLabel: getText("common.cancel"),
+		});
+		if (isConfirmed) {
+			onBeforeDelete();
+			deleteMedia(store, mediaId);
+		}
 	}
 
 	return (
 		<View style={styles.row}>
-			<View style={styles.start}>
-				{media.kind !== "audio" && (
-					<IconButton
-						icon="download-outline"
-						label={getText("media.save")}
-						isDisabled={media.localPath === null}
-						onPress={handleSavePress}
-					/>
-				)}
-			</View>
-			{hasSessionLink && (
-				<Button
-					variant="tonal"
-					isCompact
-					label={getText("media.openSession")}
-					onPress={() => navigation.navigate("Record", { sessionId: media.sessionId })}
-				/>
-			)}
-			<View style={styles.end}>
-				<DeleteButton
-					label={getText("common.delete")}
-					title={getText("media.deleteTitle")}
-					message={getText("media.deleteMessage")}
-					onConfirm={handleDeleteConfirm}
-				/>
-			</View>
+			<ToolbarButton
+				icon={Platform.OS === "android" ? "share-social-outline" : "share-outline"}
+				label={getText("viewer.share")}
+				isDisabled={media.localPath === null || isSharing}
+				onPress={handleSharePress}
+			/>
+			<ToolbarButton
+				icon="git-compare-outline"
+				label={getText("compare.title")}
+				isDisabled={media.kind !== "photo"}
+				onPress={() => navigation.navigate("Compare", { hobbyId, mediaId })}
+			/>
+			<ToolbarButton
+				icon="open-outline"
+				label={getText("viewer.session")}
+				onPress={handleSessionPress}
+			/>
+			<ToolbarButton
+				icon="trash-outline"
+				label={getText("common.delete")}
+				onPress={handleDeletePress}
+			/>
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	row: { flexDirection: "row", alignItems: "center", padding: SPACING.md },
-	start: { flex: 1, alignItems: "flex-start" },
-	end: { flex: 1, alignItems: "flex-end" },
+	row: { flexDirection: "row" },
 });

@@ -1,12 +1,17 @@
 import type { ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
-import type { StoredMedia } from "@/store/storedRecords";
+import MediaThumbnail from "@/components/media/MediaThumbnail";
+import { useUserState } from "@/hooks/useUserStore";
+import { selectSessionMedia } from "@/store/selectors/mediaSelectors";
 import { SPACING } from "@/theme/metrics";
-import MediaThumbnail from "./MediaThumbnail";
 
-type Props = { media: readonly StoredMedia[]; hobbyId?: string };
+type Props = { sessionId: string };
 
-export default function MediaStrip({ media, hobbyId }: Props): ReactNode {
+export default function MediaStrip({ sessionId }: Props): ReactNode {
+	const media = useUserState((state) => selectSessionMedia(state, sessionId));
+	if (media.length === 0) {
+		return null;
+	}
 	return (
 		<FlatList
 			horizontal
@@ -15,9 +20,7 @@ export default function MediaStrip({ media, hobbyId }: Props): ReactNode {
 			windowSize={3}
 			keyboardShouldPersistTaps="handled"
 			showsHorizontalScrollIndicator={false}
-			renderItem={({ item }) => (
-				<MediaThumbnail media={item} hobbyId={hobbyId} style={styles.thumbnail} />
-			)}
+			renderItem={({ item }) => <MediaThumbnail media={item} style={styles.thumbnail} />}
 			style={styles.list}
 			contentContainerStyle={styles.content}
 		/>

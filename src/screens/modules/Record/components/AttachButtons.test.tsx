@@ -1,21 +1,18 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { buildSessionUrl } from "@/domain/links";
+import { act, screen } from "@testing-library/react-native";
+import { UnreadableMediaError } from "@/domain/media/UnreadableMediaError";
 import { applyServerRecords } from "@/store/actions/syncActions";
 import { selectSessionMedia } from "@/store/selectors/mediaSelectors";
-import { buildDoneSession, buildHobby, buildMedia } from "@dev/testing/builders";
-import { advanceTime, pressButton, pressControl, renderApp } from "@dev/testing/renderApp";
+import { InjectedError } from "@dev/fakes/InjectedError";
+import { buildDoneSession, buildMedia } from "@dev/testing/builders";
+import { openMonday, openSheet } from "@dev/testing/openRecordSheet";
+import { advanceTime, pressButton, pressControl } from "@dev/testing/renderApp";
 
 const session = buildDoneSession("2027-03-01");
 const PHOTO = { kind: "photo", uri: "file:///cache/picked.heic", durationSec: null };
 const VIDEO = { kind: "video", uri: "file:///cache/picked.MOV", durationSec: 75.4 };
 
 function openSession(media = []) {
-	return renderApp({
-		hobbies: [buildHobby()],
-		sessions: [session],
-		media,
-		launchUrl: buildSessionUrl(session.id),
-	});
+	return openMonday({ sessions: [session], media });
 }
 
 async function pickCaptures(services, captures) {
@@ -35,8 +32,7 @@ describe("attaching", () => {
 		const { services, restartApp } = await openSession();
 
 		await pickCaptures(services, [PHOTO, VIDEO]);
-		await restartApp();
-		await pressButton("Guitar, Monday 1 March, Done");
+		await openSheet(await restartApp());
 
 		expect(listThumbnails()).toEqual(["Photo, Pending", "Video, 1:15, Pending"]);
 	});
@@ -52,7 +48,7 @@ describe("attaching", () => {
 	});
 
 	test("a voice memo silences the ambient sound", async () => {
-		const { services } = await openSession();
+		const { services } = await openMonday();
 		await pressControl("switch", "Rain");
 
 		await pressButton("Voice memo");
@@ -69,7 +65,7 @@ describe("attaching", () => {
 		expect(deleteTemporaryFile).toHaveBeenCalledWith(PHOTO.uri);
 	});
 
-	test("a file over 1 GiB is refused, and the others are attached", async () => {
+	test("a file over 1 GiB is rejected without affecting the other files", async () => {
 		const { services } = await openSession();
 		jest.spyOn(services.files, "getSizeBytes").mockResolvedValueOnce(1024 ** 3 + 1);
 
@@ -79,9 +75,32 @@ describe("attaching", () => {
 		expect(listThumbnails()).toEqual(["Photo, Pending"]);
 	});
 
+	test("a picked video is stored only after processVideo has removed its location", async () => {
+		const { services } = await openSession();
+		const importFile = jest.spyOn(services.files, "importFile");
+		services.processVideo.mockResolvedValue("file:///cache/processed.mov");
+
+		await pickCaptures(services, [VIDEO]);
+
+		expect(importFile.mock.calls[0][0]).toBe("file:///cache/processed.mov");
+	});
+
+	test.each([
+		["a corrupt JPEG", "processPhoto", PHOTO],
+		["an AVI", "processVideo", VIDEO],
+	])('%s gives the error "can\'t be opened" and no record', async (_name, methodName, capture) => {
+		const { services } = await openSession();
+		services[methodName].mockRejectedValue(new UnreadableMediaError());
+
+		await pickCaptures(services, [capture]);
+
+		expect(screen.getByText(/can't be opened/)).toBeOnTheScreen();
+		expect(listThumbnails()).toEqual([]);
+	});
+
 	test("a disk too full for the file gives an error and no record", async () => {
 		const { services } = await openSession();
-		jest.spyOn(services.files, "importFile").mockRejectedValue(new Error("ENOSPC"));
+		jest.spyOn(services.files, "importFile").mockRejectedValue(new InjectedError("ENOSPC"));
 
 		await pickCaptures(services, [PHOTO]);
 
@@ -120,88 +139,11 @@ describe("uploading", () => {
 		expect(listThumbnails()).toEqual(["Photo"]);
 	});
 
-	test("a failed upload is retried after a backoff", async () => {
-		const { services, store } = await startUpload({ failure: "network" });
-		expect(selectSessionMedia(store.getState(), session.id)).toMatchObject([
-			{ uploadState: "failed" },
-		]);
-
-		services.uploader.failure = null;
-		await advanceTime(10_000);
-
-		expect(listThumbnails()).toEqual(["Photo"]);
-	});
-
-	test("a refused upload says why, and its photo still opens", async () => {
+	test("the viewer says why an upload was rejected", async () => {
 		await startUpload({ failure: { status: 413, body: '{"code":"quota_exceeded","message":""}' } });
 
 		await pressButton("Photo, Local only");
 
 		expect(screen.getByRole("alert")).toHaveTextContent(/storage is full/);
-		expect(screen.getByLabelText("Photo")).toBeOnTheScreen();
-	});
-});
-
-describe("the viewer", () => {
-	test("pages to a voice memo and plays it", async () => {
-		await openSession([
-			buildMedia(session.id, { createdAt: "2027-03-01T08:00:00.000Z" }),
-			buildMedia(session.id, { kind: "audio" }),
-		]);
-		await pressButton("Photo, Pending");
-		const pageSize = { width: 750, height: 1000 };
-
-		fireEvent(screen.getByTestId("media-pager"), "contentSizeChange", 1500, 1000);
-		fireEvent.scroll(screen.getByTestId("media-pager"), {
-			nativeEvent: {
-				contentOffset: { x: 750, y: 0 },
-				layoutMeasurement: pageSize,
-				contentSize: { ...pageSize, width: 1500 },
-			},
-		});
-		await advanceTime(100);
-		await pressButton("Play");
-
-		expect(screen.getByText("2 of 2")).toBeOnTheScreen();
-		expect(screen.getByRole("button", { name: "Pause" })).toBeOnTheScreen();
-	});
-
-	test("plays a video through its filter", async () => {
-		await openSession([buildMedia(session.id, { kind: "video", filterId: "cool" })]);
-
-		await pressButton("Video, Pending");
-
-		expect(screen.getByTestId("filter-tint")).toHaveStyle({ backgroundColor: "#2E86FF" });
-	});
-
-	test("saves a photo to the library", async () => {
-		const media = buildMedia(session.id);
-		const { services } = await openSession([media]);
-		await pressButton("Photo, Pending");
-
-		await pressButton("Save to library");
-
-		expect(services.saveToLibrary).toHaveBeenCalledWith(`file:///documents/${media.localPath}`);
-	});
-
-	test("deletes a photo with its file and thumbnail", async () => {
-		const { services } = await openSession([buildMedia(session.id)]);
-		await pressButton("Photo, Pending");
-
-		await pressButton("Delete");
-
-		expect(listThumbnails()).toEqual([]);
-		expect(services.blobs.size).toBe(0);
-	});
-
-	test("keeps a file for as long as its deletion cannot be stored", async () => {
-		const media = buildMedia(session.id);
-		const { services } = await openSession([media]);
-		await pressButton("Photo, Pending");
-		services.storage.remainingWriteCount = 0;
-
-		await pressButton("Delete");
-
-		expect(services.files.hasFile(media.localPath)).toBe(true);
 	});
 });

@@ -1,0 +1,32 @@
+import { File, Paths } from "expo-file-system";
+import { buildBox, buildVideoFile, LOCATION } from "@dev/testing/buildVideoFile";
+import { processVideo } from "./processVideo";
+
+jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
+
+function writeVideo(directory) {
+	const file = new File(directory, "picked.mov");
+	file.write(new Uint8Array(buildVideoFile({ movieBoxes: [buildBox("udta", LOCATION)] })));
+	return file.uri;
+}
+
+async function hasLocation(uri) {
+	return Buffer.from(await new File(uri).bytes()).includes(LOCATION);
+}
+
+test.each(["cache", "document"])(
+	"the result for a video in the %s directory has no location",
+	async (directoryName) => {
+		const uri = await processVideo(writeVideo(Paths[directoryName]));
+
+		expect(await hasLocation(uri)).toBe(false);
+	},
+);
+
+test("a source outside the cache is not changed", async () => {
+	const sourceUri = writeVideo(Paths.document);
+
+	await processVideo(sourceUri);
+
+	expect(await hasLocation(sourceUri)).toBe(true);
+});

@@ -1,0 +1,32 @@
+import { randomUUID } from "expo-crypto";
+import { File, FileMode } from "expo-file-system";
+import { removeVideoMetadata } from "@/domain/media/removeVideoMetadata";
+import { getTemporaryFile, isTemporaryUri } from "./fileService";
+
+export async function processVideo(uri: string): Promise<string> {
+	// A file outside the cache can be the user's original, which must not change.
+	const file = isTemporaryUri(uri) ? new File(uri) : await copyToCache(new File(uri));
+	const handle = file.open(FileMode.ReadWrite);
+	try {
+		removeVideoMetadata({
+			sizeBytes: file.size,
+			readBytes(offset, length) {
+				handle.offset = offset;
+				return handle.readBytes(length);
+			},
+			writeBytes(offset, bytes) {
+				handle.offset = offset;
+				handle.writeBytes(bytes);
+			},
+		});
+	} finally {
+		handle.close();
+	}
+	return file.uri;
+}
+
+async function copyToCache(source: File): Promise<File> {
+	const copy = getTemporaryFile(`${randomUUID()}${source.extension}`);
+	await source.copy(copy);
+	return copy;
+}
