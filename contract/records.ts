@@ -1,5 +1,11 @@
 import { z } from "zod";
-import { MAX_DURATION_SEC, MAX_HOBBY_NAME_LENGTH, MAX_NOTE_LENGTH } from "./limits";
+import {
+	MAX_DURATION_SEC,
+	MAX_HISTORY_ENTRY_COUNT,
+	MAX_HOBBY_NAME_LENGTH,
+	MAX_TIME_OFF_DAY_COUNT,
+	MAX_UNAVAILABLE_WEEKDAY_COUNT,
+} from "./limits";
 import {
 	calendarDateSchema,
 	countCharacters,
@@ -10,42 +16,64 @@ import {
 	weekdaySchema,
 } from "./primitives";
 
+const DAY_MS = 24 * 60 * 60 * 1000;
+
 const slugSchema = z.string().regex(/^[a-z0-9-]{1,50}$/);
+const weekdaysSchema = z
+	.array(weekdaySchema)
+	.refine((weekdays) => new Set(weekdays).size === weekdays.length, "must be distinct");
+const perWeekSchema = z.int().min(1).max(7);
+const durationSecSchema = z.int().min(1).max(MAX_DURATION_SEC);
+
+/** By phone id, the time of the last edit from that phone that a value includes. */
+const versionVectorSchema = z.record(idSchema, instantSchema);
+/** The version vector of each field group that has been edited. See `merge/`. */
+export const fieldVersionsSchema = z.record(
+	z.string().regex(/^[a-zA-Z]{1,30}$/),
+	versionVectorSchema,
+);
 
 const syncedRecordSchema = z.object({
 	id: idSchema,
+	fieldVersions: fieldVersionsSchema.default({}),
 	updatedAt: instantSchema,
 	deletedAt: instantSchema.nullable(),
 });
 
-export const userSchema = z.object({
-	id: idSchema,
+export const userSchema = syncedRecordSchema.omit({ deletedAt: true }).extend({
 	email: z.string(),
 	dailyReminderTime: timeOfDaySchema.nullable(),
+	unavailableWeekdays: weekdaysSchema.max(MAX_UNAVAILABLE_WEEKDAY_COUNT).default([]),
 	createdAt: instantSchema,
-	updatedAt: instantSchema,
 });
 
-export const hobbyNameSchema = textSchema
-	.trim()
-	.min(1)
-	.refine(
-		(name) => countCharacters(name) <= MAX_HOBBY_NAME_LENGTH,
-		`must have at most ${MAX_HOBBY_NAME_LENGTH} characters`,
-	);
+const scheduleEntrySchema = z.object({
+	startDate: calendarDateSchema,
+	weekdays: weekdaysSchema,
+	/** Null for pinned weekdays. */
+	perWeek: perWeekSchema.nullable(),
+});
 
-/** The fields of a hobby that the user edits. */
-export const hobbyDraftSchema = z
+const pauseSchema = z.object({
+	startDate: calendarDateSchema,
+	/** The last paused date, or null while the hobby is paused. */
+	endDate: calendarDateSchema.nullable(),
+});
+
+const hobbyFieldsSchema = z
 	.object({
-		name: hobbyNameSchema,
+		name: textSchema
+			.trim()
+			.refine(
+				(name) => countCharacters(name) <= MAX_HOBBY_NAME_LENGTH,
+				`must have at most ${MAX_HOBBY_NAME_LENGTH} characters`,
+			),
 		color: z.string().regex(/^#[0-9A-Fa-f]{6}$/),
 		icon: slugSchema,
 		scheduleMode: z.enum(["weekdays", "count"]),
 		/** The pinned days, or in count mode the days that the planner assigned. */
-		weekdays: z
-			.array(weekdaySchema)
-			.refine((weekdays) => new Set(weekdays).size === weekdays.length, "must be distinct"),
-		perWeek: z.int().min(1).max(7).nullable(),
+		weekdays: weekdaysSchema,
+		perWeek: perWeekSchema.nullable(),
 		reminderMode: z.enum(["off", "daily", "custom"]),
 		reminderTime: timeOfDaySchema.nullable(),
 	})
@@ -62,16 +90,39 @@ export const hobbyDraftSchema = z
 		message: 'must not be null when reminderMode is "custom"',
 	});
 
-export const hobbySchema = hobbyDraftSchema.safeExtend({
-	...syncedRecordSchema.shape,
-	userId: idSchema,
-	archived: z.boolean(),
-	createdAt: instantSchema,
-	/** The last change to scheduleMode, weekdays, perWeek, archived or scheduleStartDate. */
-	scheduleUpdatedAt: instantSchema,
-	/** The planner changes no session of this hobby before this date. */
-	scheduleStartDate: calendarDateSchema,
-});
+export const hobbyNameSchema = hobbyFieldsSchema.shape.name.min(1);
+
+/** The fields of a hobby that the user edits. */
+export const hobbyDraftSchema = hobbyFieldsSchema.safeExtend({ name: hobbyNameSchema });
+
+export const hobbySchema = hobbyFieldsSchema
+	.safeExtend({
+		...syncedRecordSchema.shape,
+		userId: idSchema,
+		createdAt: instantSchema,
+		/** The user's last change to the schedule. An automatic spread leaves it as it is. */
+		scheduleUpdatedAt: instantSchema,
+		/** The date from which the last schedule change applies. */
+		scheduleStartDate: calendarDateSchema,
+		/** Oldest first. Each entry applies until the next one starts. */
+		scheduleHistory: z.array(scheduleEntrySchema).max(MAX_HISTORY_ENTRY_COUNT).default([]),
+		archived: z.boolean(),
+		pauses: z.array(pauseSchema).max(MAX_HISTORY_ENTRY_COUNT).default([]),
+	})
+	.refine((hobby) => hobby.name !== "" || hobby.deletedAt !== null, {
+		path: ["name"],
+		message: "must not be empty unless deletedAt is set",
+	});
+
+export const timeOffSchema = syncedRecordSchema
+	.extend({ startDate: calendarDateSchema, endDate: calendarDateSchema })
+	.refine(
+		({ startDate, endDate }) => {
+			const dayCount = (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS + 1;
+			return dayCount >= 1 && dayCount <= MAX_TIME_OFF_DAY_COUNT;
+		},
+		{ path: ["endDate"], message: `must end a range of 1 to ${MAX_TIME_OFF_DAY_COUNT} days` },
+	);
 
 export const sessionSchema = syncedRecordSchema
 	.extend({
@@ -81,18 +132,19 @@ export const sessionSchema = syncedRecordSchema
 		plannedDate: calendarDateSchema.nullable(),
 		practiceDate: calendarDateSchema.nullable(),
 		status: z.enum(["planned", "done", "skipped"]),
-		/** The planner never changes or recreates a user-edited session. */
+		/** False for a version that the planner generated or deleted. */
 		isUserEdited: z.boolean(),
 		completedAt: instantSchema.nullable(),
 		/** A reopened session keeps a timed or typed duration, so that no measurement is lost. */
-		durationSec: z.int().min(1).max(MAX_DURATION_SEC).nullable(),
+		durationSec: durationSecSchema.nullable(),
 		durationSource: z.enum(["timed", "typed", "usual"]).nullable(),
-		completionUpdatedAt: instantSchema.nullable(),
-		note: textSchema.refine(
-			(note) => countCharacters(note) <= MAX_NOTE_LENGTH,
-			`must have at most ${MAX_NOTE_LENGTH} characters`,
-		),
-		noteUpdatedAt: instantSchema.nullable(),
+		/** The concurrently measured duration that durationSec replaced in a merge. */
+		replacedDurationSec: durationSecSchema.nullable().default(null),
+		/** Timers are not synced, so this tells other phones that one holds time. */
+		hasStopwatchTime: z.boolean().default(false),
+		note: textSchema,
+		/** The attached media. In a tombstone, the media that was deleted with the session. */
+		mediaIds: z.array(idSchema).default([]),
 	})
 	.refine((session) => (session.status === "done") === (session.completedAt !== null), {
 		path: ["completedAt"],
@@ -120,9 +172,14 @@ export const mediaSchema = syncedRecordSchema.extend({
 });
 
 export type SyncedRecord = z.infer<typeof syncedRecordSchema>;
+export type VersionVector = z.infer<typeof versionVectorSchema>;
+export type FieldVersions = z.infer<typeof fieldVersionsSchema>;
 export type User = z.infer<typeof userSchema>;
 export type HobbyDraft = z.infer<typeof hobbyDraftSchema>;
 export type Hobby = z.infer<typeof hobbySchema>;
+export type ScheduleEntry = z.infer<typeof scheduleEntrySchema>;
+export type Pause = z.infer<typeof pauseSchema>;
+export type TimeOff = z.infer<typeof timeOffSchema>;
 export type Session = z.infer<typeof sessionSchema>;
 export type MediaKind = z.infer<typeof mediaKindSchema>;
 export type Media = z.infer<typeof mediaSchema>;

@@ -29,7 +29,7 @@ export function buildHistory({ userId, today, hobbyCount, dayCount }: Options): 
 			weekdays: draft.weekdays,
 		});
 		for (const date of dates.filter((date) => draft.weekdays.includes(getWeekday(date)))) {
-			const session = createGeneratedSession({ hobbyId: id, date, updatedAt: now.toISOString() });
+			const session = createGeneratedSession({ hobbyId: id, date });
 			history.sessions.push(
 				decideOutcome(session, date, template, countDaysBetween(date, today) <= FINAL_STREAK_DAYS),
 			);
@@ -67,9 +67,7 @@ function decideOutcome(
 		completedAt,
 		durationSec: isTimed ? Math.round(usualLengthMin * 60 * (0.7 + 0.6 * getRandom(4))) : null,
 		durationSource: isTimed ? "timed" : null,
-		completionUpdatedAt: completedAt,
 		note,
-		noteUpdatedAt: note === "" ? null : completedAt,
 		updatedAt: completedAt,
 	};
 }

@@ -35,9 +35,9 @@ export async function seedAccount(
 		...size,
 	});
 
-	await Promise.all(hobbies.map((hobby) => api.pushRecord(token, "hobbies", hobby)));
-	for (const batch of chunk(sessions, 8)) {
-		await Promise.all(batch.map((session) => api.pushRecord(token, "sessions", session)));
+	await api.pushRecords(token, { seenRevision: 0 }, "hobbies", hobbies);
+	for (const batch of chunk(sessions, 500)) {
+		await api.pushRecords(token, { seenRevision: 0 }, "sessions", batch);
 	}
 	for (const media of DEMO_MEDIA) {
 		const hobby = hobbies.find(({ name }) => name === media.hobbyName);
@@ -63,13 +63,16 @@ async function uploadDemoMedia(
 	await axios.post(`${api.baseUrl}/media`, body, { headers: getAuthorizationHeaders(token) });
 
 	const { updatedAt } = session;
-	await api.pushRecord(token, "media", {
-		...identity,
-		durationSec,
-		remoteKey: null,
-		filterId: null,
-		createdAt: updatedAt,
-		updatedAt,
-		deletedAt: null,
-	});
+	await api.pushRecords(token, { seenRevision: 0 }, "media", [
+		{
+			fieldVersions: {},
+			...identity,
+			durationSec,
+			remoteKey: null,
+			filterId: null,
+			createdAt: updatedAt,
+			updatedAt,
+			deletedAt: null,
+		},
+	]);
 }

@@ -1,4 +1,4 @@
-import type { Hobby, HobbyDraft, Session, User } from "@whittle/contract/records";
+import type { Hobby, HobbyDraft, Session, TimeOff, User } from "@whittle/contract/records";
 import { v5 as createUuidV5 } from "uuid";
 import { createGeneratedSession } from "@/domain/planning/createSession";
 import type { LocalMedia } from "@/store/storedRecords";
@@ -15,6 +15,8 @@ export const TEST_USER: User = {
 	id: buildId("user"),
 	email: "user@example.com",
 	dailyReminderTime: null,
+	unavailableWeekdays: [],
+	fieldVersions: {},
 	createdAt: CREATED_AT,
 	updatedAt: CREATED_AT,
 };
@@ -34,14 +36,18 @@ export function buildDraft(overrides: Partial<HobbyDraft> = {}): HobbyDraft {
 	};
 }
 
-/** The hobby's id is `buildId(name)`. */
+/** The hobby's id is `buildId(name)`. Without a scheduleStartDate, it is planned from 1 March 2027. */
 export function buildHobby(overrides: Partial<Hobby> = {}): Hobby {
 	const draft = buildDraft(overrides);
+	const startDate = overrides.scheduleStartDate ?? "2027-03-01";
 	return {
 		id: buildId(draft.name),
 		userId: TEST_USER.id,
 		archived: false,
+		pauses: [],
 		scheduleStartDate: "2026-01-01",
+		scheduleHistory: [{ startDate, weekdays: draft.weekdays, perWeek: draft.perWeek }],
+		fieldVersions: {},
 		scheduleUpdatedAt: CREATED_AT,
 		createdAt: CREATED_AT,
 		updatedAt: CREATED_AT,
@@ -53,7 +59,7 @@ export function buildHobby(overrides: Partial<Hobby> = {}): Hobby {
 /** Builds the session that the planner generates for `date`, by default for the hobby "Guitar". */
 export function buildSession(date: string, overrides: Partial<Session> = {}): Session {
 	const hobbyId = overrides.hobbyId ?? buildId("Guitar");
-	return { ...createGeneratedSession({ hobbyId, date, updatedAt: CREATED_AT }), ...overrides };
+	return { ...createGeneratedSession({ hobbyId, date }), updatedAt: CREATED_AT, ...overrides };
 }
 
 /** A session with `durationSec` is timed unless `durationSource` says otherwise. */
@@ -64,11 +70,30 @@ export function buildDoneSession(date: string, overrides: Partial<Session> = {})
 		isUserEdited: true,
 		practiceDate: date,
 		completedAt,
-		completionUpdatedAt: completedAt,
 		updatedAt: completedAt,
 		durationSource: overrides.durationSec ? "timed" : null,
 		...overrides,
 	});
+}
+
+export function buildExtraSession(date: string, overrides: Partial<Session> = {}): Session {
+	return buildDoneSession(date, {
+		id: buildId(),
+		originalDate: null,
+		plannedDate: null,
+		...overrides,
+	});
+}
+
+export function buildTimeOff(startDate: string, endDate = startDate): TimeOff {
+	return {
+		id: buildId(),
+		startDate,
+		endDate,
+		fieldVersions: {},
+		updatedAt: CREATED_AT,
+		deletedAt: null,
+	};
 }
 
 export function buildMedia(sessionId: string, overrides: Partial<LocalMedia> = {}): LocalMedia {
@@ -82,6 +107,7 @@ export function buildMedia(sessionId: string, overrides: Partial<LocalMedia> = {
 		uploadState: "pending",
 		durationSec: null,
 		filterId: null,
+		fieldVersions: {},
 		createdAt: CREATED_AT,
 		updatedAt: CREATED_AT,
 		deletedAt: null,

@@ -13,6 +13,6 @@ export function createOfflineApi() {
 		updateAccount: createRoute(),
 		deleteAccount: createRoute(),
 		getChanges: createRoute(),
-		pushRecord: createRoute(),
+		pushRecords: createRoute(),
 	};
 }

@@ -1,16 +1,26 @@
-import type { Hobby, Media, Session, User } from "@whittle/contract/records";
-import type { ChangesResponse, UpdateAccountRequest } from "@whittle/contract/sync";
-
-export type RecordsByCollection = { hobbies: Hobby; sessions: Session; media: Media };
-export type Collection = keyof RecordsByCollection;
+import type {
+	BatchResponse,
+	ChangesQuery,
+	ChangesResponse,
+	Collection,
+	PhoneQuery,
+	RecordsByCollection,
+	UpdateAccountRequest,
+	UpdateAccountResponse,
+} from "@whittle/contract/sync";
 
 export type SyncApi = {
-	updateAccount: (token: string, request: UpdateAccountRequest) => Promise<User>;
-	getChanges: (token: string, cursor: number) => Promise<ChangesResponse>;
-	/** Sends a record or a tombstone, and resolves to the version that the server merged. */
-	pushRecord: <C extends Collection>(
+	updateAccount: (
 		token: string,
+		query: PhoneQuery,
+		request: UpdateAccountRequest,
+	) => Promise<UpdateAccountResponse>;
+	getChanges: (token: string, query: ChangesQuery) => Promise<ChangesResponse>;
+	/** Sends one batch of records and tombstones. Each result is the merged record or an error. */
+	pushRecords: <C extends Collection>(
+		token: string,
+		query: PhoneQuery,
 		collection: C,
-		record: RecordsByCollection[C],
-	) => Promise<RecordsByCollection[C]>;
+		records: object[],
+	) => Promise<BatchResponse<RecordsByCollection[C]>>;
 };

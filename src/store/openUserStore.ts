@@ -1,10 +1,11 @@
 import type { User } from "@whittle/contract/records";
 import { createStore } from "zustand/vanilla";
-import { toCalendarDate } from "@/domain/calendar/calendarDate";
+import { toCalendarDate, toOpenDate } from "@/domain/calendar/calendarDate";
 import type { SystemServices } from "@/services/system";
 import { cascadeDeletions } from "./actions/cascadeDeletions";
 import { createEntryWriter } from "./persistence/createEntryWriter";
 import { fromEntries, toEntries } from "./persistence/entries";
+import { migrateEntries } from "./persistence/migrateEntries";
 import { readEntries } from "./persistence/readEntries";
 import type { UserState, UserStore } from "./userStore";
 
@@ -17,8 +18,10 @@ export async function openUserStore(
 ): Promise<UserStore> {
 	const { entries, hasCorruptData } = await readEntries(storage, user.id, getNow());
 	const stateStore = createStore<UserState>(() => ({
-		...fromEntries(entries, user),
+		...fromEntries(migrateEntries(entries, createId, getNow()), user),
 		today: toCalendarDate(getNow()),
+		openDate: toOpenDate(getNow()),
+		downloadedSessionCount: 0,
 		hasWriteError: false,
 		hasCorruptData,
 	}));
@@ -51,5 +54,7 @@ export async function openUserStore(
 	const store = { ...stateStore, getNow, createId, flushWrites, closeStore };
 	// Completes a deletion that a kill interrupted after its parent record was written.
 	cascadeDeletions(store);
+	// Stores the result of a migration.
+	void flushWrites();
 	return store;
 }

@@ -1,11 +1,20 @@
-import type { Hobby, Media, Session, User } from "@whittle/contract/records";
+import type { Instant } from "@whittle/contract/primitives";
+import type { Hobby, Media, Session, TimeOff, User } from "@whittle/contract/records";
 
 /** Stored with each record, so that a change and its sync queue entry are one write. */
 export type SyncFlags = {
 	/** True until the server has acknowledged this version. */
 	isPending: boolean;
-	/** The server's reason for refusing this version. */
+	/** The server's reason for rejecting this version. */
 	syncError?: string;
+};
+
+/** What the server needs to merge a pending note with another phone's. */
+export type NoteSyncState = {
+	/** The last text of this phone's that the server is known to have. */
+	baseNote?: string;
+	/** A text that was sent without a response. The next pull tells whether it arrived. */
+	unconfirmedNote?: { text: string; editedAt: Instant };
 };
 
 export type LocalMedia = Media & {
@@ -16,8 +25,16 @@ export type LocalMedia = Media & {
 
 export type StoredUser = User & SyncFlags;
 export type StoredHobby = Hobby & SyncFlags;
-export type StoredSession = Session & SyncFlags;
+export type StoredTimeOff = TimeOff & SyncFlags;
+export type StoredSession = Session & SyncFlags & NoteSyncState;
 export type StoredMedia = LocalMedia & SyncFlags;
+
+export type StoredByCollection = {
+	hobbies: StoredHobby;
+	timeOff: StoredTimeOff;
+	sessions: StoredSession;
+	media: StoredMedia;
+};
 
 export function markPending<T extends object>(record: T): T & SyncFlags {
 	return { ...record, isPending: true, syncError: undefined };

@@ -39,7 +39,7 @@ export async function launchPhone(previous?, documentsUri = "file:///documents")
 		api: {
 			...api,
 			getChanges: requireNetwork(api.getChanges),
-			pushRecord: requireNetwork(api.pushRecord),
+			pushRecords: requireNetwork(api.pushRecords),
 		},
 		files: { ...files, uploadFile: requireNetwork(files.uploadFile) },
 	};

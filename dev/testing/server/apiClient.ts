@@ -2,11 +2,12 @@ import { randomUUID } from "node:crypto";
 import type { AuthResponse } from "@whittle/contract/api";
 import type { SyncedRecord } from "@whittle/contract/records";
 import type { ChangesResponse } from "@whittle/contract/sync";
+import { omit } from "lodash";
 import { PASSWORD } from "../logins";
 
 type Method = "GET" | "POST" | "PUT" | "DELETE";
 type Headers = Record<string, string>;
-type Resource = "hobbies" | "sessions" | "media";
+type Resource = "hobbies" | "time-off" | "sessions" | "media";
 
 /** Takes and returns what `fetch` does, with a path in place of the URL. */
 export type Transport = (
@@ -67,12 +68,15 @@ export function createApiClient(transport: Transport) {
 				}
 				return pages;
 			},
+			/** Sends `record` without its fieldVersions, so the latest updatedAt wins. */
 			putRecord: <T extends SyncedRecord>(resource: Resource, record: T) =>
-				sendAsUser("PUT", `/${resource}/${record.id}`, record),
+				sendAsUser("PUT", `/${resource}/${record.id}`, omit(record, "fieldVersions")),
+			putBatch: (resource: Resource, records: unknown[], query = "") =>
+				sendAsUser("PUT", `/${resource}?${query}`, { records }),
 			/** Sends a tombstone of `record` that is 1 ms newer. */
 			deleteRecord<T extends SyncedRecord>(resource: Resource, record: T) {
 				const deletedAt = new Date(Date.parse(record.updatedAt) + 1).toISOString();
-				const tombstone = { ...record, updatedAt: deletedAt, deletedAt };
+				const tombstone = { ...omit(record, "fieldVersions"), updatedAt: deletedAt, deletedAt };
 				return sendAsUser("DELETE", `/${resource}/${record.id}`, tombstone);
 			},
 			uploadFile: (media: UploadFields, content: Blob) =>

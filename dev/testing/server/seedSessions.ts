@@ -1,4 +1,8 @@
 import { runQuery } from "@dev/server/databaseServer";
+import { buildId } from "../builders";
+
+const VECTOR = { [buildId("phone")]: "2027-03-01T07:00:00.000Z" };
+const FIELD_VERSIONS = { status: VECTOR, practiceDate: VECTOR, duration: VECTOR, note: VECTOR };
 
 type Options = { databaseUrl: string; userId: string; hobbyId: string; sessionCount: number };
 
@@ -12,13 +16,13 @@ export async function seedSessions({ databaseUrl, userId, hobbyId, sessionCount 
 		INSERT INTO sessions (
 			user_id, hobby_id, id, revision, status, is_user_edited, duration_sec, duration_source, note,
 			original_date, planned_date, practice_date,
-			updated_at, completed_at, completion_updated_at, note_updated_at
+			updated_at, completed_at, field_versions
 		)
 		SELECT $1, $2, gen_random_uuid(), revision - $3 + ordinal, 'done', true, 1800, 'timed',
 			'Scales, then the second movement at half speed. Take ' || ordinal,
-			instant::date, instant::date, instant::date, instant, instant, instant, instant
+			instant::date, instant::date, instant::date, instant, instant, $4
 		FROM counter, generate_series(1, $3) AS ordinal,
 			LATERAL (SELECT now() - ordinal * interval '1 day' AS instant) AS practice`,
-		[userId, hobbyId, sessionCount],
+		[userId, hobbyId, sessionCount, FIELD_VERSIONS],
 	);
 }

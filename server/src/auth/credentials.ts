@@ -1,7 +1,7 @@
 import type { AuthResponse, LoginRequest } from "@whittle/contract/api";
 import { type DatabasePool, runTransaction } from "../database/connection";
 import { ApiError } from "../http/ApiError";
-import { runUserWrite } from "../sync/userWrite";
+import { runUserWrite } from "../users/userWrite";
 import { type Account, findAccountByEmail, getAccount, insertUser } from "../users/repository";
 import { hashPassword, verifyPassword } from "./passwords";
 import { issueBearerToken } from "./repository";

@@ -1,11 +1,13 @@
 import { MAX_HOBBY_NAME_LENGTH } from "@whittle/contract/limits";
 import type { Weekday } from "@whittle/contract/primitives";
+import type { Pause, ScheduleEntry } from "@whittle/contract/records";
 import { sql } from "drizzle-orm";
 import {
 	boolean,
 	check,
 	date,
 	foreignKey,
+	jsonb,
 	pgEnum,
 	pgTable,
 	primaryKey,
@@ -15,7 +17,7 @@ import {
 	varchar,
 } from "drizzle-orm/pg-core";
 import { instant, timeOfDay } from "../database/columns";
-import { syncedColumns } from "../sync/syncedColumns";
+import { syncedColumns } from "../records/syncedColumns";
 import { users } from "../users/tables";
 
 export const scheduleMode = pgEnum("schedule_mode", ["weekdays", "count"]);
@@ -34,6 +36,8 @@ export const hobbies = pgTable(
 		archived: boolean().notNull(),
 		scheduleStartDate: date().notNull(),
 		scheduleUpdatedAt: instant().notNull(),
+		scheduleHistory: jsonb().$type<ScheduleEntry[]>().notNull().default([]),
+		pauses: jsonb().$type<Pause[]>().notNull().default([]),
 		reminderMode: reminderMode().notNull(),
 		reminderTime: timeOfDay(),
 		createdAt: instant().notNull(),

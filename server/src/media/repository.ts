@@ -1,53 +1,56 @@
-import type { Instant } from "@whittle/contract/primitives";
+import { eraseDeletedMedia } from "@whittle/contract/merge/mergeMedia";
 import { type Media, mediaSchema } from "@whittle/contract/records";
-import { and, eq, isNull, type SQL, sql, sum } from "drizzle-orm";
-import { weakMapMemoize } from "reselect";
+import { and, count, eq, isNull, sql } from "drizzle-orm";
 import type { Database } from "../database/connection";
-import { pickColumns } from "../database/pickColumns";
-import { sessions } from "../sessions/tables";
-import {
-	createUpsert,
-	matchPrimaryKey,
-	matchRevisionRange,
-	type RevisionRange,
-	updateRows,
-} from "../sync/recordQueries";
-import type { UserWrite } from "../sync/userWrite";
+import { createRepository, matchAny } from "../records/createRepository";
+import type { UserWrite } from "../users/userWrite";
 import { media } from "./tables";
 
-type StoredMedia = { record: Media; sizeBytes: number };
+const MEDIA_FIELDS = mediaSchema.keyof().options;
 
-const mediaColumns = pickColumns(media, mediaSchema.keyof().options);
+export const mediaRepository = createRepository<Media>(media, MEDIA_FIELDS);
+export const uploadRepository = createRepository<Media & { sizeBytes: number }>(media, [
+	...MEDIA_FIELDS,
+	"sizeBytes",
+]);
 
-const prepareFind = weakMapMemoize((database: Database) =>
-	database
-		.select({ record: mediaColumns, sizeBytes: media.sizeBytes })
-		.from(media)
-		.where(matchPrimaryKey(media))
-		.prepare("find_media"),
-);
-
-export const upsertMedia = createUpsert<Media & { sizeBytes: number }>(media);
-
-export async function findMedia(
-	database: Database,
-	userId: string,
-	id: string,
-): Promise<StoredMedia | undefined> {
-	const [stored] = await prepareFind(database).execute({ userId, id });
-	return stored;
+/** Returns the media of `sessionIds`, without tombstones. */
+export async function listSessionMedia(
+	{ transaction, userId }: UserWrite,
+	sessionIds: string[],
+): Promise<Media[]> {
+	const condition = and(matchAny(media.sessionId, sessionIds), isNull(media.deletedAt));
+	return sessionIds.length === 0 ? [] : mediaRepository.listRecords(transaction, userId, condition);
 }
 
-export function listMedia(database: Database, range: RevisionRange): Promise<Media[]> {
-	return database.select(mediaColumns).from(media).where(matchRevisionRange(media, range));
+/** Turns the media of `sessionIds` into tombstones, and returns the keys of their files. */
+export async function deleteSessionMedia(
+	write: UserWrite,
+	sessionIds: string[],
+): Promise<string[]> {
+	const records = await listSessionMedia(write, sessionIds);
+	const deletedAt = new Date().toISOString();
+	await mediaRepository.upsertRecords(
+		write,
+		records.map((record) => eraseDeletedMedia({ ...record, deletedAt })),
+	);
+	return records.flatMap(({ remoteKey }) => remoteKey ?? []);
 }
 
-export async function sumUsedBytes({ transaction, userId }: UserWrite): Promise<number> {
-	const [row] = await transaction
-		.select({ usedBytes: sum(media.sizeBytes) })
+export async function getMediaUsage({
+	transaction,
+	userId,
+}: UserWrite): Promise<{ recordCount: number; sizeBytes: number }> {
+	const [usage] = await transaction
+		.select({
+			recordCount: count(),
+			sizeBytes: sql`coalesce(sum(size_bytes) FILTER (WHERE deleted_at IS NULL), 0)`.mapWith(
+				Number,
+			),
+		})
 		.from(media)
-		.where(and(eq(media.userId, userId), isNull(media.deletedAt)));
-	return Number(row?.usedBytes ?? 0);
+		.where(eq(media.userId, userId));
+	return usage ?? { recordCount: 0, sizeBytes: 0 };
 }
 
 export async function filterUnreferencedKeys(
@@ -57,39 +60,7 @@ export async function filterUnreferencedKeys(
 	const rows = await database
 		.select({ remoteKey: media.remoteKey })
 		.from(media)
-		.where(sql`${media.remoteKey} = ANY(${sql.param(keys)})`);
+		.where(matchAny(media.remoteKey, keys));
 	const referencedKeys = new Set(rows.map(({ remoteKey }) => remoteKey));
 	return keys.filter((key) => !referencedKeys.has(key));
-}
-
-export function deleteHobbyMedia(
-	write: UserWrite,
-	hobbyId: string,
-	deletedAt: Instant,
-): Promise<string[]> {
-	return deleteMedia(write, eq(sessions.hobbyId, hobbyId), deletedAt);
-}
-
-export function deleteSessionMedia(
-	write: UserWrite,
-	sessionId: string,
-	deletedAt: Instant,
-): Promise<string[]> {
-	return deleteMedia(write, eq(sessions.id, sessionId), deletedAt);
-}
-
-/** Turns the media of the matching sessions into tombstones, and returns their file keys. */
-async function deleteMedia(
-	write: UserWrite,
-	sessionCondition: SQL,
-	deletedAt: Instant,
-): Promise<string[]> {
-	const rows = await write.transaction
-		.select({ id: media.id, remoteKey: media.remoteKey })
-		.from(media)
-		.innerJoin(sessions, and(eq(sessions.userId, media.userId), eq(sessions.id, media.sessionId)))
-		.where(and(eq(media.userId, write.userId), isNull(media.deletedAt), sessionCondition));
-	const ids = rows.map(({ id }) => id);
-	await updateRows(write, media, ids, { deletedAt, remoteKey: null });
-	return rows.flatMap(({ remoteKey }) => remoteKey ?? []);
 }

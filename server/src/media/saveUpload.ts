@@ -1,63 +1,98 @@
+import { MAX_RECORD_COUNTS } from "@whittle/contract/limits";
+import { UNEDITED_AT } from "@whittle/contract/merge/versionVector";
 import type { FastifyInstance } from "fastify";
-import { findHobby } from "../hobbies/repository";
+import { hobbyRepository } from "../hobbies/repository";
 import { ApiError } from "../http/ApiError";
 import { isDeletedByUser } from "../sessions/isDeletedByUser";
-import { EPOCH } from "../sync/timestamps";
-import { runUserWrite, type UserWrite } from "../sync/userWrite";
-import { getParentSession } from "./getParentSession";
+import { sessionRepository } from "../sessions/repository";
+import { runUserWrite, type UserWrite } from "../users/userWrite";
 import type { Upload } from "./receiveUpload";
-import { findMedia, sumUsedBytes, upsertMedia } from "./repository";
+import { getMediaUsage, mediaRepository, uploadRepository } from "./repository";
 
 /** Creates the record for a stored file and returns its key, which on a retry is the first one. */
 export async function saveUpload(
-	{ database, storage, config }: FastifyInstance,
+	app: FastifyInstance,
 	userId: string,
 	upload: Upload,
 ): Promise<string> {
 	try {
-		const remoteKey = await runUserWrite(database, userId, (write) =>
-			insertUpload(write, upload, config.MEDIA_QUOTA_BYTES),
+		const remoteKey = await runUserWrite(app.database, userId, (write) =>
+			saveRecord(app, write, upload),
 		);
 		if (remoteKey !== upload.remoteKey) {
-			await storage.removeFiles([upload.remoteKey]);
+			await app.storage.removeFiles([upload.remoteKey]);
 		}
 		return remoteKey;
 	} catch (error) {
-		// After any other error the commit may have succeeded, so the file is left to the collector.
+		// After any other error the commit may have succeeded, so deleteOrphanedFiles decides later.
 		if (error instanceof ApiError) {
-			await storage.removeFiles([upload.remoteKey]);
+			await app.storage.removeFiles([upload.remoteKey]);
 		}
 		throw error;
 	}
 }
 
-async function insertUpload(write: UserWrite, upload: Upload, quotaBytes: number): Promise<string> {
-	const stored = await findMedia(write.transaction, write.userId, upload.id);
-	if (stored?.record.remoteKey) {
-		return stored.record.remoteKey;
+async function saveRecord(
+	{ storage, config }: FastifyInstance,
+	write: UserWrite,
+	upload: Upload,
+): Promise<string> {
+	const { remoteKey, sizeBytes } = upload;
+	const stored = await mediaRepository.findRecord(write.transaction, write.userId, upload.id);
+	if (stored?.remoteKey) {
+		if (storage.hasFile(stored.remoteKey)) {
+			return stored.remoteKey;
+		}
+		// The upload replaces a file that the media directory has lost.
+		await uploadRepository.upsertRecords(write, [{ ...stored, remoteKey, sizeBytes }]);
+		return remoteKey;
 	}
 	if (stored || (await isParentDeleted(write, upload.sessionId))) {
 		throw new ApiError("media_deleted", "body.id: the media, its session or its hobby was deleted");
 	}
-	if ((await sumUsedBytes(write)) + upload.sizeBytes > quotaBytes) {
+	await assertCapacity(write, sizeBytes, config.MEDIA_QUOTA_BYTES);
+	await uploadRepository.upsertRecords(write, [
+		{
+			...upload,
+			durationSec: null,
+			filterId: null,
+			createdAt: new Date().toISOString(),
+			fieldVersions: {},
+			updatedAt: UNEDITED_AT,
+			deletedAt: null,
+		},
+	]);
+	return remoteKey;
+}
+
+async function assertCapacity(
+	write: UserWrite,
+	sizeBytes: number,
+	quotaBytes: number,
+): Promise<void> {
+	const usage = await getMediaUsage(write);
+	if (usage.sizeBytes + sizeBytes > quotaBytes) {
 		throw new ApiError(
 			"quota_exceeded",
 			`body.file: exceeds the account's quota of ${quotaBytes} bytes`,
 		);
 	}
-	await upsertMedia(write, {
-		...upload,
-		durationSec: null,
-		filterId: null,
-		createdAt: new Date().toISOString(),
-		updatedAt: EPOCH,
-		deletedAt: null,
-	});
-	return upload.remoteKey;
+	if (usage.recordCount >= MAX_RECORD_COUNTS.media) {
+		throw new ApiError(
+			"record_limit_exceeded",
+			`body: an account can have at most ${MAX_RECORD_COUNTS.media} media records`,
+		);
+	}
 }
 
-async function isParentDeleted(write: UserWrite, sessionId: string): Promise<boolean> {
-	const session = await getParentSession(write, sessionId);
-	const hobby = await findHobby(write, session.hobbyId);
+async function isParentDeleted(
+	{ transaction, userId }: UserWrite,
+	sessionId: string,
+): Promise<boolean> {
+	const session = await sessionRepository.findRecord(transaction, userId, sessionId);
+	if (!session) {
+		throw new ApiError("parent_not_found", `body.sessionId: no session has the id ${sessionId}`);
+	}
+	const hobby = await hobbyRepository.findRecord(transaction, userId, session.hobbyId);
 	return isDeletedByUser(session) || Boolean(hobby?.deletedAt);
 }

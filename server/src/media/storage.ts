@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { createWriteStream } from "node:fs";
+import { createWriteStream, existsSync } from "node:fs";
 import { mkdir, open, readdir, rename, rm } from "node:fs/promises";
 import path from "node:path";
 import type { Readable } from "node:stream";
@@ -12,6 +12,7 @@ const TEMPORARY_PREFIX = "incoming";
 export type MediaStorage = {
 	initialize: () => Promise<void>;
 	getPath: (key: string) => string;
+	hasFile: (key: string) => boolean;
 	/** Returns the size in bytes, after the content is synced to disk. */
 	writeFile: (key: string, content: Readable) => Promise<number>;
 	/** Resolves after the new directory entries are synced to disk. */
@@ -37,6 +38,7 @@ export function createMediaStorage(rootDirectory: string): MediaStorage {
 
 	return {
 		getPath,
+		hasFile: (key) => existsSync(getPath(key)),
 		async initialize() {
 			await mkdir(getPath(TEMPORARY_PREFIX), { recursive: true });
 		},

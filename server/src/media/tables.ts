@@ -14,7 +14,7 @@ import {
 } from "drizzle-orm/pg-core";
 import { instant } from "../database/columns";
 import { sessions } from "../sessions/tables";
-import { syncedColumns } from "../sync/syncedColumns";
+import { syncedColumns } from "../records/syncedColumns";
 
 export const mediaKind = pgEnum("media_kind", ["photo", "video", "audio"]);
 
@@ -25,7 +25,7 @@ export const media = pgTable(
 		sessionId: uuid().notNull(),
 		kind: mediaKind().notNull(),
 		remoteKey: text(),
-		sizeBytes: bigint({ mode: "number" }).notNull(),
+		sizeBytes: bigint({ mode: "number" }).notNull().default(0),
 		durationSec: integer(),
 		filterId: text(),
 		createdAt: instant().notNull(),

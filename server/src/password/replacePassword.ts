@@ -2,7 +2,7 @@ import type { AuthResponse, ChangePasswordRequest, ResetRequest } from "@whittle
 import { createWrongPasswordError, hashPassword, verifyPassword } from "../auth/passwords";
 import { issueBearerToken, revokeOtherBearerTokens } from "../auth/repository";
 import type { Database, DatabasePool } from "../database/connection";
-import { runUserWrite } from "../sync/userWrite";
+import { runUserWrite } from "../users/userWrite";
 import { getAccount, updateUser } from "../users/repository";
 import { consumeResetToken, getResetTokenUserId, revokeAllResetTokens } from "./repository";
 

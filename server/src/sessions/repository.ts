@@ -1,59 +1,29 @@
 import type { Instant } from "@whittle/contract/primitives";
 import { type Session, sessionSchema } from "@whittle/contract/records";
-import { and, eq, isNull, ne, or } from "drizzle-orm";
-import { weakMapMemoize } from "reselect";
-import type { Database } from "../database/connection";
-import { pickColumns } from "../database/pickColumns";
-import {
-	createUpsert,
-	matchPrimaryKey,
-	matchRevisionRange,
-	type RevisionRange,
-	updateRows,
-} from "../sync/recordQueries";
-import type { UserWrite } from "../sync/userWrite";
+import { NO_CONTENT } from "@whittle/contract/sessionContent";
+import { and, eq, sql } from "drizzle-orm";
+import { createRepository } from "../records/createRepository";
+import { reserveRevisions, type UserWrite } from "../users/userWrite";
 import { sessions } from "./tables";
 
-const sessionColumns = pickColumns(sessions, sessionSchema.keyof().options);
+export const sessionRepository = createRepository<Session>(sessions, sessionSchema.keyof().options);
 
-const prepareFind = weakMapMemoize((database: Database) =>
-	database
-		.select(sessionColumns)
-		.from(sessions)
-		.where(matchPrimaryKey(sessions))
-		.prepare("find_session"),
-);
-
-export const upsertSession = createUpsert<Session>(sessions);
-
-export async function findSession(
-	{ transaction, userId }: UserWrite,
-	id: string,
-): Promise<Session | undefined> {
-	const [session] = await prepareFind(transaction).execute({ userId, id });
-	return session;
-}
-
-export function listSessions(database: Database, range: RevisionRange): Promise<Session[]> {
-	return database.select(sessionColumns).from(sessions).where(matchRevisionRange(sessions, range));
-}
-
-/** Turns a hobby's sessions into tombstones, and erases the notes of earlier tombstones too. */
+/** Turns a hobby's sessions into tombstones, each with a revision of its own. Returns their ids. */
 export async function deleteHobbySessions(
-	write: UserWrite,
+	{ transaction, userId }: UserWrite,
 	hobbyId: string,
 	deletedAt: Instant,
-): Promise<void> {
-	const rows = await write.transaction
+): Promise<string[]> {
+	const rows = await transaction
 		.select({ id: sessions.id })
 		.from(sessions)
-		.where(
-			and(
-				eq(sessions.userId, write.userId),
-				eq(sessions.hobbyId, hobbyId),
-				or(isNull(sessions.deletedAt), ne(sessions.note, "")),
-			),
-		);
+		.where(and(eq(sessions.userId, userId), eq(sessions.hobbyId, hobbyId)));
 	const ids = rows.map(({ id }) => id);
-	await updateRows(write, sessions, ids, { deletedAt, note: "" });
+	const firstRevision = await reserveRevisions(transaction, userId, ids.length);
+	await transaction
+		.update(sessions)
+		.set({ ...NO_CONTENT, deletedAt, revision: sql`${firstRevision} + target.ordinal - 1` })
+		.from(sql`unnest(${sql.param(ids)}::uuid[]) WITH ORDINALITY AS target (id, ordinal)`)
+		.where(and(eq(sessions.userId, userId), eq(sessions.id, sql`target.id`)));
+	return ids;
 }

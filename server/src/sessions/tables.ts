@@ -1,4 +1,3 @@
-import { MAX_NOTE_LENGTH } from "@whittle/contract/limits";
 import { sql } from "drizzle-orm";
 import {
 	boolean,
@@ -10,13 +9,13 @@ import {
 	pgEnum,
 	pgTable,
 	primaryKey,
+	text,
 	uniqueIndex,
 	uuid,
-	varchar,
 } from "drizzle-orm/pg-core";
 import { instant } from "../database/columns";
 import { hobbies } from "../hobbies/tables";
-import { syncedColumns } from "../sync/syncedColumns";
+import { syncedColumns } from "../records/syncedColumns";
 
 export const sessionStatus = pgEnum("session_status", ["planned", "done", "skipped"]);
 export const durationSource = pgEnum("duration_source", ["timed", "typed", "usual"]);
@@ -34,9 +33,10 @@ export const sessions = pgTable(
 		completedAt: instant(),
 		durationSec: integer(),
 		durationSource: durationSource(),
-		completionUpdatedAt: instant(),
-		note: varchar({ length: MAX_NOTE_LENGTH }).notNull(),
-		noteUpdatedAt: instant(),
+		replacedDurationSec: integer(),
+		hasStopwatchTime: boolean().notNull().default(false),
+		note: text().notNull(),
+		mediaIds: uuid().array().notNull().default([]),
 	},
 	(table) => [
 		primaryKey({ columns: [table.userId, table.id] }),

@@ -1,33 +1,53 @@
-import { hobbySchema, sessionSchema } from "@whittle/contract/records";
-import { updateAccountRequestSchema } from "@whittle/contract/sync";
+import { hobbySchema, mediaSchema, timeOffSchema } from "@whittle/contract/records";
+import {
+	changesQuerySchema,
+	COLLECTION_PATHS,
+	phoneQuerySchema,
+	sessionRequestSchema,
+	updateAccountRequestSchema,
+} from "@whittle/contract/sync";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
-import { z } from "zod";
 import { authenticateRequest } from "../auth/authenticateRequest";
-import { saveHobby } from "../hobbies/saveHobby";
-import { saveSession } from "../sessions/saveSession";
-import { getAccount, updateUser } from "../users/repository";
-import { mergeUser } from "./mergeUser";
+import { runPhoneWrite } from "./phoneRevisions";
 import { readChanges } from "./readChanges";
+import { parseRecordRequest, unwrapResult } from "./recordRequest";
 import { addRecordRoutes } from "./recordRoutes";
-import { runUserWrite } from "./userWrite";
-
-const changesQuerySchema = z.object({ cursor: z.coerce.number().int().min(0).default(0) });
+import { saveHobbies } from "./saveHobbies";
+import { saveMedia } from "./saveMedia";
+import { saveSessions } from "./saveSessions";
+import { saveTimeOff } from "./saveTimeOff";
+import { saveUser } from "./saveUser";
 
 export const syncRoutes: FastifyPluginAsyncZod = async (app) => {
 	app.addHook("onRequest", authenticateRequest);
 
-	app.put("/account", { schema: { body: updateAccountRequestSchema } }, ({ userId, body }) =>
-		runUserWrite(app.database, userId, async ({ transaction }) => {
-			const { user } = await getAccount(transaction, userId);
-			const merged = mergeUser(user, body);
-			await updateUser(transaction, userId, merged);
-			return merged;
-		}),
-	);
-	addRecordRoutes(app, { url: "/hobbies/:id", schema: hobbySchema, saveRecord: saveHobby });
-	addRecordRoutes(app, { url: "/sessions/:id", schema: sessionSchema, saveRecord: saveSession });
-
 	app.get("/changes", { schema: { querystring: changesQuerySchema } }, ({ userId, query }) =>
-		readChanges(app.database, userId, query.cursor),
+		readChanges(app.database, userId, query),
 	);
+
+	app.put("/account", { schema: { querystring: phoneQuerySchema } }, ({ userId, query, body }) => {
+		const request = unwrapResult(parseRecordRequest(updateAccountRequestSchema, body));
+		return runPhoneWrite(app.database, userId, query, (write) => saveUser(write, request));
+	});
+
+	addRecordRoutes(app, {
+		url: COLLECTION_PATHS.hobbies,
+		schema: hobbySchema,
+		saveRecords: saveHobbies,
+	});
+	addRecordRoutes(app, {
+		url: COLLECTION_PATHS.timeOff,
+		schema: timeOffSchema,
+		saveRecords: saveTimeOff,
+	});
+	addRecordRoutes(app, {
+		url: COLLECTION_PATHS.sessions,
+		schema: sessionRequestSchema,
+		saveRecords: saveSessions,
+	});
+	addRecordRoutes(app, {
+		url: COLLECTION_PATHS.media,
+		schema: mediaSchema,
+		saveRecords: (write, batch) => saveMedia(write, batch, app.storage),
+	});
 };

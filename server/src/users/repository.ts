@@ -1,8 +1,7 @@
 import type { User } from "@whittle/contract/records";
-import type { UpdateAccountRequest } from "@whittle/contract/sync";
+import { UNEDITED_AT } from "@whittle/contract/merge/versionVector";
 import { eq, getTableColumns } from "drizzle-orm";
 import type { Database } from "../database/connection";
-import { EPOCH } from "../sync/timestamps";
 import { requireAccount } from "./requireAccount";
 import { users } from "./tables";
 
@@ -31,7 +30,7 @@ export async function insertUser(
 ): Promise<User | undefined> {
 	const [user] = await database
 		.insert(users)
-		.values({ ...credentials, createdAt: new Date().toISOString(), updatedAt: EPOCH })
+		.values({ ...credentials, createdAt: new Date().toISOString(), updatedAt: UNEDITED_AT })
 		.onConflictDoNothing({ target: users.email })
 		.returning(userColumns);
 	return user;
@@ -40,7 +39,7 @@ export async function insertUser(
 export async function updateUser(
 	database: Database,
 	userId: string,
-	changes: UpdateAccountRequest | { passwordHash: string },
+	changes: User | { passwordHash: string },
 ): Promise<void> {
 	await database.update(users).set(changes).where(eq(users.id, userId));
 }

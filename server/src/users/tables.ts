@@ -1,4 +1,6 @@
-import { bigint, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import type { Weekday } from "@whittle/contract/primitives";
+import type { FieldVersions } from "@whittle/contract/records";
+import { bigint, jsonb, pgTable, smallint, text, uuid } from "drizzle-orm/pg-core";
 import { instant, timeOfDay } from "../database/columns";
 
 export const users = pgTable("users", {
@@ -6,6 +8,8 @@ export const users = pgTable("users", {
 	email: text().notNull().unique(),
 	passwordHash: text().notNull(),
 	dailyReminderTime: timeOfDay(),
+	unavailableWeekdays: smallint().array().$type<Weekday[]>().notNull().default([]),
+	fieldVersions: jsonb().$type<FieldVersions>().notNull().default({}),
 	createdAt: instant().notNull(),
 	updatedAt: instant().notNull(),
 	/** The counter that the revisions of this user's records are taken from. */

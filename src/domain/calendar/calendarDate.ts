@@ -1,8 +1,11 @@
 import type { CalendarDate, Weekday } from "@whittle/contract/primitives";
 import { millisecondsInDay } from "date-fns/constants";
 import { formatISO } from "date-fns/formatISO";
+import memoize from "lodash/memoize";
 
 export const DAYS_PER_WEEK = 7;
+/** The hour of the next morning at which a day is over. */
+export const DAY_END_HOUR = 4;
 export const WEEKDAYS: readonly Weekday[] = [1, 2, 3, 4, 5, 6, 7];
 
 /** `YYYY-MM`. */
@@ -11,6 +14,12 @@ export type CalendarMonth = string;
 /** Returns the date of `instant` in the phone's current time zone. */
 export function toCalendarDate(instant: Date): CalendarDate {
 	return formatISO(instant, { representation: "date" });
+}
+
+/** Returns the earliest date that is not over at `instant`: yesterday's until DAY_END_HOUR. */
+export function toOpenDate(instant: Date): CalendarDate {
+	const date = toCalendarDate(instant);
+	return instant.getHours() < DAY_END_HOUR ? addDays(date, -1) : date;
 }
 
 // A date-only string parses as UTC midnight, so this arithmetic is independent of the time zone.
@@ -31,9 +40,10 @@ export function addWeeks(date: CalendarDate, weekCount: number): CalendarDate {
 	return addDays(date, weekCount * DAYS_PER_WEEK);
 }
 
-export function getWeekStartDate(date: CalendarDate): CalendarDate {
-	return addDays(date, 1 - getWeekday(date));
-}
+/** Memoized, because indexing a history calls it for every session. */
+export const getWeekStartDate: (date: CalendarDate) => CalendarDate = memoize((date) =>
+	addDays(date, 1 - getWeekday(date)),
+);
 
 export function getWeekEndDate(date: CalendarDate): CalendarDate {
 	return addDays(date, DAYS_PER_WEEK - getWeekday(date));

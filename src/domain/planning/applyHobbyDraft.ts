@@ -1,7 +1,10 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Hobby, HobbyDraft } from "@whittle/contract/records";
+import isEqual from "lodash/isEqual";
 import sortBy from "lodash/sortBy";
-import { updateRecord } from "../records";
+import { getNextTimestamp } from "../records";
+import { listPauses } from "./pauses";
+import { listScheduleEntries } from "./schedule";
 
 type NewHobbyInput = {
 	id: string;
@@ -17,24 +20,35 @@ export function createHobby({ id, userId, draft, today, now }: NewHobbyInput): H
 		...normalizeDraft(draft),
 		id,
 		userId,
-		archived: false,
 		scheduleStartDate: today,
 		scheduleUpdatedAt: createdAt,
+		scheduleHistory: [],
+		archived: false,
+		pauses: [],
+		fieldVersions: {},
 		createdAt,
 		updatedAt: createdAt,
 		deletedAt: null,
 	};
 }
 
-/** A count hobby keeps its assigned weekdays for as long as its count is unchanged. */
+export function changesSchedule(hobby: Hobby, draft: HobbyDraft): boolean {
+	const { perWeek, weekdays } = normalizeDraft(draft);
+	return perWeek !== hobby.perWeek || (perWeek === null && !isEqual(weekdays, hobby.weekdays));
+}
+
+/** If the schedule changes, the result has no entry for it yet, and a count hobby no weekdays. */
 export function applyHobbyDraft(hobby: Hobby, draft: HobbyDraft, now: Date): Hobby {
-	const changes = normalizeDraft(draft);
-	const hasSameCount = changes.scheduleMode === "count" && changes.perWeek === hobby.perWeek;
-	return updateRecord(
-		hobby,
-		hasSameCount ? { ...changes, weekdays: hobby.weekdays } : changes,
-		now,
-	);
+	const editedHobby = { ...hobby, ...normalizeDraft(draft) };
+	if (!changesSchedule(hobby, draft)) {
+		return { ...editedHobby, weekdays: hobby.weekdays };
+	}
+	return {
+		...editedHobby,
+		scheduleHistory: listScheduleEntries(hobby),
+		pauses: listPauses(hobby),
+		scheduleUpdatedAt: getNextTimestamp(hobby.scheduleUpdatedAt, now),
+	};
 }
 
 /** Clears the fields that the draft's scheduleMode and reminderMode do not use. */

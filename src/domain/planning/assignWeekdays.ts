@@ -1,67 +1,88 @@
 import type { CalendarDate, Weekday } from "@whittle/contract/primitives";
 import type { Hobby } from "@whittle/contract/records";
 import difference from "lodash/difference";
+import isEqual from "lodash/isEqual";
 import sortBy from "lodash/sortBy";
+import sumBy from "lodash/sumBy";
 import { DAYS_PER_WEEK, getWeekday } from "../calendar/calendarDate";
 import { isActiveHobby } from "../records";
-import { countDaysUntil, listEvenPatterns } from "./listEvenPatterns";
-import { type Candidate, compareLoads, searchAssignment } from "./searchAssignment";
+import { countDaysUntil, listEvenPatterns, listWeekdayGaps } from "./listEvenPatterns";
+import {
+	type Candidate,
+	compareLoads,
+	compareLoadsAndSpacing,
+	getWeekdaysByHobbyId,
+	NO_COSTS,
+	searchAssignment,
+} from "./searchAssignment";
 
-type Input = { hobbies: readonly Hobby[]; today: CalendarDate };
+export type AssignInput = {
+	hobbies: readonly Hobby[];
+	today: CalendarDate;
+	unavailableWeekdays?: readonly Weekday[];
+	/** What must improve for a hobby that already has valid weekdays to move. */
+	moveCondition?: "load" | "loadOrSpacing";
+};
 
 /**
- * Returns the weekdays of every active hobby, by id. Count hobbies get evenly spaced days with, in
- * order of priority, the lowest load, the fewest moved days and the earliest first session.
+ * Returns the weekdays of every active hobby, by id. Count hobbies get even patterns with, in order
+ * of priority, the lowest load, the best spacing, the fewest moved days and the earliest start.
  */
-export function assignWeekdays({ hobbies, today }: Input): Record<string, Weekday[]> {
-	const candidatesByHobby = sortBy(hobbies.filter(isActiveHobby), getSearchRank, "id").map(
-		(hobby) => listCandidates(hobby, getWeekday(today)),
-	);
+export function assignWeekdays({
+	hobbies,
+	today,
+	unavailableWeekdays = [],
+	moveCondition = "loadOrSpacing",
+}: AssignInput): Record<string, Weekday[]> {
+	const availableDayCount = DAYS_PER_WEEK - unavailableWeekdays.length;
+	const candidatesByHobby = sortBy(
+		hobbies.filter(isActiveHobby),
+		(hobby) => getSearchRank(hobby, availableDayCount),
+		"id",
+	).map((hobby) => listCandidates(hobby, unavailableWeekdays, getWeekday(today)));
+
 	const stable = searchAssignment(candidatesByHobby.map(excludeMoves));
 	const unconstrained = searchAssignment(candidatesByHobby);
-	const { candidates } = compareLoads(unconstrained, stable) < 0 ? unconstrained : stable;
-	return Object.fromEntries(candidates.map(({ hobbyId, weekdays }) => [hobbyId, weekdays]));
+	const compare = moveCondition === "load" ? compareLoads : compareLoadsAndSpacing;
+	return getWeekdaysByHobbyId(compare(unconstrained, stable) < 0 ? unconstrained : stable);
 }
 
 /**
- * Pinned hobbies come first, so the search sees their load. Counts of 1 and 6 come last, because
- * they can level any single day.
+ * Hobbies with little choice come first, so the search sees their load. Counts near 1 or near
+ * `availableDayCount` come last, because they can level any single day.
  */
-function getSearchRank({ scheduleMode, perWeek }: Hobby): number {
-	return scheduleMode === "count" && perWeek !== null ? Math.abs(perWeek - DAYS_PER_WEEK / 2) : 0;
+function getSearchRank({ perWeek }: Hobby, availableDayCount: number): number {
+	return perWeek === null || perWeek >= availableDayCount
+		? -1
+		: Math.abs(perWeek - availableDayCount / 2);
 }
 
-function listCandidates(hobby: Hobby, currentWeekday: Weekday): Candidate[] {
-	const unchanged = {
-		hobbyId: hobby.id,
-		weekdays: hobby.weekdays,
-		movedDayCount: 0,
-		startDelayDays: 0,
-	};
+function listCandidates(
+	hobby: Hobby,
+	unavailableWeekdays: readonly Weekday[],
+	currentWeekday: Weekday,
+): Candidate[] {
 	if (hobby.scheduleMode === "weekdays") {
-		return [unchanged];
+		return [{ ...NO_COSTS, hobbyId: hobby.id, weekdays: hobby.weekdays }];
 	}
-
-	const patterns = listEvenPatterns(hobby.perWeek);
-	const countMovedDays = (weekdays: Weekday[]): number =>
-		difference(weekdays, hobby.weekdays).length;
-	const isAssigned =
-		hobby.weekdays.length === hobby.perWeek &&
-		patterns.some((weekdays) => countMovedDays(weekdays) === 0);
-	if (isAssigned) {
-		return patterns.map((weekdays) => ({
-			...unchanged,
+	const patterns = listEvenPatterns(hobby.perWeek, unavailableWeekdays);
+	const isAssigned = patterns.some((weekdays) => isEqual(weekdays, hobby.weekdays));
+	return patterns.map((weekdays) => {
+		const gaps = listWeekdayGaps(weekdays);
+		const delays = weekdays.map((weekday) => countDaysUntil(currentWeekday, weekday));
+		return {
+			hobbyId: hobby.id,
 			weekdays,
-			movedDayCount: countMovedDays(weekdays),
-		}));
-	}
-	return patterns.map((weekdays) => ({
-		...unchanged,
-		weekdays,
-		startDelayDays: Math.min(...weekdays.map((weekday) => countDaysUntil(currentWeekday, weekday))),
-	}));
+			consecutiveDayCount: gaps.filter((gap) => gap === 1).length,
+			squaredGapSum: sumBy(gaps, (gap) => gap ** 2),
+			movedDayCount: difference(hobby.weekdays, weekdays).length,
+			delayDays: isAssigned ? 0 : Math.min(...delays),
+		};
+	});
 }
 
+/** A hobby whose weekdays are no longer a candidate has to move. */
 function excludeMoves(candidates: Candidate[]): Candidate[] {
-	return candidates.filter((candidate) => candidate.movedDayCount === 0);
+	const unmovedCandidates = candidates.filter(({ movedDayCount }) => movedDayCount === 0);
+	return unmovedCandidates.length > 0 ? unmovedCandidates : candidates;
 }

@@ -1,35 +1,29 @@
-import type { CalendarDate, Instant } from "@whittle/contract/primitives";
+import { UNEDITED_AT } from "@whittle/contract/merge/versionVector";
+import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Session } from "@whittle/contract/records";
+import { NO_CONTENT } from "@whittle/contract/sessionContent";
 import { v5 as createUuidV5 } from "uuid";
 
-const SESSION_DEFAULTS = {
+const SESSION_DEFAULTS: Omit<Session, "id" | "hobbyId"> = {
+	...NO_CONTENT,
 	originalDate: null,
 	plannedDate: null,
 	practiceDate: null,
-	status: "planned",
 	isUserEdited: false,
-	completedAt: null,
-	durationSec: null,
-	durationSource: null,
-	completionUpdatedAt: null,
-	note: "",
-	noteUpdatedAt: null,
+	mediaIds: [],
+	fieldVersions: {},
+	updatedAt: UNEDITED_AT,
 	deletedAt: null,
-} satisfies Partial<Session>;
+};
 
-type Input = { hobbyId: string; date: CalendarDate; updatedAt: Instant };
+type Input = { hobbyId: string; date: CalendarDate };
 
 /** The id derives from `hobbyId` and `date`, so every phone generates the same record. */
-export function createGeneratedSession({ hobbyId, date, updatedAt }: Input): Session {
+export function createGeneratedSession({ hobbyId, date }: Input): Session {
 	const id = createUuidV5(date, hobbyId);
-	return { id, hobbyId, ...SESSION_DEFAULTS, originalDate: date, plannedDate: date, updatedAt };
+	return { id, hobbyId, ...SESSION_DEFAULTS, originalDate: date, plannedDate: date };
 }
 
-export function createUnscheduledSession({
-	id,
-	hobbyId,
-	date,
-	updatedAt,
-}: Input & { id: string }): Session {
-	return { id, hobbyId, ...SESSION_DEFAULTS, practiceDate: date, isUserEdited: true, updatedAt };
+export function createUnscheduledSession({ id, hobbyId, date }: Input & { id: string }): Session {
+	return { id, hobbyId, ...SESSION_DEFAULTS, practiceDate: date, isUserEdited: true };
 }

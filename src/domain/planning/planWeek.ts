@@ -1,79 +1,112 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Hobby, Session } from "@whittle/contract/records";
-import groupBy from "lodash/groupBy";
-import takeRight from "lodash/takeRight";
-import { getWeekday, listWeekDates } from "../calendar/calendarDate";
-import { getNextTimestamp, isNotDeleted } from "../records";
+import min from "lodash/min";
+import sortBy from "lodash/sortBy";
+import { buildIndex, getGroup } from "@/utils/recordIndex";
+import { countDaysBetween, listWeekDates } from "../calendar/calendarDate";
+import { hasContent, isNotDeleted } from "../records";
 import { createGeneratedSession } from "./createSession";
+import { isExcusedDate } from "./pauses";
+import { type DateRange, getWeekRange, isInRange } from "./planWindow";
+import { findScheduleEntry, getHistoryStartDate, listScheduledDates } from "./schedule";
 
 export type PlanWeekInput = {
 	hobbies: readonly Hobby[];
 	/** At least the sessions generated for or planned in the week, tombstones included. */
 	sessions: readonly Session[];
 	weekStartDate: CalendarDate;
-	today: CalendarDate;
-	now: Date;
+	timeOff?: readonly DateRange[];
 };
 
 export type PlanChanges = { createdSessions: Session[]; deletedSessionIds: string[] };
 
+type Week = DateRange & { dates: CalendarDate[]; timeOff: readonly DateRange[] };
+
 /**
- * Returns the changes that make one week match the hobbies' schedules. It is idempotent, and it
- * changes no user-edited session and no date before `today` or a hobby's scheduleStartDate.
+ * Returns the changes that make one week, past or future, match the schedule histories, the pauses
+ * and `timeOff`. It is idempotent, and its result does not depend on the current date.
  */
 export function planWeek({
 	hobbies,
 	sessions,
 	weekStartDate,
-	today,
-	now,
+	timeOff = [],
 }: PlanWeekInput): PlanChanges {
-	const weekDates = listWeekDates(weekStartDate);
-	const sessionsByHobbyId = groupBy(sessions, "hobbyId");
-	const changes: PlanChanges = { createdSessions: [], deletedSessionIds: [] };
-
-	for (const hobby of hobbies.filter(isNotDeleted)) {
-		const hobbySessions = sessionsByHobbyId[hobby.id] ?? [];
-		const expectedDates = listExpectedDates(hobby, hobbySessions, weekDates);
-		const mutableDates = weekDates.filter(
-			(date) => date >= today && date >= hobby.scheduleStartDate,
-		);
-
-		for (const date of mutableDates) {
-			const session = hobbySessions.find(({ originalDate }) => originalDate === date);
-			const isPresent = session !== undefined && isNotDeleted(session);
-			const isExpected = expectedDates.includes(date);
-			if (isExpected && !isPresent) {
-				const updatedAt = getNextTimestamp(session?.updatedAt ?? null, now);
-				changes.createdSessions.push(
-					createGeneratedSession({ hobbyId: hobby.id, date, updatedAt }),
-				);
-			} else if (!isExpected && isPresent && !session.isUserEdited) {
-				changes.deletedSessionIds.push(session.id);
-			}
-		}
-	}
-	return changes;
+	const week = { ...getWeekRange(weekStartDate), dates: listWeekDates(weekStartDate), timeOff };
+	const sessionsByHobbyId = buildIndex(sessions, ({ hobbyId }) => hobbyId);
+	const changes = hobbies
+		.filter((hobby) => isNotDeleted(hobby) && getHistoryStartDate(hobby) <= week.endDate)
+		.map((hobby) => planHobbyWeek(hobby, getGroup(sessionsByHobbyId, hobby.id), week));
+	return {
+		createdSessions: changes.flatMap(({ createdSessions }) => createdSessions),
+		deletedSessionIds: changes.flatMap(({ deletedSessionIds }) => deletedSessionIds),
+	};
 }
 
-/** Lists the dates of the week that should hold an unedited session of `hobby`. */
+/** Reports whether a session holds something of the user's, so that the planner leaves it as it is. */
+export function isCustomized(session: Session): boolean {
+	if (session.deletedAt !== null) {
+		return session.isUserEdited;
+	}
+	return (
+		session.status !== "planned" ||
+		session.plannedDate !== session.originalDate ||
+		hasContent(session)
+	);
+}
+
+function planHobbyWeek(hobby: Hobby, sessions: readonly Session[], week: Week): PlanChanges {
+	const historyRange = { startDate: getHistoryStartDate(hobby), endDate: week.endDate };
+	const weekSessions = sessions.filter(({ originalDate }) => isInRange(originalDate, week));
+	const retainedSessions = weekSessions.filter(
+		(session) => isCustomized(session) || !isInRange(session.originalDate, historyRange),
+	);
+	const generatedSessions = weekSessions.filter(
+		(session) => isNotDeleted(session) && !retainedSessions.includes(session),
+	);
+	const expectedDates = listExpectedDates(hobby, sessions, retainedSessions, week);
+	return {
+		createdSessions: expectedDates
+			.filter((date) => !generatedSessions.some(({ originalDate }) => originalDate === date))
+			.map((date) => createGeneratedSession({ hobbyId: hobby.id, date })),
+		deletedSessionIds: generatedSessions
+			.filter(({ originalDate }) => !expectedDates.some((date) => date === originalDate))
+			.map(({ id }) => id),
+	};
+}
+
+/** Lists the dates that need a generated session beside the week's `retainedSessions`. */
 function listExpectedDates(
 	hobby: Hobby,
-	sessions: Session[],
-	weekDates: CalendarDate[],
+	sessions: readonly Session[],
+	retainedSessions: Session[],
+	week: Week,
 ): CalendarDate[] {
-	if (hobby.archived) {
-		return [];
+	const scheduledDates = listScheduledDates(hobby, week.dates);
+	const retainedDates = retainedSessions.flatMap(({ originalDate }) => originalDate ?? []);
+	const dates = scheduledDates.filter(
+		(date) => !retainedDates.includes(date) && !isExcusedDate(hobby, week.timeOff, date),
+	);
+	const isVacant = (date: CalendarDate): boolean =>
+		!sessions.some(
+			(session) =>
+				session.plannedDate === date && session.originalDate !== date && isNotDeleted(session),
+		);
+
+	const entry = findScheduleEntry(hobby, week.endDate);
+	if (!entry?.perWeek) {
+		return dates.filter(isVacant);
 	}
-	const editedSessions = sessions.filter((session) => session.isUserEdited);
-	const originalDates = editedSessions.map((session) => session.originalDate);
-	const plannedDates = editedSessions.map((session) => session.plannedDate);
-	const availableDates = weekDates
-		.filter((date) => hobby.weekdays.includes(getWeekday(date)))
-		.filter((date) => !originalDates.includes(date) && !plannedDates.includes(date));
-	if (hobby.scheduleMode === "weekdays" || hobby.perWeek === null) {
-		return availableDates;
+	const surplusCount = retainedSessions.length + dates.length - entry.perWeek;
+	if (surplusCount <= 0) {
+		return dates;
 	}
-	const editedCount = weekDates.filter((date) => originalDates.includes(date)).length;
-	return takeRight(availableDates, hobby.perWeek - editedCount);
+	// A session retained from an earlier schedule counts for the scheduled date nearest to it.
+	const offScheduleDates = retainedDates.filter((date) => !scheduledDates.includes(date));
+	const surplusDates = sortBy(
+		dates.filter((date) => date >= entry.startDate),
+		isVacant,
+		(date) => min(offScheduleDates.map((other) => Math.abs(countDaysBetween(date, other)))),
+	).slice(0, surplusCount);
+	return dates.filter((date) => !surplusDates.includes(date));
 }

@@ -1,11 +1,12 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
-import uniq from "lodash/uniq";
+import times from "lodash/times";
 import {
 	addDays,
 	addWeeks,
+	countDaysBetween,
+	DAYS_PER_WEEK,
 	getWeekEndDate,
 	getWeekStartDate,
-	listDates,
 } from "../calendar/calendarDate";
 
 /** Both ends are included. */
@@ -24,7 +25,7 @@ export function getUpcomingRange(today: CalendarDate): DateRange {
 	return { startDate: today, endDate: addDays(today, 6) };
 }
 
-/** Returns the seven days before today. */
+/** Returns the seven days before today, whose missed sessions Home offers for review. */
 export function getMissedRange(today: CalendarDate): DateRange {
 	return { startDate: addDays(today, -7), endDate: addDays(today, -1) };
 }
@@ -42,5 +43,7 @@ export function getMoveRange(plannedDate: CalendarDate, today: CalendarDate): Da
 
 /** Lists the Monday of each week that overlaps the range. */
 export function listWeekStartDates({ startDate, endDate }: DateRange): CalendarDate[] {
-	return uniq(listDates(startDate, endDate).map(getWeekStartDate));
+	const firstWeekStartDate = getWeekStartDate(startDate);
+	const weekCount = Math.floor(countDaysBetween(firstWeekStartDate, endDate) / DAYS_PER_WEEK) + 1;
+	return times(weekCount, (index) => addWeeks(firstWeekStartDate, index));
 }

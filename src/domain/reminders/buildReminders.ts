@@ -5,7 +5,7 @@ import { buildIndex } from "@/utils/recordIndex";
 import { toCalendarDate } from "../calendar/calendarDate";
 import { combineDateAndTime } from "../calendar/timeOfDay";
 import { getUpcomingRange, isInRange } from "../planning/planWindow";
-import { isActiveHobby, isNotDeleted } from "../records";
+import { getDisplayDate, isActiveHobby, isNotDeleted } from "../records";
 
 export type Reminder = { fireAt: Instant; sessionIds: string[] };
 
@@ -25,9 +25,10 @@ export function buildReminders({ hobbies, sessions, dailyReminderTime, now }: In
 			.map((hobby) => [hobby.id, getReminderTime(hobby, dailyReminderTime)]),
 	);
 
-	function getFireAt({ hobbyId, plannedDate }: Session): Instant | null {
-		const time = timesByHobbyId.get(hobbyId);
-		const fireAt = time && plannedDate ? combineDateAndTime(plannedDate, time) : null;
+	function getFireAt(session: Session): Instant | null {
+		const date = getDisplayDate(session);
+		const time = timesByHobbyId.get(session.hobbyId);
+		const fireAt = date && time ? combineDateAndTime(date, time) : null;
 		return fireAt && fireAt > now ? fireAt.toISOString() : null;
 	}
 
@@ -35,7 +36,7 @@ export function buildReminders({ hobbies, sessions, dailyReminderTime, now }: In
 		(session) =>
 			isNotDeleted(session) &&
 			session.status === "planned" &&
-			isInRange(session.plannedDate, range),
+			isInRange(getDisplayDate(session), range),
 	);
 	const reminders = [...buildIndex(plannedSessions, getFireAt)].map(([fireAt, dueSessions]) => ({
 		fireAt,

@@ -1,16 +1,13 @@
 import type { Session } from "@whittle/contract/records";
+import { hasMeasuredDuration } from "@whittle/contract/sessionContent";
 import meanBy from "lodash/meanBy";
 import sortBy from "lodash/sortBy";
 
 const SAMPLE_SIZE = 20;
 
-/** Reports whether `session` is live, done, and has a timed or typed duration. */
-export function isMeasuredSession({ deletedAt, status, durationSource }: Session): boolean {
-	return (
-		deletedAt === null &&
-		status === "done" &&
-		(durationSource === "timed" || durationSource === "typed")
-	);
+/** Reports whether `session` is done, has a timed or typed duration, and is not deleted. */
+export function isMeasuredSession(session: Session): boolean {
+	return session.deletedAt === null && session.status === "done" && hasMeasuredDuration(session);
 }
 
 /** Returns the id of the hobby whose usual length `session` counts toward, or null. */

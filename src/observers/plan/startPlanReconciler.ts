@@ -1,13 +1,23 @@
 import { addDays } from "date-fns/addDays";
+import { setHours } from "date-fns/setHours";
 import { startOfDay } from "date-fns/startOfDay";
 import debounce from "lodash/debounce";
+import { DAY_END_HOUR } from "@/domain/calendar/calendarDate";
 import type { Lifecycle, Unsubscribe } from "@/services/system";
 import { reconcilePlan } from "@/store/actions/reconcilePlan";
 import type { UserStore } from "@/store/userStore";
 
 const EDIT_DELAY_MS = 500;
 
-/** Reconciles the plan now, at each midnight, on each return to the foreground and after edits. */
+/** Returns the next instant at which the store's `today` or `openDate` changes. */
+function getNextDateChange(now: Date): Date {
+	const midnight = startOfDay(now);
+	return now.getHours() < DAY_END_HOUR
+		? setHours(midnight, DAY_END_HOUR)
+		: startOfDay(addDays(now, 1));
+}
+
+/** Reconciles the plan now, when the date changes, on each return to the foreground and after edits. */
 export function startPlanReconciler(store: UserStore, lifecycle: Lifecycle): Unsubscribe {
 	let timeout: ReturnType<typeof setTimeout> | undefined;
 
@@ -15,10 +25,7 @@ export function startPlanReconciler(store: UserStore, lifecycle: Lifecycle): Uns
 		reconcilePlan(store);
 		const now = store.getNow();
 		clearTimeout(timeout);
-		timeout = setTimeout(
-			reconcileAndSchedule,
-			startOfDay(addDays(now, 1)).getTime() - now.getTime(),
-		);
+		timeout = setTimeout(reconcileAndSchedule, getNextDateChange(now).getTime() - now.getTime());
 	}
 
 	reconcileAndSchedule();

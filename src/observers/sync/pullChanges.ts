@@ -1,64 +1,105 @@
-import type { ChangesResponse } from "@whittle/contract/sync";
+import type { Media, SyncedRecord, User } from "@whittle/contract/records";
+import type { ChangesResponse, Collection, RecordsByCollection } from "@whittle/contract/sync";
+import isEqual from "lodash/isEqual";
+import keyBy from "lodash/keyBy";
+import pick from "lodash/pick";
+import sumBy from "lodash/sumBy";
 import { isNotDeleted } from "@/domain/records";
-import { hasErrorCode } from "@/services/api/ApiError";
-import { commitChanges } from "@/store/actions/recordChanges";
-import {
-	applyServerRecords,
-	requeueAllRecords,
-	updateSyncCheckpoint,
-} from "@/store/actions/syncActions";
-import { selectPendingRecords } from "@/store/selectors/syncSelectors";
-import { markSynced } from "@/store/storedRecords";
-import type { UserStore } from "@/store/userStore";
-import { discardLocalStaleSessions, listRemoteStaleTombstones } from "./staleSessions";
-import type { SyncContext } from "./syncContext";
+import { upsertRecords } from "@/store/actions/recordChanges";
+import { updateSyncCheckpoint } from "@/store/actions/syncActions";
+import { selectStoredRecord } from "@/store/selectors/recordSelectors";
+import { needsUpload } from "@/store/selectors/syncSelectors";
+import { markPending, type StoredMedia, type SyncFlags } from "@/store/storedRecords";
+import type { UserState, UserStore } from "@/store/userStore";
+import { resolveUnconfirmedNotes } from "./noteBases";
+import { receiveRecords } from "./receiveRecords";
+import { sendAsPhone, type SyncContext } from "./syncContext";
 
-/** Downloads and applies every change after the stored cursor. */
+type Page = { [C in Collection]: RecordsByCollection[C][] };
+
+/** Downloads every change after the stored cursor. What has arrived is applied even if it fails. */
 export async function pullChanges(context: SyncContext): Promise<void> {
-	let page: ChangesResponse;
-	do {
-		page = await fetchNextPage(context);
-		await discardLocalStaleSessions(context.store, page.hobbies);
-		applyPage(context.store, page);
-	} while (page.hasMore);
-}
-
-async function fetchNextPage({
-	store,
-	api,
-	sendAuthorized,
-}: SyncContext): Promise<ChangesResponse> {
-	const fetchPage = (): Promise<ChangesResponse> =>
-		sendAuthorized((token) => api.getChanges(token, store.getState().syncCheckpoint.cursor));
+	const { store, api } = context;
+	const pages: ChangesResponse[] = [];
 	try {
-		return await fetchPage();
-	} catch (error) {
-		if (!hasErrorCode(error, "cursor_ahead")) {
-			throw error;
-		}
-		requeueAllRecords(store);
-		return fetchPage();
+		do {
+			const { cursor } = pages.at(-1) ?? store.getState().syncCheckpoint;
+			pages.push(
+				await sendAsPhone(context, (token, query) => api.getChanges(token, { ...query, cursor })),
+			);
+			if (store.getState().syncCheckpoint.isAwaitingDownload) {
+				store.setState({
+					downloadedSessionCount: sumBy(
+						pages,
+						({ sessions }) => sessions.filter(isNotDeleted).length,
+					),
+				});
+			}
+		} while (pages.at(-1)?.hasMore);
+	} finally {
+		// A page has records of every shard, so applying each on its own would rewrite the whole store.
+		applyPages(store, pages);
 	}
 }
 
-/** A record with a pending edit by the user is left alone: pushing it returns the merged version. */
-function applyPage(store: UserStore, page: ChangesResponse): void {
-	const state = store.getState();
-	const { hobbies, sessions, media } = selectPendingRecords(state);
-	const editedSessions = sessions.filter((session) => session.isUserEdited);
-	const editedIds = new Set([...hobbies, ...editedSessions, ...media].map(({ id }) => id));
-
-	if (!state.user.isPending && state.user.updatedAt !== page.user.updatedAt) {
-		store.setState({ user: markSynced(page.user) });
+function applyPages(store: UserStore, pages: ChangesResponse[]): void {
+	const lastPage = pages.at(-1);
+	if (!lastPage) {
+		return;
 	}
-	applyServerRecords(store, {
-		// The deletion of a hobby or a media record is final, so it also replaces an edit.
-		hobbies: page.hobbies.filter((hobby) => !editedIds.has(hobby.id) || !isNotDeleted(hobby)),
-		media: page.media.filter((record) => !editedIds.has(record.id) || !isNotDeleted(record)),
-		sessions: page.sessions.filter((session) => !editedIds.has(session.id)),
+	const state = store.getState();
+	function listNewRecords<C extends Collection>(collection: C): RecordsByCollection[C][] {
+		const isDeletionFinal = collection === "hobbies" || collection === "media";
+		const latestRecords = Object.values(
+			keyBy(
+				pages.flatMap((page: Page) => page[collection]),
+				"id",
+			),
+		);
+		return latestRecords.filter(
+			(record) =>
+				isReplaceable(selectStoredRecord(state, collection, record.id), record) ||
+				(isDeletionFinal && record.deletedAt !== null),
+		);
+	}
+
+	upsertRecords(store, {
+		sessions: resolveUnconfirmedNotes(
+			state,
+			pages.flatMap(({ sessions }) => sessions),
+		),
+		media: listAlreadyUploadedMedia(
+			state,
+			pages.flatMap(({ media }) => media),
+		),
 	});
-	commitChanges(store, {
-		sessions: listRemoteStaleTombstones(state, page.sessions, store.getNow()),
+	receiveRecords(store, {
+		user: isReplaceable(state.user, lastPage.user) ? lastPage.user : undefined,
+		hobbies: listNewRecords("hobbies"),
+		timeOff: listNewRecords("timeOff"),
+		sessions: listNewRecords("sessions"),
+		media: listNewRecords("media"),
 	});
-	updateSyncCheckpoint(store, { cursor: page.cursor });
+	updateSyncCheckpoint(store, { cursor: lastPage.cursor });
+}
+
+/**
+ * A pending record is left alone, because pushing it returns the merged version. An equal one is
+ * this phone's own push.
+ */
+function isReplaceable(localRecord: SyncFlags | undefined, record: SyncedRecord | User): boolean {
+	return (
+		!localRecord ||
+		(!localRecord.isPending && !isEqual(pick(localRecord, Object.keys(record)), record))
+	);
+}
+
+/** Returns the media that awaits an upload although the server has its file, marked as uploaded. */
+function listAlreadyUploadedMedia(state: UserState, serverMedia: Media[]): StoredMedia[] {
+	return serverMedia.filter(isNotDeleted).flatMap(({ id, remoteKey }) => {
+		const media = selectStoredRecord(state, "media", id);
+		return media && needsUpload(media)
+			? markPending({ ...media, remoteKey, uploadState: "uploaded" as const })
+			: [];
+	});
 }

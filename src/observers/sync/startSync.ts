@@ -1,7 +1,9 @@
+import debounce from "lodash/debounce";
+import throttle from "lodash/throttle";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { ApiError, type FailureKind, getFailureKind } from "@/services/api/ApiError";
 import type { Services } from "@/services/services";
-import { selectHasQueuedChanges } from "@/store/selectors/syncSelectors";
+import { selectHasQueuedChanges, selectHasQueuedEdits } from "@/store/selectors/syncSelectors";
 import { createRetryingTask } from "@/utils/createRetryingTask";
 import type { SyncContext } from "./syncContext";
 import { synchronizeRecords } from "./synchronizeRecords";
@@ -9,6 +11,7 @@ import { synchronizeRecords } from "./synchronizeRecords";
 /** Lets a burst of edits, such as typing a note, become one request. */
 const PUSH_DELAY_MS = 1000;
 const POLL_INTERVAL_MS = 5 * 60_000;
+const EDITABLE_KEYS = ["user", "hobbies", "timeOff", "sessions"] as const;
 
 export type SyncStatus = "idle" | "syncing" | "failed";
 
@@ -41,13 +44,19 @@ export function startSync(
 		},
 	);
 
+	const pushAfterEdits = debounce(() => task.scheduleRun(0), PUSH_DELAY_MS);
+	// Each finished upload queues a media record. That must not postpone a push.
+	const pushAfterUploads = throttle(() => task.scheduleRun(0), PUSH_DELAY_MS, { leading: false });
 	const pollInterval = setInterval(task.runNow, POLL_INTERVAL_MS);
 	const subscriptions = [
 		services.lifecycle.subscribeToForeground(task.runNow),
 		services.subscribeToReconnect(task.runNow),
-		context.store.subscribe((state) => {
-			if (selectHasQueuedChanges(state)) {
-				task.scheduleRun(PUSH_DELAY_MS);
+		context.store.subscribe((state, previous) => {
+			const isEdited = EDITABLE_KEYS.some((key) => state[key] !== previous[key]);
+			if (isEdited && selectHasQueuedEdits(state)) {
+				pushAfterEdits();
+			} else if (selectHasQueuedChanges(state) && !selectHasQueuedEdits(state)) {
+				pushAfterUploads();
 			}
 		}),
 	];
@@ -58,6 +67,8 @@ export function startSync(
 		syncNow: task.runNow,
 		stop() {
 			task.stop();
+			pushAfterEdits.cancel();
+			pushAfterUploads.cancel();
 			clearInterval(pollInterval);
 			subscriptions.forEach((unsubscribe) => unsubscribe());
 		},

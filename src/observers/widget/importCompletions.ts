@@ -31,8 +31,8 @@ export async function importCompletions(
 
 /** Ignores a session that was completed or reopened after `completedAt`, so that Undo holds. */
 function applyCompletion(store: UserStore, sessionId: string, completedAt: Instant): void {
-	const completionUpdatedAt = selectSession(store.getState(), sessionId)?.completionUpdatedAt;
-	if (!completionUpdatedAt || completionUpdatedAt < completedAt) {
+	const statusVersions = selectSession(store.getState(), sessionId)?.fieldVersions.status;
+	if (Object.values(statusVersions ?? {}).every((editedAt) => editedAt < completedAt)) {
 		completeSession(store, sessionId, new Date(completedAt));
 	}
 }

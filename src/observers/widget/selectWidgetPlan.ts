@@ -4,7 +4,7 @@ import { getStoredRange } from "@/domain/planning/planWindow";
 import { getDisplayDate } from "@/domain/records";
 import { formatSessionDuration } from "@/i18n/formatSession";
 import { selectActiveHobbies, selectHobby } from "@/store/selectors/hobbySelectors";
-import { selectSessionsInRange } from "@/store/selectors/sessionSelectors";
+import { selectSessionsInRange } from "@/store/selectors/planSelectors";
 import type { UserState } from "@/store/userStore";
 
 export type WidgetSession = {

@@ -1,21 +1,35 @@
+import { eraseDeletedMedia } from "@whittle/contract/merge/mergeMedia";
+import { eraseDeletedSession } from "@whittle/contract/merge/mergeSession";
 import type { SyncedRecord } from "@whittle/contract/records";
+import { weakMapMemoize } from "reselect";
 import { isNotDeleted } from "@/domain/records";
-import { listRecords } from "@/utils/recordIndex";
+import { getGroup } from "@/utils/recordIndex";
 import { markSynced, type StoredMedia, type StoredSession } from "../storedRecords";
-import { findRecord } from "../tables/shards";
 import type { UserState, UserStore } from "../userStore";
 import { upsertRecords } from "./recordChanges";
 import { removeObsoleteTimers } from "./timerActions";
+
+const filterTombstones = weakMapMemoize((sessions: readonly StoredSession[]) =>
+	sessions.filter(({ deletedAt }) => deletedAt !== null),
+);
 
 /**
  * Deletes what belongs to a deleted hobby or session. It is idempotent. The server cascades too, so
  * these tombstones are not queued for sync.
  */
 export function cascadeDeletions(store: UserStore): void {
-	upsertRecords(store, {
-		sessions: selectOrphanedSessions(store.getState()).map(createLocalTombstone),
-	});
-	upsertRecords(store, { media: selectOrphanedMedia(store.getState()).map(createLocalTombstone) });
+	const sessions = selectOrphanedSessions(store.getState()).map((session) =>
+		eraseDeletedSession({
+			...createLocalTombstone(session),
+			baseNote: undefined,
+			unconfirmedNote: undefined,
+		}),
+	);
+	upsertRecords(store, { sessions });
+	const media = selectOrphanedMedia(store.getState())
+		.map(createLocalTombstone)
+		.map(eraseDeletedMedia);
+	upsertRecords(store, { media });
 	removeObsoleteTimers(store);
 }
 
@@ -24,7 +38,7 @@ function createLocalTombstone<T extends SyncedRecord>(record: T): T {
 }
 
 function getDeletedHobbyIds(state: UserState): Set<string> {
-	return new Set(state.hobbies.filter((hobby) => !isNotDeleted(hobby)).map((hobby) => hobby.id));
+	return new Set(state.hobbies.filter(({ deletedAt }) => deletedAt !== null).map(({ id }) => id));
 }
 
 function selectOrphanedSessions(state: UserState): StoredSession[] {
@@ -32,19 +46,19 @@ function selectOrphanedSessions(state: UserState): StoredSession[] {
 	if (deletedHobbyIds.size === 0) {
 		return [];
 	}
-	return listRecords(state.sessions.byShard).filter(
-		(session) => deletedHobbyIds.has(session.hobbyId) && isNotDeleted(session),
+	return [...state.sessions.byShard.values()].flatMap((sessions) =>
+		sessions.filter((session) => deletedHobbyIds.has(session.hobbyId) && isNotDeleted(session)),
 	);
 }
 
+/** A session's tombstone deletes only the media that it lists: the deleting phone had seen no other. */
 function selectOrphanedMedia(state: UserState): StoredMedia[] {
 	const deletedHobbyIds = getDeletedHobbyIds(state);
-	return listRecords(state.media.bySessionId).filter(({ sessionId, remoteKey }) => {
-		const session = findRecord(state.sessions.byShard, sessionId);
-		if (!session || session.deletedAt === null) {
-			return false;
-		}
-		// Another phone's edit can restore a session, so the server decides about uploaded media.
-		return deletedHobbyIds.has(session.hobbyId) || (session.isUserEdited && remoteKey === null);
-	});
+	return [...state.sessions.byShard.values()]
+		.flatMap((sessions) => filterTombstones(sessions))
+		.flatMap(({ id, hobbyId, isUserEdited, mediaIds }) =>
+			getGroup(state.media.bySessionId, id).filter(
+				(media) => deletedHobbyIds.has(hobbyId) || (isUserEdited && mediaIds.includes(media.id)),
+			),
+		);
 }

@@ -1,12 +1,9 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Session } from "@whittle/contract/records";
+import { NO_DURATION } from "@whittle/contract/sessionContent";
 import omit from "lodash/omit";
-import { isNotDeleted } from "@/domain/records";
-import {
-	applyCompletionEdit,
-	markSessionDone,
-	markSessionReopened,
-} from "@/domain/timing/completion";
+import { applyUserEdit, isNotDeleted } from "@/domain/records";
+import { markSessionDone, markSessionReopened } from "@/domain/timing/completion";
 import { selectHobby } from "../selectors/hobbySelectors";
 import { selectSession, selectTimer, selectUsualLengthSec } from "../selectors/sessionSelectors";
 import { findRecord } from "../tables/shards";
@@ -32,7 +29,6 @@ export function completeSession(
 		timer: selectTimer(state, session),
 		usualLengthSec: selectUsualLengthSec(state, session.hobbyId),
 		completedAt,
-		now: store.getNow(),
 	});
 	commitChanges(store, { sessions: [doneSession], timers: omit(state.timers, sessionId) });
 }
@@ -58,14 +54,22 @@ export function setPracticeDate(
 	const session = selectSession(state, sessionId);
 	if (session?.status === "done" && practiceDate <= state.today) {
 		commitChanges(store, {
-			sessions: [applyCompletionEdit(session, { practiceDate }, store.getNow())],
+			sessions: [applyUserEdit(session, { practiceDate })],
 		});
+	}
+}
+
+/** Makes a done session untimed. */
+export function clearDuration(store: UserStore, sessionId: string): void {
+	const session = selectSession(store.getState(), sessionId);
+	if (session?.status === "done") {
+		commitChanges(store, { sessions: [applyUserEdit(session, NO_DURATION)] });
 	}
 }
 
 export function reopenSession(store: UserStore, sessionId: string): void {
 	const session = selectSession(store.getState(), sessionId);
 	if (session?.status === "done") {
-		commitChanges(store, { sessions: [markSessionReopened(session, store.getNow())] });
+		commitChanges(store, { sessions: [markSessionReopened(session)] });
 	}
 }

@@ -3,16 +3,19 @@ import { addDays } from "@/domain/calendar/calendarDate";
 import { buildDoneSession, buildHobby, buildId, buildMedia } from "@dev/testing/builders";
 import {
 	getSession,
-	listPlannedDates,
+	formatVisibleDays,
 	openTestStore,
 	saveNamedHobby,
 } from "@dev/testing/openTestStore";
 import { selectSessionMedia } from "../selectors/mediaSelectors";
 import { selectMissedSessions, selectUpcomingSessions } from "../selectors/planSelectors";
 import { selectHobbySessions } from "../selectors/sessionSelectors";
+import { selectSessionState } from "../selectors/weekSelectors";
 import { completeSession } from "./completionActions";
 import { deleteHobby, pauseHobby, resumeHobby } from "./hobbyActions";
-import { deleteSession, moveSession, setSessionNote } from "./sessionActions";
+import { runWithUndo } from "./runWithUndo";
+import { deleteSession, moveSession, setSessionNote, skipSessions } from "./sessionActions";
+import { startStopwatch } from "./timerActions";
 
 const MONDAY_MORNING = "2027-03-01T10:00";
 const GUITAR_ID = buildId("Guitar");
@@ -31,21 +34,9 @@ describe("adding a hobby", () => {
 
 		saveNamedHobby(store, "Guitar", { perWeek: 3 });
 
-		expect(listPlannedDates(store, "2027-03-01")).toEqual([
-			"2027-03-01",
-			"2027-03-03",
-			"2027-03-05",
-		]);
-		expect(listPlannedDates(store, "2027-03-08")).toEqual([
-			"2027-03-08",
-			"2027-03-10",
-			"2027-03-12",
-		]);
-		expect(listPlannedDates(store, "2027-12-27")).toEqual([
-			"2027-12-27",
-			"2027-12-29",
-			"2027-12-31",
-		]);
+		expect(formatVisibleDays(store, "2027-03-01")).toBe("Mon Wed Fri");
+		expect(formatVisibleDays(store, "2027-03-08")).toBe("Mon Wed Fri");
+		expect(formatVisibleDays(store, "2027-12-27")).toBe("Mon Wed Fri");
 	});
 
 	test.each(range(1, 8))(
@@ -67,11 +58,7 @@ describe("adding a hobby", () => {
 
 		saveNamedHobby(store, "Guitar", { perWeek: 3 });
 
-		expect(listPlannedDates(store, "2026-12-28")).toEqual([
-			"2026-12-28",
-			"2026-12-30",
-			"2027-01-01",
-		]);
+		expect(formatVisibleDays(store, "2026-12-28")).toBe("Mon Wed Fri");
 	});
 
 	test("moves an older count hobby off newly pinned days from next week", async () => {
@@ -81,12 +68,8 @@ describe("adding a hobby", () => {
 
 		saveNamedHobby(store, "Pottery", { weekdays: [1, 3, 5] });
 
-		expect(listPlannedDates(store, "2027-03-01", "Guitar")).toEqual([
-			"2027-03-01",
-			"2027-03-03",
-			"2027-03-05",
-		]);
-		expect(uniq(listPlannedDates(store, "2027-03-08"))).toHaveLength(6);
+		expect(formatVisibleDays(store, "2027-03-01", "Guitar")).toBe("Mon Wed Fri");
+		expect(uniq(formatVisibleDays(store, "2027-03-08").split(" "))).toHaveLength(6);
 	});
 
 	test("moves a count hobby that was added today at once", async () => {
@@ -95,7 +78,7 @@ describe("adding a hobby", () => {
 
 		saveNamedHobby(store, "Pottery", { weekdays: [1, 3, 5] });
 
-		expect(Object.values(countBy(listPlannedDates(store, "2027-03-01")))).toEqual([
+		expect(Object.values(countBy(formatVisibleDays(store, "2027-03-01").split(" ")))).toEqual([
 			1, 1, 1, 1, 1, 1,
 		]);
 	});
@@ -112,13 +95,13 @@ describe("adding a hobby", () => {
 
 			names.forEach((name) => saveNamedHobby(store, name, schedules[name]));
 
-			expect(Object.values(countBy(listPlannedDates(store, "2027-03-08"))).sort()).toEqual([
-				1, 1, 1, 1, 2, 2, 2,
-			]);
+			expect(
+				Object.values(countBy(formatVisibleDays(store, "2027-03-08").split(" "))).sort(),
+			).toEqual([1, 1, 1, 1, 2, 2, 2]);
 		}
 	});
 
-	test("is refused when 50 hobbies are active", async () => {
+	test("is rejected when 50 hobbies are active", async () => {
 		const store = await openTestStore(MONDAY_MORNING, {
 			hobbies: range(50).map((index) => buildHobby({ name: `Hobby ${index}` })),
 		});
@@ -136,12 +119,8 @@ describe("editing a hobby", () => {
 
 		saveNamedHobby(store, "Guitar", { perWeek: 3 });
 
-		expect(listPlannedDates(store, "2027-03-01")).toEqual([
-			"2027-03-01",
-			"2027-03-03",
-			"2027-03-06",
-		]);
-		expect(listPlannedDates(store, "2027-03-08")).toHaveLength(3);
+		expect(formatVisibleDays(store, "2027-03-01")).toBe("Mon Wed Sat");
+		expect(formatVisibleDays(store, "2027-03-08").split(" ")).toHaveLength(3);
 	});
 
 	test("keeps a planned session that holds a note", async () => {
@@ -156,19 +135,104 @@ describe("editing a hobby", () => {
 		});
 	});
 
-	test("recreates neither a deleted nor a moved session after a restart", async () => {
-		const store = await openTestStore(MONDAY_MORNING, {
-			hobbies: [buildHobby({ weekdays: [3, 5] })],
-		});
+	test("does not recreate a session that the user deleted", async () => {
+		const store = await openTestStore(MONDAY_MORNING, { hobbies: [buildHobby()] });
 		deleteSession(store, getSession(store, "2027-03-05").id);
-		moveSession(store, getSession(store, "2027-03-03"), "2027-03-04");
-		await store.flushWrites();
-		const restartedStore = await store.restartStore();
 
-		saveNamedHobby(restartedStore, "Guitar", { weekdays: [3, 5, 7] });
+		saveNamedHobby(store, "Guitar", { weekdays: [3, 5, 7] });
 
-		expect(listPlannedDates(restartedStore, "2027-03-01")).toEqual(["2027-03-04", "2027-03-07"]);
+		expect(formatVisibleDays(store, "2027-03-01")).toBe("Wed Sun");
 	});
+
+	test.each([
+		["skipped", (store, session) => skipSessions(store, [session])],
+		["completed", (store, session) => completeSession(store, session.id)],
+		["moved", (store, session) => moveSession(store, session, "2027-03-07")],
+	])(
+		"regenerates sessions that were %s and then restored by Undo",
+		async (_description, changeSession) => {
+			const store = await openTestStore(MONDAY_MORNING, { hobbies: [buildHobby()] });
+			for (const session of selectUpcomingSessions(store.getState())) {
+				const undoChange = runWithUndo(store, () => changeSession(store, session));
+				undoChange();
+			}
+
+			saveNamedHobby(store, "Guitar", { weekdays: [2, 4] });
+
+			expect(formatVisibleDays(store, "2027-03-01")).toBe("Tue Thu");
+		},
+	);
+
+	test.each([
+		["is empty", ""],
+		["has a note", "Bring the capo"],
+	])("plans all of 7 a week when a moved session %s", async (_description, note) => {
+		const store = await openTestStore(MONDAY_MORNING, {
+			hobbies: [buildHobby({ weekdays: [1, 3] })],
+		});
+		setSessionNote(store, getSession(store, "2027-03-03").id, note);
+		moveSession(store, getSession(store, "2027-03-03"), "2027-03-04");
+
+		saveNamedHobby(store, "Guitar", { perWeek: 7 });
+
+		expect(formatVisibleDays(store, "2027-03-01")).toBe("Mon Tue Wed Thu Fri Sat Sun");
+	});
+
+	test("keeps a session that was moved from before today", async () => {
+		const store = await openTestStore("2027-03-02T10:00", { hobbies: [buildHobby()] });
+		moveSession(store, getSession(store, "2027-03-01"), "2027-03-06");
+
+		saveNamedHobby(store, "Guitar", { weekdays: [4] });
+
+		expect(formatVisibleDays(store, "2027-03-01")).toBe("Thu Sat");
+	});
+
+	test("counts a later week's session with a note toward the new count", async () => {
+		const store = await openTestStore(MONDAY_MORNING, { hobbies: [buildHobby()] });
+		setSessionNote(store, getSession(store, "2027-03-12").id, "Lesson");
+
+		saveNamedHobby(store, "Guitar", { perWeek: 2 });
+
+		expect(formatVisibleDays(store, "2027-03-08")).toBe("Mon Fri");
+	});
+
+	test("plans the whole count on the days that remain", async () => {
+		const store = await openTestStore("2027-03-05T10:00", {
+			hobbies: [
+				buildHobby({ weekdays: [6, 7] }),
+				buildHobby({ name: "Pottery", weekdays: [4, 5, 6, 7] }),
+			],
+		});
+
+		saveNamedHobby(store, "Guitar", { perWeek: 2 });
+
+		expect(formatVisibleDays(store, "2027-03-01", "Guitar").split(" ")).toHaveLength(2);
+	});
+
+	test("excuses the missed sessions beyond a lowered count", async () => {
+		const store = await openTestStore("2027-03-04T10:00", {
+			hobbies: [buildHobby({ weekdays: [1, 2, 3, 5] })],
+		});
+
+		saveNamedHobby(store, "Guitar", { perWeek: 2 });
+
+		expect(formatVisibleDays(store, "2027-03-01")).toBe("Tue Wed");
+	});
+
+	test.each([3, 4])(
+		"plans every week at %i after a save with the clock a year ahead",
+		async (perWeek) => {
+			const store = await openTestStore("2028-03-01T10:00");
+			saveNamedHobby(store, "Guitar", { perWeek: 3 });
+			store.setNow(MONDAY_MORNING);
+
+			saveNamedHobby(store, "Guitar", { perWeek });
+
+			for (const week of ["2027-03-01", "2027-03-08", "2027-09-06", "2028-03-06"]) {
+				expect(formatVisibleDays(store, week).split(" ")).toHaveLength(perWeek);
+			}
+		},
+	);
 
 	test("changes no session when the schedule is unchanged", async () => {
 		const store = await openTestStore("2027-03-02T10:00", {
@@ -197,16 +261,50 @@ describe("pausing a hobby", () => {
 		expect(selectHobbySessions(store.getState(), GUITAR_ID)).toMatchObject([{ status: "done" }]);
 	});
 
-	test("skips a coming session that the user edited", async () => {
+	test("and resuming leaves a session with a note planned", async () => {
 		const store = await openTestStore(MONDAY_MORNING, { hobbies: [buildHobby()] });
-		setSessionNote(store, getSession(store, "2027-03-03").id, "New strings");
+		setSessionNote(store, getSession(store, "2027-03-05").id, "New strings");
+
+		pauseHobby(store, GUITAR_ID);
+		resumeHobby(store, GUITAR_ID);
+
+		expect(selectSessionState(store.getState(), getSession(store, "2027-03-05"))).toBe("planned");
+	});
+
+	test("moves no other hobby", async () => {
+		const store = await openTestStore(MONDAY_MORNING, {
+			hobbies: [buildHobby({ weekdays: [2, 4, 5, 6, 7] })],
+		});
+		["Pottery", "Writing", "Sketching"].forEach((name) =>
+			saveNamedHobby(store, name, { perWeek: 2 }),
+		);
+		const listOtherHobbies = () => store.getState().hobbies.filter(({ id }) => id !== GUITAR_ID);
+		const expected = listOtherHobbies();
 
 		pauseHobby(store, GUITAR_ID);
 
-		expect(getSession(store, "2027-03-03")).toMatchObject({
-			status: "skipped",
-			note: "New strings",
-		});
+		expect(listOtherHobbies()).toEqual(expected);
+	});
+
+	test("pauses its running stopwatch and keeps the time", async () => {
+		const store = await openTestStore(MONDAY_MORNING, { hobbies: [buildHobby()] });
+		const { id } = getSession(store, "2027-03-01");
+		startStopwatch(store, id);
+		store.setNow("2027-03-01T10:07");
+
+		pauseHobby(store, GUITAR_ID);
+
+		expect(store.getState().timers[id]).toMatchObject({ running: false, accumulatedSec: 420 });
+	});
+
+	test("lets a count that was changed meanwhile apply from the day of resuming", async () => {
+		const store = await openTestStore(MONDAY_MORNING, { hobbies: [buildHobby()] });
+		pauseHobby(store, GUITAR_ID);
+		saveNamedHobby(store, "Guitar", { perWeek: 2 });
+
+		resumeHobby(store, GUITAR_ID);
+
+		expect(formatVisibleDays(store, "2027-03-01")).toBe("Mon Thu");
 	});
 
 	test("is undone by resuming, from that day on", async () => {
@@ -216,7 +314,7 @@ describe("pausing a hobby", () => {
 
 		resumeHobby(store, GUITAR_ID);
 
-		expect(listPlannedDates(store, "2027-03-01")).toEqual(["2027-03-05"]);
+		expect(formatVisibleDays(store, "2027-03-01")).toBe("Fri");
 	});
 });
 

@@ -1,53 +1,110 @@
 import { MAX_ACTIVE_HOBBY_COUNT } from "@whittle/contract/limits";
 import type { Hobby, HobbyDraft, Session } from "@whittle/contract/records";
-import { toCalendarDate } from "@/domain/calendar/calendarDate";
-import { applyHobbyChange, type HobbyChange } from "@/domain/planning/applyHobbyChange";
-import { applyHobbyDraft, createHobby } from "@/domain/planning/applyHobbyDraft";
-import { applyUserEdit, createTombstone, updateRecord } from "@/domain/records";
-import { selectHasHobbyCapacity, selectHobby } from "../selectors/hobbySelectors";
-import { selectHobbySessions } from "../selectors/sessionSelectors";
-import type { UserStore } from "../userStore";
+import { getWeekStartDate } from "@/domain/calendar/calendarDate";
+import { applyHobbyDraft, changesSchedule, createHobby } from "@/domain/planning/applyHobbyDraft";
+import { endPause, startPause } from "@/domain/planning/pauses";
+import { startSchedule } from "@/domain/planning/schedule";
+import { isRegenerableMove, startsTooLate } from "@/domain/planning/spreadHobbies";
+import { createTombstone, isActiveHobby } from "@/domain/records";
+import { selectHasHobbyCapacity } from "../selectors/hobbySelectors";
+import { selectStoredRecord } from "../selectors/recordSelectors";
+import { selectRunningTimer, selectSession } from "../selectors/sessionSelectors";
+import type { UserState, UserStore } from "../userStore";
 import { cascadeDeletions } from "./cascadeDeletions";
+import { previewAction } from "./previewAction";
 import { reconcilePlan } from "./reconcilePlan";
 import { commitChanges } from "./recordChanges";
+import { spreadPlan } from "./spreadPlan";
+import { pauseStopwatch } from "./timerActions";
+
+/** `movedHobbies` are the other count hobbies that moved to keep the load lowest. */
+export type HobbyChange = { hobby: Hobby; movedHobbies: Hobby[] };
 
 /** Returns what `saveHobby` would store, and stores nothing. */
 export function previewHobby(store: UserStore, hobbyId: string, draft: HobbyDraft): HobbyChange {
-	return calculateChange(store, buildHobby(store, hobbyId, draft));
+	return previewAction(store, (previewStore) => saveHobby(previewStore, hobbyId, draft)).result;
 }
 
-/** Creates the hobby `hobbyId`, or updates it if it exists. */
+/** Creates the hobby `hobbyId`, or updates it if it exists. A deleted hobby stays deleted. */
 export function saveHobby(store: UserStore, hobbyId: string, draft: HobbyDraft): HobbyChange {
-	if (!selectHobby(store.getState(), hobbyId)) {
+	reconcilePlan(store);
+	const state = store.getState();
+	const { today } = state;
+	const previousHobby = selectStoredRecord(state, "hobbies", hobbyId);
+	if (!previousHobby) {
 		assertHobbyCapacity(store);
+		const hobby = createHobby({
+			id: hobbyId,
+			userId: state.user.id,
+			draft,
+			today,
+			now: store.getNow(),
+		});
+		return getChange(
+			store,
+			hobbyId,
+			spreadPlan(store, { hobbies: [hobby] }, { editedHobbyId: hobbyId }),
+		);
 	}
-	return commitHobby(store, buildHobby(store, hobbyId, draft));
+
+	const hobby = applyHobbyDraft(previousHobby, draft, store.getNow());
+	if (!changesSchedule(previousHobby, draft) && !startsTooLate(hobby, today)) {
+		commitChanges(store, { hobbies: [hobby] });
+		return getChange(store, hobbyId, []);
+	}
+	const sessions = selectRevertedMoves(state, hobbyId);
+	if (!isActiveHobby(hobby)) {
+		// A paused count hobby gets its weekdays when it resumes.
+		commitChanges(store, { hobbies: [startSchedule(hobby, today, hobby.weekdays)], sessions });
+		reconcilePlan(store);
+		return getChange(store, hobbyId, []);
+	}
+	return getChange(
+		store,
+		hobbyId,
+		spreadPlan(store, { hobbies: [hobby], sessions }, { editedHobbyId: hobbyId }),
+	);
 }
 
-/** The planner removes the unedited sessions from today on; the user-edited ones are skipped. */
 export function pauseHobby(store: UserStore, hobbyId: string): HobbyChange {
-	const now = store.getNow();
-	const today = toCalendarDate(now);
-	const skippedSessions = selectHobbySessions(store.getState(), hobbyId)
-		.filter(({ isUserEdited, status }) => isUserEdited && status === "planned")
-		.filter(({ plannedDate }) => plannedDate !== null && plannedDate >= today)
-		.map((session) => applyUserEdit(session, { status: "skipped" }, now));
-	const hobby = updateRecord(getHobby(store, hobbyId), { archived: true }, now);
-	return commitHobby(store, hobby, skippedSessions);
+	reconcilePlan(store);
+	const state = store.getState();
+	const timer = selectRunningTimer(state);
+	if (timer && selectSession(state, timer.sessionId)?.hobbyId === hobbyId) {
+		pauseStopwatch(store, timer.sessionId);
+	}
+	commitChanges(store, { hobbies: [startPause(getHobby(store, hobbyId), state.openDate)] });
+	reconcilePlan(store);
+	return getChange(store, hobbyId, []);
 }
 
 export function resumeHobby(store: UserStore, hobbyId: string): HobbyChange {
 	assertHobbyCapacity(store);
-	return commitHobby(
+	reconcilePlan(store);
+	const hobby = endPause(getHobby(store, hobbyId), store.getState().openDate);
+	const editedHobbyId = hobby.weekdays.length === 0 ? hobbyId : undefined;
+	return getChange(
 		store,
-		updateRecord(getHobby(store, hobbyId), { archived: false }, store.getNow()),
+		hobbyId,
+		spreadPlan(store, { hobbies: [hobby] }, { editedHobbyId, moveCondition: "load" }),
 	);
 }
 
 export function deleteHobby(store: UserStore, hobbyId: string): HobbyChange {
-	const change = commitHobby(store, createTombstone(getHobby(store, hobbyId), store.getNow()));
+	const hobby = getHobby(store, hobbyId);
+	const movedHobbies = spreadPlan(store, { hobbies: [createTombstone(hobby, store.getNow())] });
 	cascadeDeletions(store);
-	return change;
+	return { hobby, movedHobbies };
+}
+
+/** Returns the moved sessions that a schedule edit regenerates, back on their original dates. */
+function selectRevertedMoves({ sessions, today }: UserState, hobbyId: string): Session[] {
+	return [...sessions.byWeek]
+		.flatMap(([weekStartDate, weekSessions]) =>
+			weekStartDate >= getWeekStartDate(today) ? weekSessions : [],
+		)
+		.filter((session) => session.hobbyId === hobbyId && isRegenerableMove(session, today))
+		.map((session) => ({ ...session, plannedDate: session.originalDate }));
 }
 
 function assertHobbyCapacity(store: UserStore): void {
@@ -56,40 +113,17 @@ function assertHobbyCapacity(store: UserStore): void {
 	}
 }
 
-/** Finds a tombstone too, so that editing a hobby that another phone deleted does not restore it. */
-function findHobby(store: UserStore, hobbyId: string): Hobby | undefined {
-	return store.getState().hobbies.find(({ id }) => id === hobbyId);
-}
-
 function getHobby(store: UserStore, hobbyId: string): Hobby {
-	const hobby = findHobby(store, hobbyId);
+	const hobby = selectStoredRecord(store.getState(), "hobbies", hobbyId);
 	if (!hobby) {
 		throw new RangeError(`hobbyId must identify a stored hobby, received ${hobbyId}`);
 	}
 	return hobby;
 }
 
-function buildHobby(store: UserStore, hobbyId: string, draft: HobbyDraft): Hobby {
-	const now = store.getNow();
-	const hobby = findHobby(store, hobbyId);
-	if (hobby) {
-		return applyHobbyDraft(hobby, draft, now);
-	}
-	const userId = store.getState().user.id;
-	return createHobby({ id: hobbyId, userId, draft, today: toCalendarDate(now), now });
-}
-
-function calculateChange(store: UserStore, changedHobby: Hobby): HobbyChange {
-	const now = store.getNow();
-	const { hobbies } = store.getState();
-	return applyHobbyChange({ hobbies, changedHobby, today: toCalendarDate(now), now });
-}
-
-function commitHobby(store: UserStore, changedHobby: Hobby, sessions: Session[] = []): HobbyChange {
-	// A hobby that moves keeps its current week, so that week must be stored before the move.
-	reconcilePlan(store);
-	const change = calculateChange(store, changedHobby);
-	commitChanges(store, { hobbies: [change.hobby, ...change.movedHobbies], sessions });
-	reconcilePlan(store);
-	return change;
+function getChange(store: UserStore, hobbyId: string, rescheduledHobbies: Hobby[]): HobbyChange {
+	return {
+		hobby: getHobby(store, hobbyId),
+		movedHobbies: rescheduledHobbies.filter(({ id }) => id !== hobbyId),
+	};
 }

@@ -1,7 +1,10 @@
 import type { Media } from "@whittle/contract/records";
+import union from "lodash/union";
+import without from "lodash/without";
 import type { MediaIdentity } from "@/domain/media/mediaPaths";
 import { applyUserEdit, createTombstone } from "@/domain/records";
 import { selectMedia } from "../selectors/mediaSelectors";
+import { selectSession } from "../selectors/sessionSelectors";
 import type { StoredMedia } from "../storedRecords";
 import { findRecord } from "../tables/shards";
 import type { UserStore } from "../userStore";
@@ -15,16 +18,17 @@ export function addMedia(store: UserStore, media: NewMedia): void {
 	if (!session) {
 		throw new RangeError(`sessionId must identify a stored session, received ${media.sessionId}`);
 	}
-	const now = store.getNow();
-	const createdAt = now.toISOString();
+	const createdAt = store.getNow().toISOString();
+	const mediaIds = union(session.deletedAt === null ? session.mediaIds : [], [media.id]).sort();
 	commitChanges(store, {
-		sessions: [applyUserEdit(session, { deletedAt: null }, now)],
+		sessions: [applyUserEdit(session, { deletedAt: null, mediaIds })],
 		media: [
 			{
 				...media,
 				remoteKey: null,
 				uploadState: "pending",
 				createdAt,
+				fieldVersions: {},
 				updatedAt: createdAt,
 				deletedAt: null,
 			},
@@ -34,9 +38,14 @@ export function addMedia(store: UserStore, media: NewMedia): void {
 
 export function deleteMedia(store: UserStore, mediaId: string): void {
 	const media = selectMedia(store.getState(), mediaId);
-	if (media) {
-		commitChanges(store, { media: [createTombstone(media, store.getNow())] });
+	if (!media) {
+		return;
 	}
+	const session = selectSession(store.getState(), media.sessionId);
+	commitChanges(store, {
+		sessions: session && [applyUserEdit(session, { mediaIds: without(session.mediaIds, mediaId) })],
+		media: [createTombstone(media, store.getNow())],
+	});
 }
 
 /** Records where a file is. That is not an edit: updatedAt and the pending flag stay the same. */

@@ -1,37 +1,34 @@
 import union from "lodash/union";
-import { getWeekStartDate, toCalendarDate } from "@/domain/calendar/calendarDate";
-import { getStoredRange, listWeekStartDates } from "@/domain/planning/planWindow";
+import { toCalendarDate, toOpenDate } from "@/domain/calendar/calendarDate";
+import { getMissedRange, getStoredRange, listWeekStartDates } from "@/domain/planning/planWindow";
 import { createTombstone } from "@/domain/records";
-import { selectPlanChanges } from "../selectors/planSelectors";
 import { selectSession } from "../selectors/sessionSelectors";
-import { queryPlannedDatesAfter } from "../tables/sessionTable";
+import { selectPlannedWeek } from "../selectors/weekSelectors";
 import type { UserStore } from "../userStore";
 import { commitChanges } from "./recordChanges";
 
-/** Updates `today`, and makes this week and the next match the schedules. It is idempotent. */
+/** Updates the current date, and stores the plan from last week to next week. It is idempotent. */
 export function reconcilePlan(store: UserStore): void {
 	const now = store.getNow();
 	const today = toCalendarDate(now);
-	if (today !== store.getState().today) {
-		store.setState({ today });
+	const openDate = toOpenDate(now);
+	if (today !== store.getState().today || openDate !== store.getState().openDate) {
+		store.setState({ today, openDate });
 	}
 
 	const state = store.getState();
-	const storedRange = getStoredRange(today);
-	// A later week gets no new session, but one that the user opened there can become obsolete.
-	const laterWeekStartDates = queryPlannedDatesAfter(state.sessions, storedRange.endDate).map(
-		getWeekStartDate,
+	const { endDate } = getStoredRange(today);
+	const storedWeeks = listWeekStartDates({ startDate: getMissedRange(today).startDate, endDate });
+	// A later week gets no new session, but one that is stored there can become obsolete.
+	const laterWeeks = [...state.sessions.byWeek.keys()].filter(
+		(weekStartDate) => weekStartDate > endDate,
 	);
-	const sessions = union(listWeekStartDates(storedRange), laterWeekStartDates).flatMap(
-		(weekStartDate) => {
-			const { createdSessions, deletedSessionIds } = selectPlanChanges(state, weekStartDate, now);
-			const tombstones = deletedSessionIds
-				.flatMap((id) => selectSession(state, id) ?? [])
-				.map((session) => createTombstone(session, now));
-			return weekStartDate > storedRange.endDate ? tombstones : [...createdSessions, ...tombstones];
-		},
+	const changedSessions = storedWeeks.flatMap(
+		(weekStartDate) => selectPlannedWeek(state, weekStartDate).changedSessions,
 	);
-	if (sessions.length > 0) {
-		commitChanges(store, { sessions });
-	}
+	const tombstones = union(storedWeeks, laterWeeks)
+		.flatMap((weekStartDate) => selectPlannedWeek(state, weekStartDate).deletedSessionIds)
+		.flatMap((sessionId) => selectSession(state, sessionId) ?? [])
+		.map((session) => createTombstone({ ...session, isUserEdited: false }, now));
+	commitChanges(store, { sessions: [...changedSessions, ...tombstones] });
 }

@@ -1,7 +1,7 @@
 import { buildHobby, buildSession } from "@dev/testing/builders";
 import {
 	getSession,
-	listPlannedDates,
+	formatVisibleDays,
 	openTestStore,
 	saveNamedHobby,
 } from "@dev/testing/openTestStore";
@@ -37,7 +37,7 @@ test("a session of a later week can move only within that week", async () => {
 	]);
 });
 
-test("moving to a day that holds a session of the hobby is refused", async () => {
+test("moving to a day that holds a session of the hobby is rejected", async () => {
 	const store = await openSaturdayStore();
 
 	moveSession(store, getSession(store, "2027-03-08"), "2027-03-10");
@@ -51,7 +51,7 @@ test("a computed session that was moved stays moved when its week is stored", as
 
 	store.setNow("2027-06-01T10:00");
 
-	expect(listPlannedDates(store, "2027-06-07")).toEqual(["2027-06-08", "2027-06-09", "2027-06-11"]);
+	expect(formatVisibleDays(store, "2027-06-07")).toBe("Tue Wed Fri");
 });
 
 test("a schedule change deletes a later week's session that was only opened", async () => {

@@ -1,39 +1,41 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Session } from "@whittle/contract/records";
 import { createUnscheduledSession } from "@/domain/planning/createSession";
-import { applyUserEdit, createTombstone, getNextTimestamp, updateRecord } from "@/domain/records";
-import { selectSessionMedia } from "../selectors/mediaSelectors";
+import { applyUserEdit, createTombstone, isNotDeleted } from "@/domain/records";
+import { listRecords } from "@/utils/recordIndex";
 import { selectMoveDates } from "../selectors/planSelectors";
-import { selectSession } from "../selectors/sessionSelectors";
+import { selectRunningTimer, selectSession } from "../selectors/sessionSelectors";
 import type { UserStore } from "../userStore";
 import { cascadeDeletions } from "./cascadeDeletions";
 import { reconcilePlan } from "./reconcilePlan";
 import { commitChanges } from "./recordChanges";
+import { pauseStopwatch } from "./timerActions";
 
-// The plan actions take records, not ids: a session of a later week is not stored until edited.
+// The plan actions take records, not ids: a session outside the stored range is only computed.
 
-/** Stores a computed session of a later week, so that it can be addressed by id. */
+/** Stores a computed session, so that it can be addressed by id. */
 export function storeComputedSession(store: UserStore, session: Session): void {
 	if (!selectSession(store.getState(), session.id)) {
-		commitChanges(store, { sessions: [updateRecord(session, {}, store.getNow())] });
+		commitChanges(store, { sessions: [session] });
 	}
 }
 
-/** A `plannedDate` that is taken or outside the move range changes nothing. */
+/** A `plannedDate` that is not one of the session's move dates changes nothing. */
 export function moveSession(store: UserStore, session: Session, plannedDate: CalendarDate): void {
 	const latestSession = getLatestVersion(store, session);
-	if (!selectMoveDates(store.getState(), latestSession).includes(plannedDate)) {
-		return;
+	if (selectMoveDates(store.getState(), latestSession).includes(plannedDate)) {
+		commitChanges(store, { sessions: [applyUserEdit(latestSession, { plannedDate })] });
+		// The date that the session left may be one of its hobby's current weekdays.
+		reconcilePlan(store);
 	}
-	commitChanges(store, {
-		sessions: [applyUserEdit(latestSession, { plannedDate }, store.getNow())],
-	});
-	// The date that the session left may be one of its hobby's current weekdays.
-	reconcilePlan(store);
 }
 
-/** Skips those of `sessions` that are planned. */
+/** Skips those of `sessions` that are planned. A running stopwatch pauses, and keeps its time. */
 export function skipSessions(store: UserStore, sessions: readonly Session[]): void {
+	const timer = selectRunningTimer(store.getState());
+	if (timer && sessions.some(({ id }) => id === timer.sessionId)) {
+		pauseStopwatch(store, timer.sessionId);
+	}
 	changeStatus(store, sessions, "planned", "skipped");
 }
 
@@ -49,22 +51,18 @@ export function addUnscheduledSession(
 	date: CalendarDate,
 ): string {
 	const id = store.createId();
-	const updatedAt = store.getNow().toISOString();
-	commitChanges(store, { sessions: [createUnscheduledSession({ id, hobbyId, date, updatedAt })] });
+	commitChanges(store, { sessions: [createUnscheduledSession({ id, hobbyId, date })] });
 	return id;
 }
 
 export function setSessionNote(store: UserStore, sessionId: string, note: string): void {
 	const session = selectSession(store.getState(), sessionId);
-	if (!session || session.note === note) {
-		return;
+	if (session && session.note !== note) {
+		commitChanges(store, { sessions: [applyUserEdit(session, { note })] });
 	}
-	const now = store.getNow();
-	const noteUpdatedAt = getNextTimestamp(session.noteUpdatedAt, now);
-	commitChanges(store, { sessions: [applyUserEdit(session, { note, noteUpdatedAt }, now)] });
 }
 
-/** Deletes a session with its media and its timer. The planner does not recreate it. */
+/** Deletes a session with its timer and the media that this phone has. It is not generated again. */
 export function deleteSession(store: UserStore, sessionId: string): void {
 	const state = store.getState();
 	const session = selectSession(state, sessionId);
@@ -72,9 +70,12 @@ export function deleteSession(store: UserStore, sessionId: string): void {
 		return;
 	}
 	const now = store.getNow();
+	const media = listRecords(state.media.byShard).filter((record) => record.sessionId === sessionId);
 	commitChanges(store, {
-		sessions: [createTombstone({ ...session, isUserEdited: true }, now)],
-		media: selectSessionMedia(state, sessionId).map((media) => createTombstone(media, now)),
+		sessions: [
+			createTombstone(applyUserEdit(session, { mediaIds: media.map(({ id }) => id).sort() }), now),
+		],
+		media: media.filter(isNotDeleted).map((record) => createTombstone(record, now)),
 	});
 	cascadeDeletions(store);
 }
@@ -93,6 +94,6 @@ function changeStatus(
 		sessions: sessions
 			.map((session) => getLatestVersion(store, session))
 			.filter((session) => session.status === previousStatus)
-			.map((session) => applyUserEdit(session, { status }, store.getNow())),
+			.map((session) => applyUserEdit(session, { status })),
 	});
 }

@@ -3,8 +3,9 @@ import { sum } from "lodash";
 import { getElapsedSec } from "@/domain/timing/getElapsedSec";
 import { buildDoneSession, buildHobby, buildSession } from "@dev/testing/builders";
 import { getSession, openTestStore, saveNamedHobby } from "@dev/testing/openTestStore";
-import { completeSession } from "./completionActions";
-import { applyServerRecords } from "./syncActions";
+import { completeSession, reopenSession } from "./completionActions";
+import { skipSessions } from "./sessionActions";
+import { applyServerRecords } from "./applyServerRecords";
 import {
 	adjustStopwatch,
 	pauseStopwatch,
@@ -77,6 +78,48 @@ test("starting a second stopwatch pauses the first", async () => {
 	store.setNow(`${SUNDAY}T10:07`);
 
 	startStopwatch(store, getSession(store, "2027-03-29").id);
+
+	expect(store.getState().timers[SESSION_ID]).toMatchObject({
+		accumulatedSec: 420,
+		running: false,
+	});
+});
+
+test.each([
+	["zeroed", (store) => adjustStopwatch(store, SESSION_ID, -300), "10:03"],
+	["left at less than a minute", () => {}, "10:00:59"],
+	[
+		"completed within a minute and reopened",
+		(store) => {
+			completeSession(store, SESSION_ID);
+			reopenSession(store, SESSION_ID);
+		},
+		"10:00:02",
+	],
+])(
+	"a stopwatch that was started early and %s does not date its session",
+	async (_description, changeSession, pauseTime) => {
+		const store = await openTestStore("2027-03-24T10:00", {
+			hobbies: [buildHobby({ weekdays: [7] })],
+		});
+		startStopwatch(store, SESSION_ID);
+		store.setNow(`2027-03-24T${pauseTime}`);
+		pauseStopwatch(store, SESSION_ID);
+		changeSession(store);
+		store.setNow(`${SUNDAY}T10:00`);
+
+		completeSession(store, SESSION_ID);
+
+		expect(getSession(store, SUNDAY).practiceDate).toBe(SUNDAY);
+	},
+);
+
+test("skipping a session pauses its stopwatch and keeps the time", async () => {
+	const store = await openSundayStore("10:00");
+	startStopwatch(store, SESSION_ID);
+	store.setNow(`${SUNDAY}T10:07`);
+
+	skipSessions(store, [getSession(store, SUNDAY)]);
 
 	expect(store.getState().timers[SESSION_ID]).toMatchObject({
 		accumulatedSec: 420,

@@ -1,37 +1,35 @@
 import type { Instant } from "@whittle/contract/primitives";
-import mapValues from "lodash/mapValues";
 import omit from "lodash/omit";
-import { toCalendarDate } from "@/domain/calendar/calendarDate";
 import { applyUserEdit } from "@/domain/records";
 import { isMeasuredSession } from "@/domain/timing/calculateUsualLengthSec";
-import { applyCompletionEdit, getMeasuredDuration } from "@/domain/timing/completion";
 import {
-	adjustTimer,
-	getTimerStatus,
-	pauseTimer,
-	startTimer,
-	ZERO_TIMER,
-} from "@/domain/timing/timer";
+	getMeasuredDuration,
+	markStopwatchChanged,
+	markStopwatchStarted,
+} from "@/domain/timing/completion";
+import { adjustTimer, pauseTimer, startTimer, ZERO_TIMER } from "@/domain/timing/timer";
 import type { TimerState } from "@/domain/timing/timerState";
-import { selectSession, selectTimer } from "../selectors/sessionSelectors";
+import { selectRunningTimer, selectSession, selectTimer } from "../selectors/sessionSelectors";
 import type { UserStore } from "../userStore";
 import { commitChanges } from "./recordChanges";
 
-/** Starts a session's stopwatch and pauses any other. A start from 0 sets the practiceDate. */
+/** Starts a session's stopwatch and pauses any other. */
 export function startStopwatch(store: UserStore, sessionId: string): void {
 	const state = store.getState();
 	const session = selectSession(state, sessionId);
 	if (!session || session.status === "done") {
 		return;
 	}
+	const runningTimer = selectRunningTimer(state);
+	if (runningTimer && runningTimer.sessionId !== sessionId) {
+		pauseStopwatch(store, runningTimer.sessionId);
+	}
 	const now = store.getNow();
 	const timer = selectTimer(state, session);
-	const isResuming = session.practiceDate !== null && getTimerStatus(timer) !== "ready";
-	const practiceDate = isResuming ? session.practiceDate : toCalendarDate(now);
 	commitChanges(store, {
-		sessions: [applyUserEdit(session, { status: "planned", practiceDate }, now)],
+		sessions: [markStopwatchStarted(session, timer, now)],
 		timers: {
-			...mapValues(state.timers, (otherTimer) => pauseTimer(otherTimer, now)),
+			...store.getState().timers,
 			[sessionId]: startTimer({ ...timer, source: "timed" }, now),
 		},
 	});
@@ -72,7 +70,7 @@ export function removeObsoleteTimers(store: UserStore): void {
 			commitChanges(store, {
 				sessions:
 					session && duration && !isMeasuredSession(session)
-						? [applyCompletionEdit(session, duration, now)]
+						? [applyUserEdit(session, duration)]
 						: [],
 				timers: omit(store.getState().timers, timer.sessionId),
 			});
@@ -101,10 +99,10 @@ function updateStopwatch(
 	const duration = getMeasuredDuration(timer, now);
 	if (session.status !== "done") {
 		commitChanges(store, {
-			sessions: [applyUserEdit(session, {}, now)],
+			sessions: [markStopwatchChanged(session, timer)],
 			timers: { ...state.timers, [sessionId]: timer },
 		});
 	} else if (duration) {
-		commitChanges(store, { sessions: [applyCompletionEdit(session, duration, now)] });
+		commitChanges(store, { sessions: [applyUserEdit(session, duration)] });
 	}
 }

@@ -1,6 +1,9 @@
 import type { KeyValueStorage } from "@/services/system";
-import type { Entries } from "./entries";
+import { type Entries, INITIAL_SYNC_CHECKPOINT } from "./entries";
 import { FORMAT_VERSION, getStorageKey, listStorageKeys } from "./storageKeys";
+
+/** From cursor 0, the next pull downloads every record again. */
+const REPAIR_CHECKPOINT = { ...INITIAL_SYNC_CHECKPOINT, isAwaitingRepair: true };
 
 type ReadResult = { entries: Entries; hasCorruptData: boolean };
 
@@ -35,13 +38,15 @@ export async function readEntries(
 		} catch {
 			hasCorruptData = true;
 			await storage.setItem(`${backupPrefix}${now.toISOString()}/${name}`, json);
-			// Without a checkpoint, the next pull downloads every record again.
-			await storage.removeItem(getStorageKey(userId, "syncCheckpoint"));
+			await storage.setItem(
+				getStorageKey(userId, "syncCheckpoint"),
+				JSON.stringify(REPAIR_CHECKPOINT),
+			);
 			await storage.removeItem(key);
 		}
 	}
 	if (hasCorruptData) {
-		entries.delete("syncCheckpoint");
+		entries.set("syncCheckpoint", REPAIR_CHECKPOINT);
 	}
 	return { entries, hasCorruptData };
 }

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from "@/services/system";
 
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export function getStorageKey(userId: string, entryName: string): string {
 	return `whittle/users/${userId}/${entryName}`;

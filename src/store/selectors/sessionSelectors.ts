@@ -1,21 +1,18 @@
 import type { Session } from "@whittle/contract/records";
-import sortBy from "lodash/sortBy";
 import { weakMapMemoize } from "reselect";
-import { type DateRange, isInRange } from "@/domain/planning/planWindow";
-import { getDisplayDate, isNotDeleted } from "@/domain/records";
+import { isNotDeleted } from "@/domain/records";
 import { calculateUsualLengthSec } from "@/domain/timing/calculateUsualLengthSec";
 import { exceedsMaxDuration } from "@/domain/timing/completion";
 import type { TimerState } from "@/domain/timing/timerState";
 import { getGroup, listRecords } from "@/utils/recordIndex";
 import type { StoredHobby, StoredSession } from "../storedRecords";
-import { querySessions } from "../tables/sessionTable";
 import { findRecord } from "../tables/shards";
 import type { UserState } from "../userStore";
 import { selectHobby } from "./hobbySelectors";
 
 const getUsualLengthSec = weakMapMemoize(calculateUsualLengthSec);
 
-/** Returns the live session `sessionId`. */
+/** Returns the session `sessionId`, unless it is deleted. */
 export function selectSession(state: UserState, sessionId: string): StoredSession | undefined {
 	const session = findRecord(state.sessions.byShard, sessionId);
 	return session && isNotDeleted(session) ? session : undefined;
@@ -26,22 +23,7 @@ export function selectSessionHobby(state: UserState, sessionId: string): StoredH
 	return session && selectHobby(state, session.hobbyId);
 }
 
-/** Returns the live sessions listed in `range`, by date and then in the order of their hobbies. */
-export function selectSessionsInRange(
-	state: Pick<UserState, "hobbies" | "sessions">,
-	range: DateRange,
-): StoredSession[] {
-	const hobbyIds = state.hobbies.filter(isNotDeleted).map((hobby) => hobby.id);
-	const sessions = querySessions(state.sessions, range).filter(
-		(session) =>
-			isNotDeleted(session) &&
-			isInRange(getDisplayDate(session), range) &&
-			hobbyIds.includes(session.hobbyId),
-	);
-	return sortBy(sessions, getDisplayDate, (session) => hobbyIds.indexOf(session.hobbyId), "id");
-}
-
-/** Returns a hobby's live sessions, unordered. It scans the whole history. */
+/** Returns a hobby's stored sessions without tombstones, unordered. It scans the whole history. */
 export function selectHobbySessions(state: UserState, hobbyId: string): StoredSession[] {
 	return listRecords(state.sessions.byShard).filter(
 		(session) => session.hobbyId === hobbyId && isNotDeleted(session),

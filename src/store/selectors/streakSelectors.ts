@@ -1,27 +1,85 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
-import type { Session } from "@whittle/contract/records";
-import memoize from "lodash/memoize";
+import type { Hobby } from "@whittle/contract/records";
+import min from "lodash/min";
+import takeRightWhile from "lodash/takeRightWhile";
 import { weakMapMemoize } from "reselect";
-import { calculateStreaks } from "@/domain/progress/calculateStreak";
+import { addWeeks, getWeekStartDate } from "@/domain/calendar/calendarDate";
+import { getHistoryStartDate } from "@/domain/planning/schedule";
+import {
+	calculateStreak,
+	listDayStates,
+	NO_STREAK,
+	type Streak,
+} from "@/domain/progress/calculateStreak";
 import { getGroup } from "@/utils/recordIndex";
 import type { UserState } from "../userStore";
+import { selectHobbies } from "./hobbySelectors";
+import { selectClassifyInput, selectWeekEntries, selectWeekProgress } from "./weekSelectors";
 
-const getMonthStreakCalculator = weakMapMemoize((sessions: readonly Session[]) =>
-	memoize((today: CalendarDate) => calculateStreaks({ sessions, today }).overall),
-);
+const continueStreak = weakMapMemoize(calculateStreak);
+const listWeekDayStates = weakMapMemoize(listDayStates);
 
-/**
- * Returns the overall streak. It adds up cached months back to the last missed day, so a change to
- * one session recalculates one month.
- */
-export function selectCurrentStreakDays({ sessions, today }: UserState): number {
+/** Yields the Monday of each week that can hold a session, from the current week backwards. */
+export function* iteratePastWeeks(state: UserState, hobbyId?: string): Generator<CalendarDate> {
+	const isSelected = (id: Hobby["id"]): boolean => hobbyId === undefined || id === hobbyId;
+	const startDates = selectHobbies(state)
+		.filter(({ id }) => isSelected(id))
+		.map(getHistoryStartDate);
+	const firstScheduledWeek = getWeekStartDate(min([...startDates, state.today]) ?? state.today);
+	for (
+		let week = getWeekStartDate(state.today);
+		week >= firstScheduledWeek;
+		week = addWeeks(week, -1)
+	) {
+		yield week;
+	}
+	const earlierWeeks = [...state.sessions.byWeek.keys()].filter(
+		(week) => week < firstScheduledWeek,
+	);
+	for (const week of earlierWeeks.sort().reverse()) {
+		if (getGroup(state.sessions.byWeek, week).some((session) => isSelected(session.hobbyId))) {
+			yield week;
+		}
+	}
+}
+
+/** Returns the current streak of one hobby or of all. It reads back only to the last missed day. */
+export function selectCurrentStreakDays(state: UserState, hobbyId?: string): number {
 	let streakDays = 0;
-	for (const month of [...sessions.byMonth.keys()].sort().reverse()) {
-		const monthStreak = getMonthStreakCalculator(getGroup(sessions.byMonth, month))(today);
-		streakDays += monthStreak.currentStreakDays;
-		if (monthStreak.hasMissedDay) {
+	for (const weekStartDate of iteratePastWeeks(state, hobbyId)) {
+		const dayStates = listWeekDayStates(
+			selectWeekEntries(state, weekStartDate, hobbyId),
+			state.today,
+		);
+		const statesSinceLastMiss = takeRightWhile(dayStates, (dayState) => dayState !== "missed");
+		streakDays += statesSinceLastMiss.filter((dayState) => dayState === "completed").length;
+		if (dayStates.includes("missed")) {
 			break;
 		}
 	}
 	return streakDays;
+}
+
+/** Returns the current and the longest streak of one hobby or of all. It reads the whole history. */
+export function selectStreak(state: UserState, hobbyId?: string): Streak {
+	return [...iteratePastWeeks(state, hobbyId)].reduceRight(
+		(streak, weekStartDate) =>
+			continueStreak(selectClassifyInput(state, weekStartDate, hobbyId), streak),
+		NO_STREAK,
+	);
+}
+
+/** Counts the consecutive weeks whose goal was met. The unfinished week and a goal of 0 are neutral. */
+export function selectWeeksOnGoal(state: UserState, hobbyId: string): number {
+	let weekCount = 0;
+	for (const weekStartDate of iteratePastWeeks(state, hobbyId)) {
+		const { doneCount, goalCount } = selectWeekProgress(state, hobbyId, weekStartDate);
+		if (doneCount < goalCount && weekStartDate < getWeekStartDate(state.openDate)) {
+			break;
+		}
+		if (goalCount > 0 && doneCount >= goalCount) {
+			weekCount += 1;
+		}
+	}
+	return weekCount;
 }

@@ -1,37 +1,42 @@
+import type { Collection } from "@whittle/contract/sync";
 import { weakMapMemoize } from "reselect";
 import { isNotDeleted } from "@/domain/records";
 import { getTimerStatus } from "@/domain/timing/timer";
 import type { RecordIndex } from "@/utils/recordIndex";
-import type { StoredHobby, StoredMedia, StoredSession, SyncFlags } from "../storedRecords";
+import type {
+	StoredByCollection,
+	StoredMedia,
+	StoredSession,
+	StoredUser,
+	SyncFlags,
+} from "../storedRecords";
 import type { UserState } from "../userStore";
 import { selectSession } from "./sessionSelectors";
 
-export type StoredByCollection = {
-	hobbies: StoredHobby;
-	sessions: StoredSession;
-	media: StoredMedia;
-};
-export type PendingRecords = { [C in keyof StoredByCollection]: StoredByCollection[C][] };
+export type PendingRecords = { [C in Collection]: StoredByCollection[C][] };
 
 /** What exists only on this phone. */
 export type UnsyncedCounts = { changeCount: number; mediaCount: number; stopwatchCount: number };
 
-const filterPending = weakMapMemoize((records: readonly SyncFlags[]) =>
-	records.filter((record) => record.isPending),
+/** Returns a filter over a table's shards that runs again only on the shards that changed. */
+function createShardFilter<T>(isMatch: (record: T) => boolean): (shards: RecordIndex<T>) => T[] {
+	const filterShard = weakMapMemoize((records: readonly T[]) => records.filter(isMatch));
+	return weakMapMemoize((shards: RecordIndex<T>) =>
+		[...shards.values()].flatMap((records) => filterShard(records)),
+	);
+}
+
+const listPendingSessions = createShardFilter<StoredSession>(({ isPending }) => isPending);
+const listPendingMedia = createShardFilter<StoredMedia>(({ isPending }) => isPending);
+/** A media record joins the queue once its file is uploaded. */
+const listQueuedMedia = createShardFilter<StoredMedia>(
+	(media) => isQueued(media) && !needsUpload(media),
+);
+const listQueuedUploads = createShardFilter<StoredMedia>(
+	(media) => isQueued(media) && needsUpload(media),
 );
 
-function listPending<T extends SyncFlags>(shards: RecordIndex<T>): T[] {
-	return [...shards.values()].flatMap((records) => filterPending(records) as T[]);
-}
-
-function hasPending<T extends SyncFlags>(
-	shards: RecordIndex<T>,
-	isMatch: (record: T) => boolean,
-): boolean {
-	return [...shards.values()].some((records) => (filterPending(records) as T[]).some(isMatch));
-}
-
-/** A refused record stays pending, but leaves the queue until it is edited or retried. */
+/** A rejected record stays pending, but leaves the queue until it is edited or retried. */
 export function isQueued({ isPending, syncError }: SyncFlags): boolean {
 	return isPending && syncError === undefined;
 }
@@ -40,73 +45,72 @@ export function needsUpload(media: StoredMedia): boolean {
 	return isNotDeleted(media) && media.remoteKey === null;
 }
 
-/** A media record joins the queue once its file is uploaded. */
-function isMediaQueued(media: StoredMedia): boolean {
-	return isQueued(media) && !needsUpload(media);
-}
-
 export function selectPendingRecords(state: UserState): PendingRecords {
 	return {
-		hobbies: state.hobbies.filter((hobby) => hobby.isPending),
-		sessions: listPending(state.sessions.byShard),
-		media: listPending(state.media.byShard),
+		hobbies: state.hobbies.filter(({ isPending }) => isPending),
+		timeOff: state.timeOff.filter(({ isPending }) => isPending),
+		sessions: listPendingSessions(state.sessions.byShard),
+		media: listPendingMedia(state.media.byShard),
 	};
 }
 
-/** Returns the records to push. */
+/** Returns the records to push. Those of one shard are adjacent, so a batch rewrites few shards. */
 export function selectQueuedRecords(state: UserState): PendingRecords {
-	const { hobbies, sessions, media } = selectPendingRecords(state);
 	return {
-		hobbies: hobbies.filter(isQueued),
-		sessions: sessions.filter(isQueued),
-		media: media.filter(isMediaQueued),
+		hobbies: state.hobbies.filter(isQueued),
+		timeOff: state.timeOff.filter(isQueued),
+		sessions: listPendingSessions(state.sessions.byShard).filter(isQueued),
+		media: listQueuedMedia(state.media.byShard),
 	};
 }
 
 /** Returns the media to upload. A file waits until the server has its session. */
 export function selectUploadQueue(state: UserState): StoredMedia[] {
-	return listPending(state.media.byShard).filter(
-		(media) =>
-			isQueued(media) &&
-			needsUpload(media) &&
-			selectSession(state, media.sessionId)?.isPending === false,
+	// A record recovered from its file may be on the server already.
+	if (state.syncCheckpoint.isAwaitingRepair) {
+		return [];
+	}
+	return listQueuedUploads(state.media.byShard).filter(
+		(media) => selectSession(state, media.sessionId)?.isPending === false,
 	);
 }
 
-/** Runs after every change, so it stops at the first queued record and lists none. */
-export function selectHasQueuedChanges(state: UserState): boolean {
+/** Reports whether any record but a media record is queued. */
+export function selectHasQueuedEdits(state: UserState): boolean {
 	return (
-		isQueued(state.user) ||
-		state.hobbies.some(isQueued) ||
-		hasPending(state.sessions.byShard, isQueued) ||
-		hasPending(state.media.byShard, isMediaQueued)
+		[state.user, ...state.hobbies, ...state.timeOff].some(isQueued) ||
+		listPendingSessions(state.sessions.byShard).some(isQueued)
 	);
+}
+
+export function selectHasQueuedChanges(state: UserState): boolean {
+	return selectHasQueuedEdits(state) || listQueuedMedia(state.media.byShard).length > 0;
 }
 
 export function selectRefusedRecords(
 	state: UserState,
-): (UserState["user"] | StoredHobby | StoredSession | StoredMedia)[] {
-	const { hobbies, sessions, media } = selectPendingRecords(state);
-	return [state.user, ...hobbies, ...sessions, ...media].filter(
+): (StoredUser | StoredByCollection[Collection])[] {
+	const { hobbies, timeOff, sessions, media } = selectPendingRecords(state);
+	return [state.user, ...hobbies, ...timeOff, ...sessions, ...media].filter(
 		({ syncError }) => syncError !== undefined,
 	);
 }
 
 /** Sessions that the planner generated are not counted, because any phone can generate them. */
 export function selectUnsyncedCounts(state: UserState): UnsyncedCounts {
-	const { hobbies, sessions, media } = selectPendingRecords(state);
-	const mediaCount = media.filter(needsUpload).length;
-	const editedSessionCount = sessions.filter((session) => session.isUserEdited).length;
+	const { hobbies, timeOff, sessions, media } = selectPendingRecords(state);
+	const editedSessions = sessions.filter((session) => session.isUserEdited);
+	const uploadedMedia = media.filter((record) => !needsUpload(record));
+	const timers = Object.values(state.timers).filter((timer) => getTimerStatus(timer) !== "ready");
 	return {
 		changeCount:
 			Number(state.user.isPending) +
 			hobbies.length +
-			editedSessionCount +
-			media.length -
-			mediaCount,
-		mediaCount,
-		stopwatchCount: Object.values(state.timers).filter((timer) => getTimerStatus(timer) !== "ready")
-			.length,
+			timeOff.length +
+			editedSessions.length +
+			uploadedMedia.length,
+		mediaCount: media.length - uploadedMedia.length,
+		stopwatchCount: timers.length,
 	};
 }
 

@@ -1,40 +1,49 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
-import uniq from "lodash/uniq";
-import { getMonth, listDates } from "@/domain/calendar/calendarDate";
-import { type DateRange, isInRange } from "@/domain/planning/planWindow";
-import { getDisplayDate, getDisplayMonth } from "@/domain/records";
+import { type CalendarMonth, getMonth, getWeekStartDate } from "@/domain/calendar/calendarDate";
+import { getDisplayDate, getGoalDate } from "@/domain/records";
 import { getMeasuredHobbyId } from "@/domain/timing/calculateUsualLengthSec";
-import {
-	buildIndex,
-	getGroup,
-	listRecords,
-	type RecordIndex,
-	updateIndex,
-} from "@/utils/recordIndex";
+import { buildIndex, listRecords, type RecordIndex, updateIndex } from "@/utils/recordIndex";
 import type { StoredSession } from "../storedRecords";
 import { buildReplacement, getShardKey } from "./shards";
 
 /** Every session, tombstones included, indexed so that daily use never scans the history. */
 export type SessionTable = {
 	byShard: RecordIndex<StoredSession>;
-	/** By the month of the listed date. */
+	/** By the month of the display date. */
 	byMonth: RecordIndex<StoredSession>;
-	/** Moved sessions only, by the month of originalDate. */
-	movedByMonth: RecordIndex<StoredSession>;
+	/** By the Monday of the week that a session counts for. */
+	byWeek: RecordIndex<StoredSession>;
+	/** The sessions that were moved to another week, by the Monday of originalDate's week. */
+	movedByWeek: RecordIndex<StoredSession>;
 	/** The sessions that a usual length is calculated from. */
 	measuredByHobbyId: RecordIndex<StoredSession>;
 };
 
-function getMovedMonth({ originalDate, plannedDate }: StoredSession): string | null {
-	return originalDate === plannedDate || originalDate === null ? null : getMonth(originalDate);
+function getMonthKey(session: StoredSession): CalendarMonth | null {
+	const date = getDisplayDate(session);
+	return date && getMonth(date);
+}
+
+function getWeekKey(session: StoredSession): CalendarDate | null {
+	const date = getGoalDate(session);
+	return date && getWeekStartDate(date);
+}
+
+function getMovedWeekKey(session: StoredSession): CalendarDate | null {
+	if (session.originalDate === null || session.originalDate === session.plannedDate) {
+		return null;
+	}
+	const weekStartDate = getWeekStartDate(session.originalDate);
+	return weekStartDate === getWeekKey(session) ? null : weekStartDate;
 }
 
 export function createSessionTable(byShard: RecordIndex<StoredSession>): SessionTable {
 	const sessions = listRecords(byShard);
 	return {
 		byShard,
-		byMonth: buildIndex(sessions, getDisplayMonth),
-		movedByMonth: buildIndex(sessions, getMovedMonth),
+		byMonth: buildIndex(sessions, getMonthKey),
+		byWeek: buildIndex(sessions, getWeekKey),
+		movedByWeek: buildIndex(sessions, getMovedWeekKey),
 		measuredByHobbyId: buildIndex(sessions, getMeasuredHobbyId),
 	};
 }
@@ -49,29 +58,9 @@ export function upsertSessions(
 	const replacement = buildReplacement(table.byShard, sessions);
 	return {
 		byShard: updateIndex(table.byShard, replacement, getShardKey),
-		byMonth: updateIndex(table.byMonth, replacement, getDisplayMonth),
-		movedByMonth: updateIndex(table.movedByMonth, replacement, getMovedMonth),
+		byMonth: updateIndex(table.byMonth, replacement, getMonthKey),
+		byWeek: updateIndex(table.byWeek, replacement, getWeekKey),
+		movedByWeek: updateIndex(table.movedByWeek, replacement, getMovedWeekKey),
 		measuredByHobbyId: updateIndex(table.measuredByHobbyId, replacement, getMeasuredHobbyId),
 	};
-}
-
-/** Returns the planned dates after `date` that hold a stored session. */
-export function queryPlannedDatesAfter(table: SessionTable, date: CalendarDate): CalendarDate[] {
-	const firstMonth = getMonth(date);
-	return [...table.byMonth.keys()]
-		.filter((month) => month >= firstMonth)
-		.flatMap((month) => getGroup(table.byMonth, month))
-		.flatMap(({ plannedDate }) => (plannedDate !== null && plannedDate > date ? plannedDate : []));
-}
-
-/** Returns the sessions listed in or generated for `range`, tombstones included. */
-export function querySessions(table: SessionTable, range: DateRange): StoredSession[] {
-	const months = uniq(listDates(range.startDate, range.endDate).map(getMonth));
-	const listedSessions = months
-		.flatMap((month) => getGroup(table.byMonth, month))
-		.filter((session) => isInRange(getDisplayDate(session), range));
-	const movedSessions = months
-		.flatMap((month) => getGroup(table.movedByMonth, month))
-		.filter((session) => isInRange(session.originalDate, range));
-	return uniq([...listedSessions, ...movedSessions]);
 }

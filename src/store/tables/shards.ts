@@ -14,7 +14,7 @@ export function findRecord<T extends SyncedRecord>(
 	return getGroup(shards, getShardKey({ id })).find((record) => record.id === id);
 }
 
-/** Pairs `records` with the versions that they replace. Of several with one id, the last counts. */
+/** Pairs `records` with the versions that they replace. Of duplicates, only the last is kept. */
 export function buildReplacement<T extends SyncedRecord>(
 	shards: RecordIndex<T>,
 	records: readonly T[],

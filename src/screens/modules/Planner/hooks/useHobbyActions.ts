@@ -1,6 +1,6 @@
 import { MAX_ACTIVE_HOBBY_COUNT } from "@whittle/contract/limits";
 import type { Hobby } from "@whittle/contract/records";
-import type { HobbyChange } from "@/domain/planning/applyHobbyChange";
+import type { HobbyChange } from "@/store/actions/hobbyActions";
 import { useRuntime } from "@/hooks/useRuntime";
 import { useUserStore } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";

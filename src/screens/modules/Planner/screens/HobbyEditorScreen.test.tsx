@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { range } from "lodash";
-import { applyServerRecords } from "@/store/actions/syncActions";
+import { applyServerRecords } from "@/store/actions/applyServerRecords";
 import { buildDoneSession, buildHobby, buildMedia } from "@dev/testing/builders";
 import { openGuitarEditor, openNewHobbyEditor } from "@dev/testing/hobbyEditor";
 import { openTab, pressButton, pressControl, typeText } from "@dev/testing/renderApp";

@@ -9,7 +9,7 @@ import { compareWithPreviousWeek } from "@/domain/progress/compareWithPreviousWe
 import { useFocusedUserState } from "@/hooks/useFocusedUserState";
 import { getText } from "@/i18n/getText";
 import { selectHobbies } from "@/store/selectors/hobbySelectors";
-import { selectSessionsInRange } from "@/store/selectors/sessionSelectors";
+import { selectSessionsInRange } from "@/store/selectors/planSelectors";
 import type { ScreenProps } from "@/types/navigation";
 import WeekBreakdown from "../components/chart/WeekBreakdown";
 import WeekChartCard from "../components/chart/WeekChartCard";

@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { UnreadableMediaError } from "@/domain/media/UnreadableMediaError";
-import { applyServerRecords } from "@/store/actions/syncActions";
+import { applyServerRecords } from "@/store/actions/applyServerRecords";
 import { selectSessionMedia } from "@/store/selectors/mediaSelectors";
 import { InjectedError } from "@dev/fakes/InjectedError";
 import { buildDoneSession, buildMedia } from "@dev/testing/builders";

@@ -1,1 +1,0 @@
-ALTER TABLE "bearer_tokens" ADD COLUMN "is_revoked" boolean DEFAULT false NOT NULL;

@@ -1,0 +1,149 @@
+import type { CalendarDate } from "@whittle/contract/primitives";
+import type { Hobby, Session } from "@whittle/contract/records";
+import sortBy from "lodash/sortBy";
+import { buildIndex } from "@/utils/recordIndex";
+import { getWeekStartDate } from "../calendar/calendarDate";
+import { getGoalDate, isNotDeleted } from "../records";
+import { isExcusedDate } from "./pauses";
+import { type DateRange, getWeekRange, isInRange } from "./planWindow";
+import { findScheduleEntry } from "./schedule";
+
+export type SessionState = "done" | "planned" | "missed" | "skipped" | "excused" | "replaced";
+
+export type PlanEntry = {
+	session: Session;
+	state: SessionState;
+	/** The unscheduled session that counts for this one, if `state` is "replaced". */
+	replacedBy?: Session;
+};
+
+export type WeekProgress = { doneCount: number; goalCount: number };
+
+export type ClassifyInput = {
+	sessions: readonly Session[];
+	today: CalendarDate;
+	/** The earliest date that is not over. Defaults to `today`. */
+	openDate?: CalendarDate;
+	hobbies?: readonly Hobby[];
+	timeOff?: readonly DateRange[];
+	runningSessionId?: string;
+};
+
+/** Returns the state of each session that is not deleted. States depend on a hobby's whole week. */
+export function classifySessions(input: ClassifyInput): PlanEntry[] {
+	const sessionsByHobbyWeek = buildIndex(input.sessions.filter(isNotDeleted), getHobbyWeekKey);
+	return [...sessionsByHobbyWeek.values()].flatMap((sessions) => {
+		const hobby = input.hobbies?.find(({ id }) => id === sessions[0]?.hobbyId);
+		const entries = sessions.map((session) => ({
+			session,
+			state: getOwnState(session, hobby, input),
+		}));
+		return applyReplacements(excuseSurplusMisses(entries, hobby), hobby);
+	});
+}
+
+/** `entries` are one week's. */
+export function countWeekProgress(entries: readonly PlanEntry[]): WeekProgress {
+	return {
+		doneCount: entries.filter(({ state }) => state === "done").length,
+		goalCount: entries.filter((entry) => isScheduled(entry) && entry.state !== "excused").length,
+	};
+}
+
+function getHobbyWeekKey(session: Session): string | null {
+	const date = getGoalDate(session);
+	return date && `${session.hobbyId}/${getWeekStartDate(date)}`;
+}
+
+function isScheduled({ session }: PlanEntry): boolean {
+	return session.plannedDate !== null;
+}
+
+function getOwnState(
+	session: Session,
+	hobby: Hobby | undefined,
+	input: ClassifyInput,
+): SessionState {
+	const { status, plannedDate } = session;
+	if (status === "done" || session.id === input.runningSessionId) {
+		return status;
+	}
+	const { today, openDate = today, timeOff = [] } = input;
+	const date = getGoalDate(session);
+	if (hobby && date && isExcusedDate(hobby, timeOff, date)) {
+		return "excused";
+	}
+	return status === "planned" && plannedDate !== null && plannedDate < openDate ? "missed" : status;
+}
+
+/** Lists the scheduled entries in `state`, oldest first. */
+function listInState(entries: PlanEntry[], state: SessionState): PlanEntry[] {
+	const matches = entries.filter((entry) => entry.state === state && isScheduled(entry));
+	return sortBy(
+		matches,
+		({ session }) => session.plannedDate,
+		({ session }) => session.id,
+	);
+}
+
+/** A count that was lowered in mid-week can leave more sessions than it asks for. */
+function excuseSurplusMisses(entries: PlanEntry[], hobby: Hobby | undefined): PlanEntry[] {
+	const missedDate = entries.find(({ state }) => state === "missed")?.session.plannedDate;
+	if (!hobby || !missedDate) {
+		return entries;
+	}
+	const week = getWeekRange(missedDate);
+	const perWeek = findScheduleEntry(hobby, week.endDate)?.perWeek;
+	const sessionCount = entries.filter(
+		({ session, state }) => state !== "excused" && isInRange(session.originalDate, week),
+	).length;
+	if (!perWeek || sessionCount <= perWeek) {
+		return entries;
+	}
+	const surplusEntries = listInState(entries, "missed").slice(0, sessionCount - perWeek);
+	return entries.map((entry) =>
+		surplusEntries.includes(entry) ? { ...entry, state: "excused" } : entry,
+	);
+}
+
+/** Each done unscheduled session replaces one undone session: first one of its own date. */
+function applyReplacements(entries: PlanEntry[], hobby: Hobby | undefined): PlanEntry[] {
+	const extraEntries = entries.filter((entry) => entry.state === "done" && !isScheduled(entry));
+	if (extraEntries.length === 0) {
+		return entries;
+	}
+	const unusedExtras = new Set(
+		sortBy(
+			extraEntries.map(({ session }) => session),
+			"practiceDate",
+			"id",
+		),
+	);
+	const replacements = new Map<PlanEntry, Session>();
+	function replaceEntry(entry: PlanEntry, extra: Session | undefined): void {
+		if (extra && !replacements.has(entry)) {
+			replacements.set(entry, extra);
+			unusedExtras.delete(extra);
+		}
+	}
+
+	const lapsedEntries = [...listInState(entries, "missed"), ...listInState(entries, "skipped")];
+	const plannedEntries = listInState(entries, "planned");
+	for (const entry of [...lapsedEntries, ...plannedEntries]) {
+		replaceEntry(
+			entry,
+			[...unusedExtras].find(({ practiceDate }) => practiceDate === entry.session.plannedDate),
+		);
+	}
+	// A pinned session, such as a class, still takes place after practice on another day.
+	const movableEntries = hobby?.scheduleMode === "count" ? plannedEntries : [];
+	for (const entry of [...lapsedEntries, ...movableEntries]) {
+		const [earliestExtra] = unusedExtras;
+		replaceEntry(entry, earliestExtra);
+	}
+
+	return entries.map((entry) => {
+		const replacedBy = replacements.get(entry);
+		return replacedBy ? { ...entry, state: "replaced", replacedBy } : entry;
+	});
+}

@@ -1,0 +1,77 @@
+import type { CalendarDate, Weekday } from "@whittle/contract/primitives";
+import type { Session } from "@whittle/contract/records";
+import minBy from "lodash/minBy";
+import sortBy from "lodash/sortBy";
+import { buildIndex } from "@/utils/recordIndex";
+import { countDaysBetween, getWeekday } from "../calendar/calendarDate";
+import { hasContent } from "../records";
+import { isTimeOffDate } from "./pauses";
+import type { DateRange } from "./planWindow";
+
+type Input = {
+	/** One week's sessions, without tombstones. */
+	sessions: readonly Session[];
+	/** The dates of that week from today on. */
+	dates: CalendarDate[];
+	timeOff: readonly DateRange[];
+	unavailableWeekdays: readonly Weekday[];
+};
+
+/**
+ * Returns the moved sessions that leave each hobby at most one planned session a day. The one with
+ * content stays, or else the one with the earlier originalDate. Another one returns to its own
+ * date, or takes the nearest vacant one.
+ */
+export function resolveCollisions(input: Input): Session[] {
+	const sessionsByHobbyId = buildIndex(input.sessions, ({ hobbyId }) => hobbyId);
+	return [...sessionsByHobbyId.values()].flatMap((sessions) =>
+		resolveHobbyCollisions({ ...input, sessions }),
+	);
+}
+
+function resolveHobbyCollisions({
+	sessions,
+	dates,
+	timeOff,
+	unavailableWeekdays,
+}: Input): Session[] {
+	const vacantDates = new Set(
+		dates.filter((date) => !sessions.some(({ plannedDate }) => plannedDate === date)),
+	);
+	const isAvailable = (date: CalendarDate): boolean =>
+		!unavailableWeekdays.includes(getWeekday(date)) && !isTimeOffDate(timeOff, date);
+
+	function findNewDate(originalDate: CalendarDate, date: CalendarDate): CalendarDate {
+		const nearestDate = minBy([...vacantDates].filter(isAvailable), (vacantDate) =>
+			Math.abs(countDaysBetween(date, vacantDate)),
+		);
+		return vacantDates.has(originalDate) ? originalDate : (nearestDate ?? originalDate);
+	}
+
+	const movedSessions: Session[] = [];
+	for (const date of dates) {
+		for (const session of listDisplacedSessions(sessions, date)) {
+			const plannedDate = findNewDate(session.originalDate ?? date, date);
+			if (plannedDate !== date) {
+				vacantDates.delete(plannedDate);
+				movedSessions.push({ ...session, plannedDate });
+			}
+		}
+	}
+	return movedSessions;
+}
+
+function listDisplacedSessions(sessions: readonly Session[], date: CalendarDate): Session[] {
+	const daySessions = sessions.filter(({ plannedDate }) => plannedDate === date);
+	if (daySessions.length < 2) {
+		return [];
+	}
+	const isPlanned = ({ status }: Session): boolean => status === "planned";
+	const [, ...otherSessions] = sortBy(
+		daySessions,
+		isPlanned,
+		(session) => !hasContent(session),
+		"originalDate",
+	);
+	return otherSessions.filter(isPlanned);
+}

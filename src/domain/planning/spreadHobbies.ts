@@ -1,0 +1,85 @@
+import type { CalendarDate, Weekday } from "@whittle/contract/primitives";
+import type { Hobby, Session } from "@whittle/contract/records";
+import isEqual from "lodash/isEqual";
+import unionBy from "lodash/unionBy";
+import { addWeeks, getWeekday, getWeekStartDate, listWeekDates } from "../calendar/calendarDate";
+import { hasContent, isActiveHobby, isNotDeleted } from "../records";
+import { type AssignInput, assignWeekdays } from "./assignWeekdays";
+import { fitCurrentWeek, type WeekContext } from "./fitCurrentWeek";
+import { listScheduledDates, startSchedule } from "./schedule";
+
+export type SpreadInput = WeekContext &
+	Pick<AssignInput, "moveCondition"> & {
+		/** The hobby whose schedule the user has just saved. */
+		editedHobbyId?: string;
+	};
+
+/** Assigns the weekdays of all active hobbies, and returns those whose schedule that changes. */
+export function spreadHobbies(input: SpreadInput): Hobby[] {
+	const weekdaysByHobbyId = assignWeekdays(input);
+	const changes = input.hobbies.filter(isActiveHobby).flatMap((hobby) => {
+		const weekdays = weekdaysByHobbyId[hobby.id] ?? hobby.weekdays;
+		const start = getScheduleStart(hobby, weekdays, input);
+		return start ? { ...start, hobby: startSchedule(hobby, start.date, weekdays) } : [];
+	});
+	const hobbies = unionBy(
+		changes.map(({ hobby }) => hobby),
+		input.hobbies,
+		"id",
+	);
+	return changes.map(({ hobby, shouldFitWeek }) =>
+		shouldFitWeek ? fitCurrentWeek(hobby, { ...input, hobbies }) : hobby,
+	);
+}
+
+/** No change starts after next Monday, unless it was saved while the clock was wrong. */
+export function startsTooLate({ scheduleStartDate }: Hobby, today: CalendarDate): boolean {
+	return scheduleStartDate > getNextMonday(today);
+}
+
+/** Reports whether a schedule edit regenerates `session`, although the user moved it. */
+export function isRegenerableMove(session: Session, today: CalendarDate): boolean {
+	const { originalDate, plannedDate, status } = session;
+	const isAhead = [originalDate, plannedDate].every((date) => date !== null && date >= today);
+	return (
+		isAhead &&
+		plannedDate !== originalDate &&
+		status === "planned" &&
+		isNotDeleted(session) &&
+		!hasContent(session)
+	);
+}
+
+/** Returns null if the hobby's schedule stays as it is. */
+function getScheduleStart(
+	hobby: Hobby,
+	weekdays: Weekday[],
+	{ editedHobbyId, unavailableWeekdays, today }: SpreadInput,
+): { date: CalendarDate; shouldFitWeek: boolean } | null {
+	// A new hobby gets only the remaining days of its pattern.
+	const startToday = { date: today, shouldFitWeek: hobby.scheduleUpdatedAt !== hobby.createdAt };
+	if (hobby.id === editedHobbyId) {
+		return startToday;
+	}
+	const usesUnavailableDay = listScheduledDates(hobby, listWeekDates(getWeekStartDate(today)))
+		.filter((date) => date >= today)
+		.map(getWeekday)
+		.some((weekday) => unavailableWeekdays.includes(weekday) && !weekdays.includes(weekday));
+	if (usesUnavailableDay) {
+		return { date: today, shouldFitWeek: true };
+	}
+	if (startsTooLate(hobby, today)) {
+		return startToday;
+	}
+	if (isEqual(weekdays, hobby.weekdays)) {
+		return null;
+	}
+	// A hobby that moves for another one keeps its current week, unless that was only planned today.
+	return hobby.scheduleStartDate === today
+		? startToday
+		: { date: getNextMonday(today), shouldFitWeek: false };
+}
+
+function getNextMonday(today: CalendarDate): CalendarDate {
+	return getWeekStartDate(addWeeks(today, 1));
+}

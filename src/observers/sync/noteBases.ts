@@ -1,0 +1,45 @@
+import type { Session } from "@whittle/contract/records";
+import { selectSession } from "@/store/selectors/sessionSelectors";
+import { selectPendingRecords } from "@/store/selectors/syncSelectors";
+import type { StoredSession } from "@/store/storedRecords";
+import type { UserState } from "@/store/userStore";
+
+// Once the server has a text of this phone's, that text is the base of the next edit. With an older
+// base, a merge with another phone's note would keep both versions of this phone's lines.
+
+/** Returns the sessions that were edited while `sentSessions` were on their way to the server. */
+export function confirmSentNotes(state: UserState, sentSessions: StoredSession[]): StoredSession[] {
+	return sentSessions.flatMap(({ id, note }) => {
+		const session = selectSession(state, id);
+		return session?.isPending ? { ...session, baseNote: note, unconfirmedNote: undefined } : [];
+	});
+}
+
+/** Returns those of `sentSessions` whose note was sent in a request that failed. */
+export function markNotesUnconfirmed(
+	state: UserState,
+	sentSessions: StoredSession[],
+): StoredSession[] {
+	return sentSessions.flatMap(({ id, note, baseNote, fieldVersions }) => {
+		const session = selectSession(state, id);
+		const editedAt = fieldVersions.note?.[state.phone.id];
+		return session && editedAt && baseNote !== undefined
+			? { ...session, unconfirmedNote: { text: note, editedAt } }
+			: [];
+	});
+}
+
+/** Returns the pending sessions whose unconfirmed note `serverSessions` show to have arrived. */
+export function resolveUnconfirmedNotes(
+	state: UserState,
+	serverSessions: Session[],
+): StoredSession[] {
+	return selectPendingRecords(state).sessions.flatMap((session) => {
+		const { unconfirmedNote } = session;
+		const serverSession = unconfirmedNote && serverSessions.findLast(({ id }) => id === session.id);
+		const receivedAt = serverSession?.fieldVersions.note?.[state.phone.id];
+		return unconfirmedNote && receivedAt === unconfirmedNote.editedAt
+			? { ...session, baseNote: unconfirmedNote.text, unconfirmedNote: undefined }
+			: [];
+	});
+}

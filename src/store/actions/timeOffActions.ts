@@ -1,0 +1,86 @@
+import { MAX_TIME_OFF_DAY_COUNT } from "@whittle/contract/limits";
+import type { Session, TimeOff } from "@whittle/contract/records";
+import { addDays, countDaysBetween } from "@/domain/calendar/calendarDate";
+import { isTimeOffDate } from "@/domain/planning/pauses";
+import { type DateRange, isInRange, listWeekStartDates } from "@/domain/planning/planWindow";
+import { isRegenerableMove } from "@/domain/planning/spreadHobbies";
+import { createTombstone } from "@/domain/records";
+import { getGroup } from "@/utils/recordIndex";
+import { selectTimeOffMoves } from "../selectors/replanSelectors";
+import { selectTimeOff } from "../selectors/weekSelectors";
+import type { UserState, UserStore } from "../userStore";
+import { reconcilePlan } from "./reconcilePlan";
+import { commitChanges } from "./recordChanges";
+import { applyMove } from "./replanActions";
+
+/** With `shouldMoveSessions`, the range's count sessions move to free dates of their weeks. */
+export function addTimeOff(
+	store: UserStore,
+	range: DateRange,
+	{ shouldMoveSessions = false } = {},
+): void {
+	const dayCount = countDaysBetween(range.startDate, range.endDate) + 1;
+	const isValidLength = dayCount >= 1 && dayCount <= MAX_TIME_OFF_DAY_COUNT;
+	if (!isValidLength) {
+		throw new RangeError(
+			`range must have 1 to ${MAX_TIME_OFF_DAY_COUNT} days, received ${range.startDate} to ${range.endDate}`,
+		);
+	}
+	reconcilePlan(store);
+	commitChanges(store, {
+		timeOff: [createTimeOff(store, range)],
+		sessions: shouldMoveSessions ? selectTimeOffMoves(store.getState(), range).map(applyMove) : [],
+	});
+	reconcilePlan(store);
+}
+
+/**
+ * Removes the dates of `range` from all time off, which shortens, splits or deletes its records.
+ * The sessions that were moved out of those dates return.
+ */
+export function removeTimeOff(store: UserStore, range: DateRange): void {
+	reconcilePlan(store);
+	const state = store.getState();
+	const timeOff = selectTimeOff(state)
+		.filter(({ startDate, endDate }) => startDate <= range.endDate && endDate >= range.startDate)
+		.flatMap((record) => {
+			const [firstPart, secondPart] = subtractRange(record, range);
+			return [
+				firstPart ? { ...record, ...firstPart } : createTombstone(record, store.getNow()),
+				...(secondPart ? [createTimeOff(store, secondPart)] : []),
+			];
+		});
+	commitChanges(store, { timeOff, sessions: selectReturningSessions(state, range) });
+	reconcilePlan(store);
+}
+
+function createTimeOff(store: UserStore, { startDate, endDate }: DateRange): TimeOff {
+	const updatedAt = store.getNow().toISOString();
+	return {
+		id: store.createId(),
+		startDate,
+		endDate,
+		fieldVersions: {},
+		updatedAt,
+		deletedAt: null,
+	};
+}
+
+/** Returns the parts of `range` before and after `removedRange`, which overlaps it. */
+function subtractRange(range: DateRange, removedRange: DateRange): DateRange[] {
+	return [
+		{ startDate: range.startDate, endDate: addDays(removedRange.startDate, -1) },
+		{ startDate: addDays(removedRange.endDate, 1), endDate: range.endDate },
+	].filter(({ startDate, endDate }) => startDate <= endDate);
+}
+
+function selectReturningSessions(state: UserState, range: DateRange): Session[] {
+	return listWeekStartDates(range)
+		.flatMap((weekStartDate) => getGroup(state.sessions.byWeek, weekStartDate))
+		.filter(
+			({ originalDate: date }) =>
+				date && isInRange(date, range) && isTimeOffDate(selectTimeOff(state), date),
+		)
+		.filter((session) => isRegenerableMove(session, state.today))
+		.map((session) => ({ ...session, plannedDate: session.originalDate }));
+}
