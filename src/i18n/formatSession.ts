@@ -1,6 +1,7 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Session } from "@whittle/contract/records";
 import { toCalendarDate } from "@/domain/calendar/calendarDate";
+import type { SessionState } from "@/domain/planning/classifySessions";
 import { isMissedSession } from "@/domain/records";
 import { formatRelativeDate, formatTime } from "./formatDate";
 import { formatDuration } from "./formatDuration";
@@ -11,6 +12,10 @@ import { getText } from "./getText";
 export function formatSessionDuration({ durationSec, durationSource }: Session): string {
 	const duration = formatDuration(durationSec);
 	return durationSource === "usual" ? getText("duration.approximate", { duration }) : duration;
+}
+
+export function formatSessionState(state: SessionState): string {
+	return getText(`session.status.${state}`);
 }
 
 export function formatSessionStatus(session: Session, today: CalendarDate): string {
