@@ -2,6 +2,7 @@ import { writeAccount } from "@/runtime/storedAccount";
 import type { Services } from "@/services/services";
 import { commitChanges, type LocalChanges } from "@/store/actions/recordChanges";
 import { openUserStore } from "@/store/openUserStore";
+import type { FakeStorage } from "@dev/fakes/createFakeStorage";
 import { TEST_USER } from "./builders";
 
 /** Leaves the storage as an earlier launch would: TEST_USER signed in, with unsynced `records`. */
@@ -15,4 +16,9 @@ export async function storeAccount(services: Services, records: LocalChanges) {
 	}
 	commitChanges(store, records);
 	await store.closeStore();
+}
+
+/** Lists the storage keys that belong to `userId`. */
+export function listUserKeys({ storage }: { storage: FakeStorage }, userId = TEST_USER.id) {
+	return [...storage.values.keys()].filter((key) => key.includes(userId));
 }

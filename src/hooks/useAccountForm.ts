@@ -1,20 +1,23 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ErrorCode } from "@whittle/contract/api";
-import { type Control, type DefaultValues, type FieldValues, useForm } from "react-hook-form";
+import {
+	type Control,
+	type DefaultValues,
+	type FieldError,
+	type FieldValues,
+	type Path,
+	useForm,
+} from "react-hook-form";
 import type { z } from "zod";
-import { getText, type TextKey } from "@/i18n/getText";
+import { formatRequestError } from "@/i18n/formatRequestError";
 import { ApiError } from "@/services/api/ApiError";
+import { useServices } from "./useRuntime";
 
-const ERROR_TEXT_KEYS: Partial<Record<ErrorCode, TextKey>> = {
-	invalid_credentials: "auth.errors.invalidCredentials",
-	wrong_password: "auth.errors.wrongPassword",
-	email_taken: "auth.errors.emailTaken",
-	rate_limited: "auth.errors.rateLimited",
-};
+const REQUEST_ERROR_TYPE = "request";
 
 export type Submission = {
 	isSubmitting: boolean;
-	/** Why the last request failed. */
+	/** Why the last request failed, unless a field shows that. */
 	requestError: string | undefined;
 	submitForm: () => void;
 };
@@ -24,23 +27,49 @@ export type AccountForm<Values extends FieldValues> = Submission & {
 	getValues: () => Values;
 };
 
+type Options<Values extends FieldValues> = {
+	schema: z.ZodType<Values, Values>;
+	defaultValues: DefaultValues<Values>;
+	/** The field that shows the server's error of each code. */
+	fieldsByErrorCode?: Partial<Record<ErrorCode, Path<Values>>>;
+	onSubmit: (values: Values) => Promise<void>;
+};
+
+/** A schema's messages are for developers, so `invalidMessage` replaces them. */
+export function formatFieldError(
+	error: FieldError | undefined,
+	invalidMessage: string,
+): string | undefined {
+	if (error === undefined) {
+		return undefined;
+	}
+	return error.type === REQUEST_ERROR_TYPE ? error.message : invalidMessage;
+}
+
 /** A form that validates with the server's `schema`, and turns a failed request into a message. */
-export function useAccountForm<Values extends FieldValues>(
-	schema: z.ZodType<Values, Values>,
-	defaultValues: DefaultValues<Values>,
-	onSubmit: (values: Values) => Promise<void>,
-): AccountForm<Values> {
+export function useAccountForm<Values extends FieldValues>({
+	schema,
+	defaultValues,
+	fieldsByErrorCode = {},
+	onSubmit,
+}: Options<Values>): AccountForm<Values> {
+	const { reportError } = useServices();
 	const { control, formState, getValues, handleSubmit, setError } = useForm<Values>({
 		resolver: zodResolver(schema),
 		defaultValues,
 	});
 	const { isSubmitting, errors } = formState;
 
-	const sendValues = handleSubmit((values) =>
-		onSubmit(values).catch((error) =>
-			setError("root", { message: getText(getErrorTextKey(error)) }),
-		),
-	);
+	function handleError(error: unknown): void {
+		const isApiError = error instanceof ApiError;
+		if (!isApiError) {
+			reportError(error);
+		}
+		const field = isApiError && error.code !== null ? fieldsByErrorCode[error.code] : undefined;
+		setError(field ?? "root", { type: REQUEST_ERROR_TYPE, message: formatRequestError(error) });
+	}
+
+	const sendValues = handleSubmit((values) => onSubmit(values).catch(handleError));
 
 	function submitForm(): void {
 		if (!isSubmitting) {
@@ -49,14 +78,4 @@ export function useAccountForm<Values extends FieldValues>(
 	}
 
 	return { control, getValues, isSubmitting, requestError: errors.root?.message, submitForm };
-}
-
-function getErrorTextKey(error: unknown): TextKey {
-	if (!(error instanceof ApiError)) {
-		return "auth.errors.unexpected";
-	}
-	if (error.status === null) {
-		return "auth.errors.network";
-	}
-	return (error.code && ERROR_TEXT_KEYS[error.code]) ?? "auth.errors.unexpected";
 }

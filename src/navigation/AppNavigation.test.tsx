@@ -35,6 +35,7 @@ test("a link that arrives while signed out opens after the sign-in and its downl
 		hasMore: false,
 	});
 
+	await pressButton("I already have an account");
 	await typeText("E-mail", TEST_USER.email);
 	await typeText("Password", PASSWORD);
 	await pressButton("Sign in");

@@ -1,5 +1,4 @@
 import type { AuthResponse } from "@whittle/contract/api";
-import noop from "lodash/noop";
 import pLimit from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import {
@@ -9,19 +8,29 @@ import {
 } from "@/observers/sync/createAuthorizedSender";
 import type { Services } from "@/services/services";
 import { updateSyncCheckpoint } from "@/store/actions/syncActions";
-import { openUserStore } from "@/store/openUserStore";
 import { selectHasUnsyncedData } from "@/store/selectors/syncSelectors";
 import type { UserState, UserStore } from "@/store/userStore";
-import { clearSignedInState, eraseLocalCopy } from "./deviceCleanup";
+import { clearSignedInState } from "./clearSignedInState";
+import { createLocalCopies, type LocalCopy } from "./createLocalCopies";
+import { startTokenRevoker } from "./startTokenRevoker";
 import type { UserRuntime } from "./startUserRuntime";
-import { readSignedInUser, readToken, writeAccount } from "./storedAccount";
+import {
+	readHasHadAccount,
+	readSignedInUser,
+	readUserToken,
+	writeAccount,
+	writeHasHadAccount,
+} from "./storedAccount";
 
 export type AccountState = {
 	status: "loading" | "loadFailed" | "ready";
-	/** Null while signed out. */
+	/** Null while signed out. The fields below apply only then. */
 	userRuntime: UserRuntime | null;
 	/** Why the user was signed out, unless they chose to be. */
 	authFailure: AuthFailure | null;
+	hasHadAccount: boolean;
+	/** The data that this phone keeps for its users' next sign-in. */
+	retainedCopies: readonly LocalCopy[];
 };
 
 export type Account = StoreApi<AccountState> & {
@@ -31,76 +40,88 @@ export type Account = StoreApi<AccountState> & {
 	signIn: (response: AuthResponse, options?: { isNewAccount: boolean }) => Promise<void>;
 	/** Erases the local copy too, unless it holds something that the server lacks. */
 	signOut: () => Promise<void>;
-	/** Signs out and erases the local copy of an account that the server has deleted. */
-	eraseAccount: () => Promise<void>;
+	/** Erases the local copy of an account that the server has deleted, and signs its user out. */
+	eraseDeletedAccount: (userId: string) => Promise<void>;
+	/** Does nothing if `userId` is signed in. */
+	eraseRetainedCopy: (userId: string) => Promise<void>;
 };
 
 type StartUserRuntime = (store: UserStore, sendAuthorized: SendAuthorized) => UserRuntime;
+type Deactivation = { authFailure?: AuthFailure; shouldErase: (state: UserState) => boolean };
 
 /** Owns the signed-in user's runtime. Its transitions run one at a time. */
 export function createAccount(services: Services, startUserRuntime: StartUserRuntime): Account {
+	const { reportError } = services;
 	const account = createStore<AccountState>(() => ({
 		status: "loading",
 		userRuntime: null,
 		authFailure: null,
+		hasHadAccount: false,
+		retainedCopies: [],
 	}));
 	const enqueueTransition = pLimit(1);
-	// Stores with changes that could not be written, kept open for their users' next sign-in.
-	const unwrittenStores = new Map<string, UserStore>();
+	const localCopies = createLocalCopies(services);
+	const tokenRevoker = startTokenRevoker(services, {
+		hasRetainedCopy: (userId) => enqueueTransition(hasRetainedCopy, userId),
+		onAccountDeleted: (userId) => enqueueTransition(eraseDeletedAccount, userId),
+	});
 
-	function activateStore(store: UserStore): void {
-		const userId = store.getState().user.id;
-		const isActive = (): boolean => account.getState().userRuntime?.store === store;
-		const sendAuthorized = createAuthorizedSender(
-			async () => (isActive() ? readToken(services, userId) : null),
-			(authFailure) => enqueueTransition(async () => isActive() && handleAuthFailure(authFailure)),
-		);
-		account.setState({ userRuntime: startUserRuntime(store, sendAuthorized), authFailure: null });
+	function isSignedIn(userId: string): boolean {
+		return account.getState().userRuntime?.store.getState().user.id === userId;
 	}
 
-	async function closeActiveStore(shouldErase: (state: UserState) => boolean): Promise<void> {
+	function activateStore(store: UserStore): void {
+		const isActive = (): boolean =>
+			account.getState().userRuntime?.sendAuthorized === sendAuthorized;
+		const sendAuthorized = createAuthorizedSender(
+			async () => {
+				const userToken = await readUserToken(services);
+				return isActive() && userToken?.userId === store.getState().user.id
+					? userToken.token
+					: null;
+			},
+			(authFailure) => enqueueTransition(async () => isActive() && handleAuthFailure(authFailure)),
+		);
+		account.setState({ userRuntime: startUserRuntime(store, sendAuthorized), retainedCopies: [] });
+	}
+
+	/** A step that fails is reported, and does not keep the user signed in. */
+	async function deactivateStore({ authFailure, shouldErase }: Deactivation): Promise<void> {
 		const { userRuntime } = account.getState();
 		if (!userRuntime) {
 			return;
 		}
-		account.setState({ userRuntime: null });
-		await userRuntime.stop();
-		const { store } = userRuntime;
-		await releaseStore(store, shouldErase(store.getState())).finally(() =>
-			clearSignedInState(services),
-		);
+		account.setState({ userRuntime: null, authFailure: authFailure ?? null, hasHadAccount: true });
+		await userRuntime.stop().catch(reportError);
+		const state = userRuntime.store.getState();
+		const releaseCopy = shouldErase(state) ? localCopies.eraseCopy : localCopies.closeCopy;
+		await releaseCopy(state.user.id).catch(reportError);
+		await writeHasHadAccount(services).catch(reportError);
+		await revokeStoredToken().catch(reportError);
+		await clearSignedInState(services);
+		await loadRetainedCopies().catch(reportError);
 	}
 
-	async function releaseStore(store: UserStore, shouldErase: boolean): Promise<void> {
-		const userId = store.getState().user.id;
-		if (!shouldErase && !(await store.flushWrites())) {
-			unwrittenStores.set(userId, store);
-			return;
-		}
-		unwrittenStores.delete(userId);
-		await store.closeStore();
-		if (shouldErase) {
-			await eraseLocalCopy(services, userId);
+	async function revokeStoredToken(): Promise<void> {
+		const userToken = await readUserToken(services);
+		if (userToken) {
+			await tokenRevoker.enqueueToken(userToken);
 		}
 	}
 
 	function handleAuthFailure(authFailure: AuthFailure): Promise<void> {
-		account.setState({ authFailure });
-		return closeActiveStore(() => authFailure === "account_deleted");
+		return deactivateStore({ authFailure, shouldErase: () => authFailure === "account_deleted" });
 	}
 
-	async function signOut(): Promise<void> {
-		// Signing out works offline, so a failure to revoke the token is not an error.
-		account.getState().userRuntime?.sendAuthorized(services.api.signOut).catch(noop);
-		await closeActiveStore((state) => !selectHasUnsyncedData(state));
+	function signOut(): Promise<void> {
+		return deactivateStore({ shouldErase: (state) => !selectHasUnsyncedData(state) });
 	}
 
 	async function signIn(response: AuthResponse, isNewAccount: boolean): Promise<void> {
-		await closeActiveStore(
-			(state) => state.user.id !== response.user.id && !selectHasUnsyncedData(state),
-		);
-		const store =
-			unwrittenStores.get(response.user.id) ?? (await openUserStore(response.user, services));
+		await deactivateStore({
+			shouldErase: (state) => state.user.id !== response.user.id && !selectHasUnsyncedData(state),
+		});
+		const store = await localCopies.openCopy(response.user);
 		if (!isNewAccount && store.getState().hobbies.length === 0) {
 			updateSyncCheckpoint(store, { isAwaitingDownload: true });
 		}
@@ -108,24 +129,50 @@ export function createAccount(services: Services, startUserRuntime: StartUserRun
 		activateStore(store);
 	}
 
-	async function loadStoredAccount(): Promise<void> {
-		try {
-			const user = await readSignedInUser(services);
-			if (user) {
-				activateStore(await openUserStore(user, services));
-			} else {
-				await clearSignedInState(services);
-			}
-			account.setState({ status: "ready" });
-		} catch (error) {
-			services.reportError(error);
-			account.setState({ status: "loadFailed" });
+	async function loadRetainedCopies(): Promise<void> {
+		account.setState({ retainedCopies: await localCopies.listCopies() });
+	}
+
+	async function hasRetainedCopy(userId: string): Promise<boolean> {
+		const copies = await localCopies.listCopies();
+		return !isSignedIn(userId) && copies.some((copy) => copy.userId === userId);
+	}
+
+	async function eraseRetainedCopy(userId: string): Promise<void> {
+		if (!isSignedIn(userId)) {
+			await localCopies.eraseCopy(userId);
+			await loadRetainedCopies();
 		}
+	}
+
+	async function eraseDeletedAccount(userId: string): Promise<void> {
+		if (isSignedIn(userId)) {
+			await handleAuthFailure("account_deleted");
+		} else {
+			await eraseRetainedCopy(userId);
+			account.setState({ authFailure: "account_deleted" });
+		}
+	}
+
+	async function loadStoredAccount(): Promise<void> {
+		const user = await readSignedInUser(services);
+		if (user) {
+			activateStore(await localCopies.openCopy(user));
+		} else {
+			await clearSignedInState(services);
+			const retainedCopies = await localCopies.listCopies();
+			const hasHadAccount = retainedCopies.length > 0 || (await readHasHadAccount(services));
+			account.setState({ retainedCopies, hasHadAccount });
+		}
+		account.setState({ status: "ready" });
 	}
 
 	async function restoreAccount(): Promise<UserRuntime | null> {
 		if (account.getState().status !== "ready") {
-			await loadStoredAccount();
+			await loadStoredAccount().catch((error) => {
+				reportError(error);
+				account.setState({ status: "loadFailed" });
+			});
 		}
 		return account.getState().userRuntime;
 	}
@@ -134,8 +181,9 @@ export function createAccount(services: Services, startUserRuntime: StartUserRun
 		...account,
 		restoreAccount: () => enqueueTransition(restoreAccount),
 		signIn: (response, options) =>
-			enqueueTransition(() => signIn(response, options?.isNewAccount ?? false)),
+			enqueueTransition(signIn, response, options?.isNewAccount ?? false),
 		signOut: () => enqueueTransition(signOut),
-		eraseAccount: () => enqueueTransition(() => handleAuthFailure("account_deleted")),
+		eraseDeletedAccount: (userId) => enqueueTransition(eraseDeletedAccount, userId),
+		eraseRetainedCopy: (userId) => enqueueTransition(eraseRetainedCopy, userId),
 	};
 }

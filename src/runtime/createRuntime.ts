@@ -22,7 +22,7 @@ export type Runtime = {
 
 export function createRuntime(services: Services): Runtime {
 	const toasts = createToastStore();
-	const preferences = createPreferenceStore(services.storage, () =>
+	const preferences = createPreferenceStore(services, () =>
 		toasts.showToast({ message: getText("failure.write") }),
 	);
 	const ambientPlayer = createAmbientPlayer(
@@ -31,7 +31,7 @@ export function createRuntime(services: Services): Runtime {
 		services.reportError,
 	);
 	const account = createAccount(services, (store, sendAuthorized) =>
-		startUserRuntime(store, sendAuthorized, { services, ambientPlayer }),
+		startUserRuntime(store, sendAuthorized, { services, ambientPlayer, preferences }),
 	);
 
 	preferences.subscribe(({ appearance }, previous) => {
@@ -48,7 +48,11 @@ export function createRuntime(services: Services): Runtime {
 		}
 	});
 	// A toast can name a hobby and act on its user's store.
-	account.subscribe(toasts.dismissToast);
+	account.subscribe(({ userRuntime }, previous) => {
+		if (userRuntime !== previous.userRuntime) {
+			toasts.dismissToast();
+		}
+	});
 	reloadOnTimeZoneChange(
 		services,
 		async () => account.getState().userRuntime?.store.flushWrites() ?? true,

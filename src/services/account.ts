@@ -1,4 +1,10 @@
-import type { AuthResponse, LoginRequest, ResetRequest } from "@whittle/contract/api";
+import type {
+	AuthResponse,
+	ChangePasswordRequest,
+	LoginRequest,
+	ResetCheckResponse,
+	ResetRequest,
+} from "@whittle/contract/api";
 import type { SyncApi } from "./sync";
 import type { Unsubscribe } from "./system";
 
@@ -6,7 +12,9 @@ export type AccountApi = {
 	signUp: (request: LoginRequest) => Promise<AuthResponse>;
 	signIn: (request: LoginRequest) => Promise<AuthResponse>;
 	requestPasswordReset: (email: string) => Promise<void>;
+	checkResetToken: (resetToken: string) => Promise<ResetCheckResponse>;
 	resetPassword: (request: ResetRequest) => Promise<AuthResponse>;
+	changePassword: (token: string, request: ChangePasswordRequest) => Promise<void>;
 	signOut: (token: string) => Promise<void>;
 	deleteAccount: (token: string, password: string) => Promise<void>;
 };

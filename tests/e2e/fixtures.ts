@@ -49,6 +49,7 @@ export async function submitLogin(page: Page, { email, password }: Login, button
 /** Opens the app on a phone that has never had an account, and signs in. */
 export async function signIn(page: Page, login: Login) {
 	await page.goto("/");
+	await clickControl(page, "I already have an account");
 	await submitLogin(page, login);
 }
 
@@ -56,7 +57,7 @@ export async function signIn(page: Page, login: Login) {
 export async function signUpWithHobby(page: Page) {
 	const login = buildLogin();
 	await page.goto("/");
-	await clickControl(page, "Create an account");
+	await clickControl(page, "Get started");
 	await submitLogin(page, login, "Create account");
 	await clickControl(page, "Add a hobby");
 	await page.getByRole("textbox", { name: "Name" }).fill("Guitar");

@@ -38,6 +38,7 @@ export async function launchPhone(previous?, documentsUri = "file:///documents")
 		createId: randomUUID,
 		api: {
 			...api,
+			signOut: requireNetwork(api.signOut),
 			getChanges: requireNetwork(api.getChanges),
 			pushRecords: requireNetwork(api.pushRecords),
 		},

@@ -5,6 +5,7 @@ export type PasswordResetParams = {
 };
 
 export type SignedOutParams = PasswordResetParams & {
+	Welcome: undefined;
 	SignIn: undefined;
 	SignUp: undefined;
 };
@@ -12,5 +13,6 @@ export type SignedOutParams = PasswordResetParams & {
 export type AccountParams = PasswordResetParams & {
 	FirstDownload: undefined;
 	Backup: undefined;
+	ChangePassword: undefined;
 	DeleteAccount: undefined;
 };

@@ -4,29 +4,26 @@ import { useStore } from "zustand";
 import Button from "@/components/Button";
 import EmptyState from "@/components/EmptyState";
 import Screen from "@/components/Screen";
-import { isNotDeleted } from "@/domain/records";
 import { useRuntime } from "@/hooks/useRuntime";
 import { useUserRuntime, useUserState } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
+import { selectDownloadedSessionCount } from "@/store/selectors/downloadSelectors";
 import { useTheme } from "@/theme/ThemeContext";
-import { listRecords } from "@/utils/recordIndex";
 
 export default function FirstDownloadScreen(): ReactNode {
 	const { account } = useRuntime();
 	const { sync } = useUserRuntime();
-	const { status } = useStore(sync);
+	const { status, failureKind } = useStore(sync);
 	const { colors } = useTheme();
-	const count = useUserState(
-		(state) => listRecords(state.sessions.byShard).filter(isNotDeleted).length,
-	);
+	const count = useUserState(selectDownloadedSessionCount);
 
 	return (
 		<Screen>
-			{status === "failed" ? (
+			{status === "failed" && failureKind !== null ? (
 				<EmptyState
 					icon="cloud-offline-outline"
 					title={getText("auth.downloadTitle")}
-					message={getText("auth.downloadFailed")}
+					message={getText(`backup.failure.${failureKind}`)}
 					action={{ label: getText("common.retry"), onPress: sync.syncNow }}
 				/>
 			) : (

@@ -1,12 +1,14 @@
 import { loginRequestSchema } from "@whittle/contract/api";
 import type { ReactNode } from "react";
-import { Image, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import AppText from "@/components/AppText";
 import Banner from "@/components/Banner";
 import Button from "@/components/Button";
+import EmailField from "@/components/form/EmailField";
 import PasswordField from "@/components/form/PasswordField";
 import SubmitButton from "@/components/form/SubmitButton";
+import NavigationHeader from "@/components/NavigationHeader";
 import Screen from "@/components/Screen";
 import ScrollContent from "@/components/ScrollContent";
 import { useAccountForm } from "@/hooks/useAccountForm";
@@ -14,22 +16,25 @@ import { useRuntime } from "@/hooks/useRuntime";
 import { getText } from "@/i18n/getText";
 import { SPACING } from "@/theme/metrics";
 import type { SignedOutScreenProps } from "@/types/navigation";
-import logo from "../../../../../assets/icons/logo.png";
-import EmailField from "../components/EmailField";
+import Logo from "../components/Logo";
+import RetainedCopyCard from "../components/RetainedCopyCard";
 
 export default function SignInScreen({ navigation }: SignedOutScreenProps<"SignIn">): ReactNode {
 	const { services, account } = useRuntime();
-	const { authFailure } = useStore(account);
-	const form = useAccountForm(loginRequestSchema, { email: "", password: "" }, async (values) =>
-		account.signIn(await services.api.signIn(values)),
-	);
+	const { authFailure, hasHadAccount, retainedCopies } = useStore(account);
+	const form = useAccountForm({
+		schema: loginRequestSchema,
+		defaultValues: { email: "", password: "" },
+		onSubmit: async (values) => account.signIn(await services.api.signIn(values)),
+	});
 
 	return (
 		<Screen>
+			{!hasHadAccount && <NavigationHeader />}
 			<ScrollContent style={styles.content}>
 				<View style={styles.brand}>
-					<Image source={logo} style={styles.logo} />
-					<AppText role="heading" variant="screenTitle">
+					<Logo />
+					<AppText role="heading" variant="screenTitle" isCompact style={styles.appName}>
 						{getText("common.appName")}
 					</AppText>
 					<AppText color="textMuted">{getText("auth.tagline")}</AppText>
@@ -40,8 +45,11 @@ export default function SignInScreen({ navigation }: SignedOutScreenProps<"SignI
 						message={getText(`auth.failure.${authFailure}`)}
 					/>
 				)}
-				<EmailField form={form} />
-				<PasswordField form={form} />
+				{retainedCopies.map((copy) => (
+					<RetainedCopyCard key={copy.userId} copy={copy} />
+				))}
+				<EmailField form={form} name="email" hasNextField />
+				<PasswordField form={form} name="password" />
 				<SubmitButton form={form} label={getText("auth.signIn")} />
 				<Button
 					variant="plain"
@@ -75,7 +83,7 @@ const styles = StyleSheet.create({
 		paddingTop: SPACING.lg,
 		paddingBottom: SPACING.md,
 	},
-	logo: { width: 76, height: 76, marginBottom: SPACING.md },
+	appName: { paddingTop: SPACING.md },
 	spacer: { flexGrow: 1 },
 	footer: {
 		flexDirection: "row",

@@ -1,24 +1,38 @@
 import { signUpRequestSchema } from "@whittle/contract/api";
 import type { ReactNode } from "react";
+import Button from "@/components/Button";
+import EmailField from "@/components/form/EmailField";
 import FormScreen from "@/components/form/FormScreen";
 import PasswordField from "@/components/form/PasswordField";
 import SubmitButton from "@/components/form/SubmitButton";
 import { useAccountForm } from "@/hooks/useAccountForm";
+import { useOpenPrivacyPage } from "@/hooks/useOpenPrivacyPage";
 import { useRuntime } from "@/hooks/useRuntime";
 import { getText } from "@/i18n/getText";
-import EmailField from "../components/EmailField";
 
 export default function SignUpScreen(): ReactNode {
 	const { services, account } = useRuntime();
-	const form = useAccountForm(signUpRequestSchema, { email: "", password: "" }, async (values) =>
-		account.signIn(await services.api.signUp(values), { isNewAccount: true }),
-	);
+	const openPrivacyPage = useOpenPrivacyPage();
+	const form = useAccountForm({
+		schema: signUpRequestSchema,
+		defaultValues: { email: "", password: "" },
+		fieldsByErrorCode: { email_taken: "email" },
+		onSubmit: async (values) =>
+			account.signIn(await services.api.signUp(values), { isNewAccount: true }),
+	});
 
 	return (
 		<FormScreen title={getText("auth.createAccount")} message={getText("auth.signUpMessage")}>
-			<EmailField form={form} />
-			<PasswordField form={form} isNew />
+			<EmailField form={form} name="email" hasNextField />
+			<PasswordField form={form} name="password" isNew />
 			<SubmitButton form={form} label={getText("auth.signUp")} />
+			<Button
+				variant="plain"
+				isCompact
+				icon="shield-checkmark-outline"
+				label={getText("settings.privacy")}
+				onPress={openPrivacyPage}
+			/>
 		</FormScreen>
 	);
 }

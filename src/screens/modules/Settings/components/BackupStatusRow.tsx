@@ -1,48 +1,56 @@
+import compact from "lodash/compact";
 import type { ReactNode } from "react";
-import { useStore } from "zustand";
 import ListRow from "@/components/ListRow";
 import { toCalendarDate } from "@/domain/calendar/calendarDate";
-import { useUserRuntime, useUserState } from "@/hooks/useUserStore";
+import { useUserState } from "@/hooks/useUserStore";
 import { formatDate, formatTime } from "@/i18n/formatDate";
 import { getText } from "@/i18n/getText";
-import type { SyncStatus } from "@/observers/sync/startSync";
 import { selectRefusedRecords, selectUnsyncedCounts } from "@/store/selectors/syncSelectors";
 import type { UserState } from "@/store/userStore";
+import { type BackupFailures, useBackupFailures } from "../hooks/useBackupFailures";
 
 const STATUS_ICONS = {
 	synced: "cloud-done-outline",
 	syncing: "cloud-upload-outline",
 	waiting: "cloud-offline-outline",
-	refused: "alert-circle-outline",
+	failed: "alert-circle-outline",
+	outdated: "arrow-up-circle-outline",
 } as const;
 
 type Props = { onPress?: () => void };
 
 export default function BackupStatusRow({ onPress }: Props): ReactNode {
-	const syncStatus = useStore(useUserRuntime().sync).status;
-	const status = useUserState((state) => selectBackupStatus(state, syncStatus));
+	const failures = useBackupFailures();
+	const status = useUserState((state) => selectBackupStatus(state, failures));
 	const caption = useUserState(formatLastSync);
 	return (
 		<ListRow
 			icon={STATUS_ICONS[status]}
 			title={getText(`backup.status.${status}`)}
 			caption={caption}
-			isDestructive={status === "refused"}
+			isDestructive={status === "failed" || status === "outdated"}
 			hasChevron={onPress !== undefined}
 			onPress={onPress}
 		/>
 	);
 }
 
-function selectBackupStatus(state: UserState, syncStatus: SyncStatus): keyof typeof STATUS_ICONS {
-	if (selectRefusedRecords(state).length > 0) {
-		return "refused";
+function selectBackupStatus(
+	state: UserState,
+	{ syncFailure, uploadFailure }: BackupFailures,
+): keyof typeof STATUS_ICONS {
+	const failureKinds = compact([syncFailure, uploadFailure]);
+	if (failureKinds.includes("incompatibleResponse")) {
+		return "outdated";
+	}
+	if (failureKinds.some((kind) => kind !== "network") || selectRefusedRecords(state).length > 0) {
+		return "failed";
 	}
 	const { changeCount, mediaCount } = selectUnsyncedCounts(state);
-	if (changeCount + mediaCount === 0) {
+	if (changeCount + mediaCount === 0 && state.syncCheckpoint.lastSyncedAt !== null) {
 		return "synced";
 	}
-	return syncStatus === "failed" ? "waiting" : "syncing";
+	return failureKinds.includes("network") ? "waiting" : "syncing";
 }
 
 function formatLastSync({ syncCheckpoint, today }: UserState): string {

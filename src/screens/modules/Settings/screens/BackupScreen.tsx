@@ -7,15 +7,17 @@ import ListRow from "@/components/ListRow";
 import Sheet from "@/components/sheet/Sheet";
 import { useUserRuntime, useUserState } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
+import { formatUnsyncedItems } from "@/runtime/formatUnsyncedItems";
 import { requeueRefusedRecords } from "@/store/actions/syncActions";
 import { selectUnsyncedCounts } from "@/store/selectors/syncSelectors";
 import BackupStatusRow from "../components/BackupStatusRow";
 import RefusedRecords from "../components/RefusedRecords";
-import { formatUnsyncedItems } from "../utils/formatUnsyncedItems";
+import { useBackupFailures } from "../hooks/useBackupFailures";
 
 export default function BackupScreen(): ReactNode {
 	const { store, sync, mediaTransfer } = useUserRuntime();
 	const { status } = useStore(sync);
+	const { syncFailure, uploadFailure } = useBackupFailures();
 	const items = formatUnsyncedItems(useUserState(selectUnsyncedCounts));
 
 	function handleSyncPress(): void {
@@ -34,8 +36,16 @@ export default function BackupScreen(): ReactNode {
 				/>
 			}
 		>
-			{status === "failed" && (
-				<Banner icon="cloud-offline-outline" message={getText("backup.unreachable")} />
+			{syncFailure !== null && (
+				<Banner icon="cloud-offline-outline" message={getText(`backup.failure.${syncFailure}`)} />
+			)}
+			{uploadFailure !== null && uploadFailure !== syncFailure && (
+				<Banner
+					icon="images-outline"
+					message={getText("backup.uploadFailure", {
+						reason: getText(`backup.failure.${uploadFailure}`),
+					})}
+				/>
 			)}
 			<ListCard>
 				<BackupStatusRow />

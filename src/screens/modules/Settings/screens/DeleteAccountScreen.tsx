@@ -10,22 +10,23 @@ import { getText } from "@/i18n/getText";
 
 export default function DeleteAccountScreen(): ReactNode {
 	const { services, account } = useRuntime();
-	const { sendAuthorized } = useUserRuntime();
-	const form = useAccountForm(
-		deleteAccountRequestSchema,
-		{ password: "" },
-		async ({ password }) => {
+	const { store, sendAuthorized } = useUserRuntime();
+	const form = useAccountForm({
+		schema: deleteAccountRequestSchema,
+		defaultValues: { password: "" },
+		fieldsByErrorCode: { wrong_password: "password" },
+		async onSubmit({ password }) {
 			await sendAuthorized((token) => services.api.deleteAccount(token, password));
-			await account.eraseAccount();
+			await account.eraseDeletedAccount(store.getState().user.id);
 		},
-	);
+	});
 
 	return (
 		<FormScreen
 			title={getText("settings.deleteAccount")}
 			message={getText("settings.deleteMessage")}
 		>
-			<PasswordField form={form} />
+			<PasswordField form={form} name="password" />
 			<SubmitButton form={form} variant="destructive" label={getText("settings.deleteConfirm")} />
 		</FormScreen>
 	);

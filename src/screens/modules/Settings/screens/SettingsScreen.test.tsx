@@ -1,18 +1,23 @@
-import { act, screen } from "@testing-library/react-native";
-import { ApiError } from "@/services/api/ApiError";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { selectHobby } from "@/store/selectors/hobbySelectors";
 import { DARK_COLORS } from "@/theme/colors";
-import { buildHobby, TEST_USER } from "@dev/testing/builders";
-import { PASSWORD } from "@dev/testing/logins";
-import { openTab, pressButton, pressControl, renderApp, typeText } from "@dev/testing/renderApp";
+import { buildHobby, buildId } from "@dev/testing/builders";
+import { buildApiError } from "@dev/testing/createOfflineApi";
+import { NEW_PASSWORD, PASSWORD } from "@dev/testing/logins";
+import {
+	advanceTime,
+	openTab,
+	pressButton,
+	pressControl,
+	renderApp,
+	typeText,
+} from "@dev/testing/renderApp";
+import { listUserKeys } from "@dev/testing/storeAccount";
 
 async function openSettings(options = {}) {
 	const app = await renderApp(options);
 	await openTab("Settings");
 	return app;
-}
-
-function listUserKeys({ storage }) {
-	return [...storage.values.keys()].filter((key) => key.includes(TEST_USER.id));
 }
 
 test("the chosen appearance survives a restart", async () => {
@@ -55,24 +60,100 @@ test("signing out names what is not backed up, and keeps it", async () => {
 	expect(listUserKeys(services)).toContainEqual(expect.stringMatching(/hobbies$/));
 });
 
-test("a refused record is listed with the server's reason", async () => {
-	const { services } = await openSettings({ hobbies: [buildHobby({ archived: true })] });
-	services.api.getChanges.mockResolvedValue({
-		user: TEST_USER,
-		hobbies: [],
-		sessions: [],
-		media: [],
-		cursor: 0,
-		hasMore: false,
+test("the installed version is shown", async () => {
+	await openSettings();
+
+	expect(screen.getByText("Whittle 1.2.3 (4)")).toBeOnTheScreen();
+});
+
+test("the privacy statement opens in the browser", async () => {
+	const { services } = await openSettings();
+	const openWebPage = jest.spyOn(services.lifecycle, "openWebPage");
+
+	await pressButton("Privacy statement");
+
+	expect(openWebPage).toHaveBeenCalledWith("https://api.example.com/privacy");
+});
+
+describe("the daily reminder", () => {
+	const toggleReminder = async (isOn: boolean) => {
+		fireEvent(screen.getByRole("switch", { name: "Daily reminder" }), "valueChange", isOn);
+		await advanceTime(0);
+	};
+
+	async function applyToAllHobbies(hobbies) {
+		const app = await openSettings({ hobbies });
+		await toggleReminder(true);
+		await pressButton("Use it for all hobbies");
+		await advanceTime(1000);
+		return app;
+	}
+
+	test("is scheduled for a hobby that had no reminder, once the offer is accepted", async () => {
+		const { services } = await applyToAllHobbies([buildHobby({ reminderMode: "off" })]);
+
+		expect(services.notifications.listScheduled()[0].fireAt).toEqual(new Date("2027-03-01T18:00"));
 	});
-	services.api.pushRecord.mockRejectedValue(
-		new ApiError(400, { code: "invalid_request", message: "icon is unknown" }),
-	);
-	await act(async () => services.emitReconnect());
 
-	await pressButton(/^Backup needs attention/);
+	test("leaves a hobby's own time in place", async () => {
+		const piano = buildHobby({ id: buildId(), reminderMode: "custom", reminderTime: "07:15" });
 
-	expect(screen.getByText("icon is unknown")).toBeOnTheScreen();
+		const { store } = await applyToAllHobbies([buildHobby({ reminderMode: "off" }), piano]);
+
+		expect(selectHobby(store.getState(), piano.id)).toMatchObject({
+			reminderMode: "custom",
+			reminderTime: "07:15",
+		});
+	});
+
+	test("is removed from those hobbies by Undo", async () => {
+		await applyToAllHobbies([buildHobby({ reminderMode: "off" })]);
+
+		await pressButton("Undo");
+
+		expect(screen.getByText("1 hobby has no reminder.")).toBeOnTheScreen();
+	});
+
+	test("keeps its time when it is turned off, and on again after a restart", async () => {
+		const { restartApp } = await openSettings();
+		await toggleReminder(true);
+		await typeText("Remind me at", "07:15");
+		await toggleReminder(false);
+		await restartApp();
+		await openTab("Settings");
+
+		await toggleReminder(true);
+
+		expect(screen.getByLabelText("Remind me at")).toHaveDisplayValue("07:15");
+	});
+});
+
+describe("Change password", () => {
+	async function submitChange() {
+		await pressButton("Change password");
+		await typeText("Current password", PASSWORD);
+		await typeText("New password", NEW_PASSWORD);
+		await pressButton("Save password");
+	}
+
+	test("returns to Settings with a confirmation", async () => {
+		const { services } = await openSettings();
+		services.api.changePassword.mockResolvedValue(undefined);
+
+		await submitChange();
+
+		expect(screen.getByRole("heading", { name: "Settings" })).toBeOnTheScreen();
+		expect(screen.getByText("Password changed")).toBeOnTheScreen();
+	});
+
+	test("reports a wrong current password inline", async () => {
+		const { services } = await openSettings();
+		services.api.changePassword.mockRejectedValue(buildApiError("wrong_password"));
+
+		await submitChange();
+
+		expect(screen.getByRole("alert")).toHaveTextContent("Wrong password.");
+	});
 });
 
 describe("Delete account", () => {
@@ -93,9 +174,7 @@ describe("Delete account", () => {
 
 	test("reports a wrong password inline", async () => {
 		const { services } = await openSettings();
-		services.api.deleteAccount.mockRejectedValue(
-			new ApiError(403, { code: "wrong_password", message: "" }),
-		);
+		services.api.deleteAccount.mockRejectedValue(buildApiError("wrong_password"));
 
 		await submitDeletion();
 

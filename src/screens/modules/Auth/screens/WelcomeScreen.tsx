@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import AppText from "@/components/AppText";
+import Button from "@/components/Button";
+import Screen from "@/components/Screen";
+import ScrollContent from "@/components/ScrollContent";
+import { getText } from "@/i18n/getText";
+import { SPACING } from "@/theme/metrics";
+import type { SignedOutScreenProps } from "@/types/navigation";
+import Logo from "../components/Logo";
+import WeekIllustration from "../components/WeekIllustration";
+
+/** In a narrower window, the large headline would take three lines. */
+const MIN_LARGE_HEADLINE_WIDTH = 360;
+
+export default function WelcomeScreen({ navigation }: SignedOutScreenProps<"Welcome">): ReactNode {
+	const { width, fontScale } = useWindowDimensions();
+	const hasLargeHeadline = width / fontScale >= MIN_LARGE_HEADLINE_WIDTH;
+
+	return (
+		<Screen>
+			<ScrollContent style={styles.content}>
+				<Logo />
+				<View style={styles.text}>
+					<AppText
+						role="heading"
+						variant="screenTitle"
+						isCompact
+						style={hasLargeHeadline && styles.largeHeadline}
+					>
+						{getText("auth.tagline")}
+					</AppText>
+					<AppText color="textMuted">{getText("welcome.message")}</AppText>
+				</View>
+				<WeekIllustration />
+			</ScrollContent>
+			<View style={styles.footer}>
+				<Button label={getText("welcome.signUp")} onPress={() => navigation.navigate("SignUp")} />
+				<Button
+					variant="plain"
+					label={getText("welcome.signIn")}
+					onPress={() => navigation.navigate("SignIn")}
+				/>
+			</View>
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	content: {
+		gap: SPACING.md,
+		paddingTop: SPACING.lg,
+		paddingHorizontal: SPACING.lg,
+		paddingBottom: SPACING.sm,
+	},
+	text: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+	largeHeadline: { fontSize: 40, lineHeight: 46 },
+	footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,62 @@
+import { NEW_PASSWORD, PASSWORD } from "@dev/testing/logins";
+import { readResetToken } from "@dev/testing/server/startTestInbox";
+import { clickControl, submitLogin } from "../fixtures";
+import { describeVariants, test } from "./harness";
+
+describeVariants((variant) => {
+	test("signed out", async ({ page, request, server, saveScreenshot }) => {
+		const login = { email: `robin.${variant.name}@example.com`, password: PASSWORD };
+		await request.post(`${server.url}/auth/signup`, { data: login });
+		await page.goto("/");
+		await page.getByText("Get started").waitFor();
+		await saveScreenshot("welcome");
+		await clickControl(page, "Get started");
+		await submitLogin(page, login, "Create account");
+		await saveScreenshot("sign-up");
+		await clickControl(page, "Back");
+		await clickControl(page, "I already have an account");
+		await submitLogin(page, { ...login, password: NEW_PASSWORD });
+		await saveScreenshot("sign-in");
+		await clickControl(page, "Forgot password?");
+		await saveScreenshot("forgot-password");
+		await clickControl(page, "Send link");
+		const token = readResetToken(await server.waitForMail(login.email));
+		await page.goto(`/#whittle://reset-password?token=${token}`);
+		await saveScreenshot("new-password");
+		await page.goto("/#whittle://reset-password?token=expired");
+		await saveScreenshot("link-expired");
+		await page.goto(`${server.url}/privacy`);
+		await saveScreenshot("privacy-page");
+		await page.getByRole("link", { name: "Delete account" }).click();
+		await saveScreenshot("delete-account-page");
+	});
+
+	test("settings", async ({ page, context, saveScreenshot, signInWithHistory }) => {
+		await signInWithHistory({ hobbyCount: 4, dayCount: 7 });
+		await clickControl(page, "Settings", "tab");
+		await saveScreenshot("settings");
+		await page.getByText(/^Whittle \d/).scrollIntoViewIfNeeded();
+		await saveScreenshot("settings-account");
+		await clickControl(page, "Change password");
+		await page.getByRole("textbox", { name: "Current password" }).fill(NEW_PASSWORD);
+		await page.getByRole("textbox", { name: "New password" }).fill(NEW_PASSWORD);
+		await clickControl(page, "Save password");
+		await saveScreenshot("change-password");
+		await clickControl(page, "Back");
+		await clickControl(page, "Delete account");
+		await saveScreenshot("delete-account");
+		await clickControl(page, "Back");
+		await context.setOffline(true);
+		await clickControl(page, "Daily reminder", "switch");
+		await saveScreenshot("settings-reminder-toggled");
+		await clickControl(page, /^Waiting to back up/);
+		await saveScreenshot("backup-offline");
+		await clickControl(page, "Close");
+		await clickControl(page, "Sign out");
+		await context.setOffline(false);
+		await page.getByText("Remove from this phone").waitFor();
+		await page.reload();
+		await page.getByText("Remove from this phone").waitFor();
+		await saveScreenshot("sign-in-retained-copy");
+	});
+});
