@@ -8,11 +8,15 @@ import Touchable from "./Touchable";
 type Props = {
 	title: string;
 	caption?: string;
+	/** The current value of the setting that the row opens. */
+	value?: string;
 	icon?: IconName;
 	leading?: ReactNode;
 	/** Rendered outside the pressable area, so it can be a control of its own. */
 	trailing?: ReactNode;
 	hasChevron?: boolean;
+	/** Set for a row that shows and hides the content below it. */
+	isExpanded?: boolean;
 	isDestructive?: boolean;
 	onPress?: () => void;
 };
@@ -20,10 +24,12 @@ type Props = {
 export default function ListRow({
 	title,
 	caption,
+	value,
 	icon,
 	leading,
 	trailing,
 	hasChevron,
+	isExpanded,
 	isDestructive,
 	onPress,
 }: Props): ReactNode {
@@ -34,7 +40,7 @@ export default function ListRow({
 			<View style={styles.text}>
 				<AppText
 					variant={leading ? "bodyStrong" : "body"}
-					numberOfLines={leading ? 1 : undefined}
+					numberOfLines={leading ? 2 : undefined}
 					color={isDestructive ? "error" : "text"}
 				>
 					{title}
@@ -45,13 +51,21 @@ export default function ListRow({
 					</AppText>
 				) : null}
 			</View>
+			{value ? (
+				<AppText variant="detail" color="textMuted" style={styles.value}>
+					{value}
+				</AppText>
+			) : null}
 			{hasChevron && <Icon name="chevron-forward" size={18} />}
+			{isExpanded !== undefined && (
+				<Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={18} />
+			)}
 		</>
 	);
 	return (
 		<View style={styles.row}>
 			{onPress ? (
-				<Touchable onPress={() => onPress()} style={styles.content}>
+				<Touchable aria-expanded={isExpanded} onPress={() => onPress()} style={styles.content}>
 					{content}
 				</Touchable>
 			) : (
@@ -73,4 +87,5 @@ const styles = StyleSheet.create({
 		paddingVertical: SPACING.sm,
 	},
 	text: { flex: 1 },
+	value: { maxWidth: "32%", textAlign: "right" },
 });
