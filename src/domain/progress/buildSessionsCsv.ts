@@ -1,7 +1,9 @@
-import type { Hobby, Session } from "@whittle/contract/records";
+import type { Hobby } from "@whittle/contract/records";
+import { formatISO } from "date-fns/formatISO";
 import sortBy from "lodash/sortBy";
 import { unparse } from "papaparse";
-import { getDisplayDate, isNotDeleted } from "../records";
+import type { PlanEntry } from "../planning/classifySessions";
+import { getDisplayDate } from "../records";
 
 const FIELDS = [
 	"hobby",
@@ -17,23 +19,31 @@ const FIELDS = [
 /** Excel reads a file as UTF-8 only if it starts with this mark. */
 const BYTE_ORDER_MARK = "\uFEFF";
 
-/** Papa Parse's default pattern misses a formula that spans several lines. */
-const FORMULA_PATTERN = /^(\s*[=+\-@]|[\t\r])/;
+const CSV_OPTIONS = {
+	// A spreadsheet whose locale separates fields with ; would split unquoted text at each one.
+	quotes: (value: unknown) => typeof value === "string",
+	// Papa Parse's default pattern misses a formula that spans several lines.
+	escapeFormulae: /^(\s*[=+\-@]|[\t\r])/,
+};
 
-type Input = { hobbies: readonly Hobby[]; sessions: readonly Session[] };
+type Input = { hobbies: readonly Hobby[]; entries: readonly PlanEntry[] };
 
-/** Returns every live session, oldest first. Text that a spreadsheet would run gets a leading '. */
-export function buildSessionsCsv({ hobbies, sessions }: Input): string {
+/**
+ * Returns a row for each of `entries`, oldest first. Times are in the phone's time zone, with their
+ * offset. Text that a spreadsheet would evaluate as a formula gets a leading '.
+ */
+export function buildSessionsCsv({ hobbies, entries }: Input): string {
 	const namesByHobbyId = new Map(hobbies.map(({ id, name }) => [id, name]));
-	const data = sortBy(sessions.filter(isNotDeleted), getDisplayDate).map((session) => [
+	const sortedEntries = sortBy(entries, ({ session }) => getDisplayDate(session));
+	const data = sortedEntries.map(({ session, state }) => [
 		namesByHobbyId.get(session.hobbyId),
-		session.status,
+		state,
 		session.plannedDate,
 		session.practiceDate,
-		session.completedAt,
+		session.completedAt && formatISO(session.completedAt),
 		session.durationSec,
 		session.durationSource,
 		session.note,
 	]);
-	return BYTE_ORDER_MARK + unparse({ fields: FIELDS, data }, { escapeFormulae: FORMULA_PATTERN });
+	return BYTE_ORDER_MARK + unparse({ fields: FIELDS, data }, CSV_OPTIONS);
 }

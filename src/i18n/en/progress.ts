@@ -34,13 +34,12 @@ export const progress = {
 		onePhoto: "Add a photo another day to see what has changed.",
 		sessions: "Sessions in %{month}",
 		noSessions: "No finished sessions in %{month}.",
-		hobbyMissingTitle: "This hobby is gone",
-		hobbyMissingMessage: "It was deleted, along with its sessions.",
 		exportFailed: "Your sessions couldn't be exported. Try again.",
 	},
 	chart: {
 		title: "Practice time",
 		openHint: "Opens the week chart",
+		noSessions: "No finished sessions in this week.",
 		untimedCount: "%{count} without a time",
 		wholeWeek: {
 			more: "%{duration} more than the week before",

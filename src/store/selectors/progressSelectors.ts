@@ -3,27 +3,32 @@ import type { Session } from "@whittle/contract/records";
 import groupBy from "lodash/groupBy";
 import min from "lodash/min";
 import sumBy from "lodash/sumBy";
-import uniq from "lodash/uniq";
+import union from "lodash/union";
 import { weakMapMemoize } from "reselect";
 import {
+	addDays,
+	addMonths,
 	type CalendarMonth,
-	getWeekStartDate,
 	listMonthCells,
 } from "@/domain/calendar/calendarDate";
-import { calculateStreak, type Streak } from "@/domain/progress/calculateStreak";
-import { classifyDay, type DayState } from "@/domain/progress/classifyDay";
+import type { PlanEntry } from "@/domain/planning/classifySessions";
+import { isTimeOffDate } from "@/domain/planning/pauses";
+import { buildSessionsCsv } from "@/domain/progress/buildSessionsCsv";
+import { classifyDay, type CalendarDayState } from "@/domain/progress/classifyDay";
 import { isDoneSession, sumDurationSec } from "@/domain/progress/practice";
 import {
 	listSummaryMonths,
 	type ProgressSummary,
 	summarizeProgress,
 } from "@/domain/progress/summarizeProgress";
-import { getDisplayDate, isMissedSession } from "@/domain/records";
+import { getDisplayDate } from "@/domain/records";
 import type { StoredHobby } from "../storedRecords";
 import type { UserState } from "../userStore";
 import { selectHobbies } from "./hobbySelectors";
 import { selectMonths, selectMonthSessions } from "./monthSelectors";
-import { selectWeekSessions } from "./planSelectors";
+import { selectVisibleEntries } from "./planSelectors";
+import { iteratePastWeeks, selectCurrentStreakDays, selectWeeksOnGoal } from "./streakSelectors";
+import { selectTimeOff, selectWeekEntries } from "./weekSelectors";
 
 export type HobbyProgress = {
 	hobby: StoredHobby;
@@ -33,22 +38,11 @@ export type HobbyProgress = {
 	durationSec: number | null;
 };
 
-export type CalendarDay = { date: CalendarDate; state: DayState; sessions: Session[] };
+export type CalendarDay = { date: CalendarDate; state: CalendarDayState; sessions: Session[] };
 
 const sumPracticeSec = weakMapMemoize(
 	(sessions: readonly Session[]) => sumDurationSec(sessions.filter(isDoneSession)) ?? 0,
 );
-
-export function selectStreak(state: UserState, hobbyId?: string): Streak {
-	const sessions = selectMonths(state).flatMap((month) =>
-		selectMonthSessions(state, month, hobbyId),
-	);
-	return calculateStreak({ sessions, today: state.today });
-}
-
-export function selectWeeksOnGoal(_state: UserState, _hobbyId: string): number {
-	return 0;
-}
 
 export function selectHobbyProgress(state: UserState): HobbyProgress[] {
 	const months = selectMonths(state);
@@ -58,7 +52,7 @@ export function selectHobbyProgress(state: UserState): HobbyProgress[] {
 		);
 		return {
 			hobby,
-			streakDays: selectStreak(state, hobby.id).currentStreakDays,
+			streakDays: selectCurrentStreakDays(state, hobby.id),
 			weeksOnGoal: selectWeeksOnGoal(state, hobby.id),
 			durationSec: totalSec > 0 ? totalSec : null,
 		};
@@ -91,21 +85,34 @@ export function selectCalendarDays(
 	hobbyId: string,
 	month: CalendarMonth,
 ): (CalendarDay | null)[] {
-	const cells = listMonthCells(month);
-	const weekStartDates = uniq(cells.filter((date) => date !== null).map(getWeekStartDate));
-	const hobbySessions = weekStartDates
-		.flatMap((weekStartDate) => selectWeekSessions(state, weekStartDate))
-		.filter((session) => session.hobbyId === hobbyId);
-	const sessionsByDate = groupBy(hobbySessions, getDisplayDate);
+	const monthRange = {
+		startDate: `${month}-01`,
+		endDate: addDays(`${addMonths(month, 1)}-01`, -1),
+	};
+	const entriesByDate = groupBy(
+		selectVisibleEntries(state, monthRange).filter(({ session }) => session.hobbyId === hobbyId),
+		({ session }) => getDisplayDate(session),
+	);
 
-	return cells.map((date) => {
-		if (date === null) {
-			return null;
-		}
-		const sessions = sessionsByDate[date] ?? [];
-		const sessionStates = sessions.map((session) =>
-			isMissedSession(session, state.today) ? "missed" : session.status,
-		);
-		return { date, sessions, state: classifyDay(sessionStates, false) };
-	});
+	function buildDay(date: CalendarDate): CalendarDay {
+		const entries = entriesByDate[date] ?? [];
+		const sessionStates = entries.map((entry) => entry.state);
+		return {
+			date,
+			state: classifyDay(sessionStates, isTimeOffDate(selectTimeOff(state), date)),
+			sessions: entries.map(({ session }) => session),
+		};
+	}
+
+	return listMonthCells(month).map((date) => (date === null ? null : buildDay(date)));
+}
+
+/** Returns the sessions of every past week and of every stored one, with their states. */
+export function selectAllEntries(state: UserState): PlanEntry[] {
+	const weekStartDates = union([...iteratePastWeeks(state)], [...state.sessions.byWeek.keys()]);
+	return weekStartDates.flatMap((weekStartDate) => selectWeekEntries(state, weekStartDate));
+}
+
+export function selectSessionsCsv(state: UserState): string {
+	return buildSessionsCsv({ hobbies: selectHobbies(state), entries: selectAllEntries(state) });
 }

@@ -9,16 +9,17 @@ import MediaMosaic from "@/components/media/MediaMosaic";
 import VoiceMemoPlayer from "@/components/media/VoiceMemoPlayer";
 import Touchable from "@/components/Touchable";
 import WeekChartLink from "@/components/WeekChartLink";
+import type { SessionState } from "@/domain/planning/classifySessions";
 import { formatDate } from "@/i18n/formatDate";
-import { formatSessionDuration } from "@/i18n/formatSession";
+import { formatSessionDuration, formatSessionState } from "@/i18n/formatSession";
 import { getText } from "@/i18n/getText";
 import type { JournalEntry } from "@/store/selectors/journalSelectors";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import EntryNote from "./EntryNote";
 
-type Props = JournalEntry & { hobby: Hobby; statusText: string; terms: readonly string[] };
+type Props = JournalEntry & { hobby: Hobby; sessionState: SessionState; terms: readonly string[] };
 
-function EntryCard({ session, date, media, hobby, statusText, terms }: Props): ReactNode {
+function EntryCard({ session, date, media, hobby, sessionState, terms }: Props): ReactNode {
 	const navigation = useNavigation();
 	const note = session.note.trim();
 	const memos = media.filter(({ kind }) => kind === "audio");
@@ -52,7 +53,7 @@ function EntryCard({ session, date, media, hobby, statusText, terms }: Props): R
 					</WeekChartLink>
 				) : (
 					<AppText variant="captionStrong" color="textMuted" isCompact>
-						{statusText}
+						{formatSessionState(sessionState)}
 					</AppText>
 				)}
 			</View>

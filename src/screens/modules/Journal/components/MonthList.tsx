@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from "react";
 import { SectionList, type SectionListProps, View } from "react-native";
 import SectionTitle from "@/components/SectionTitle";
+import { useBottomInset } from "@/hooks/useBottomInset";
 import { useScrollDivider } from "@/hooks/useScrollDivider";
 import { formatDate } from "@/i18n/formatDate";
 import type { MonthSection } from "@/store/selectors/journalSelectors";
@@ -17,6 +18,7 @@ type Props<Item> = SectionListProps<Item, MonthSection<Item>> & {
 export default function MonthList<Item>(listProps: Props<Item>): ReactNode {
 	const styles = useStyles();
 	const dividerProps = useScrollDivider();
+	const bottomInset = useBottomInset();
 	return (
 		<SectionList
 			{...dividerProps}
@@ -30,14 +32,13 @@ export default function MonthList<Item>(listProps: Props<Item>): ReactNode {
 					<SectionTitle title={formatDate(section.key, "monthAndYear")} />
 				</View>
 			)}
-			contentContainerStyle={styles.content}
+			contentContainerStyle={{ paddingBottom: SPACING.xl + bottomInset }}
 			{...listProps}
 		/>
 	);
 }
 
 const useStyles = createThemedStyles((colors) => ({
-	content: { paddingBottom: SPACING.xl },
 	header: {
 		paddingHorizontal: SPACING.md,
 		paddingBottom: SPACING.sm,

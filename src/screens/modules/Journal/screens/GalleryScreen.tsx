@@ -20,7 +20,7 @@ export default function GalleryScreen({ route }: ScreenProps<"Gallery">): ReactN
 	const sections = selectGallery(state, hobbyId, minItemCount);
 
 	return (
-		<Screen>
+		<Screen isEdgeToEdge>
 			<NavigationHeader title={getText("gallery.title")} />
 			{sections.length === 0 ? (
 				<EmptyState

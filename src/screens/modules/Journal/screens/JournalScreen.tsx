@@ -6,10 +6,10 @@ import NavigationHeader from "@/components/NavigationHeader";
 import Screen from "@/components/Screen";
 import { parseSearchTerms } from "@/domain/journal/searchTerms";
 import { useFocusedUserState } from "@/hooks/useFocusedUserState";
-import { formatSessionStatus } from "@/i18n/formatSession";
 import { getText } from "@/i18n/getText";
 import { selectHobbies, selectHobby } from "@/store/selectors/hobbySelectors";
 import { type JournalEntry, selectJournal } from "@/store/selectors/journalSelectors";
+import { selectSessionState } from "@/store/selectors/weekSelectors";
 import { SPACING } from "@/theme/metrics";
 import type { ScreenProps } from "@/types/navigation";
 import EmptyJournal from "../components/EmptyJournal";
@@ -55,12 +55,12 @@ export default function JournalScreen({ route }: ScreenProps<"Journal">): ReactN
 		if (!hobby) {
 			return null;
 		}
-		const statusText = formatSessionStatus(entry.session, state.today);
-		return <EntryCard {...entry} hobby={hobby} statusText={statusText} terms={terms} />;
+		const sessionState = selectSessionState(state, entry.session);
+		return <EntryCard {...entry} hobby={hobby} sessionState={sessionState} terms={terms} />;
 	}
 
 	return (
-		<Screen>
+		<Screen isEdgeToEdge>
 			<NavigationHeader title={getText("journal.title")} />
 			<View style={styles.controls}>
 				<SearchField query={query} onQueryChange={handleQueryChange} />

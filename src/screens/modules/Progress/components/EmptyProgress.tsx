@@ -5,7 +5,6 @@ import Card from "@/components/Card";
 import EmptyState from "@/components/EmptyState";
 import type { HeatmapCell } from "@/domain/progress/listHeatmapCells";
 import { getText } from "@/i18n/getText";
-import { useTheme } from "@/theme/ThemeContext";
 import Heatmap from "./year/Heatmap";
 
 const ILLUSTRATION_WEEKS: HeatmapCell[][] = [
@@ -17,12 +16,11 @@ const ILLUSTRATION_WEEKS: HeatmapCell[][] = [
 
 export default function EmptyProgress(): ReactNode {
 	const navigation = useNavigation();
-	const { colors } = useTheme();
 	return (
 		<EmptyState
 			illustration={
 				<Card style={styles.illustration}>
-					<Heatmap cells={ILLUSTRATION_WEEKS.flat()} color={colors.primary} />
+					<Heatmap cells={ILLUSTRATION_WEEKS.flat()} />
 				</Card>
 			}
 			title={getText("progress.emptyTitle")}

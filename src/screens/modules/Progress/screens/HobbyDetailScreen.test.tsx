@@ -1,6 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { deleteHobby } from "@/store/actions/hobbyActions";
 import {
 	buildDoneSession,
+	buildExtraSession,
 	buildHobby,
 	buildId,
 	buildMedia,
@@ -25,6 +27,16 @@ async function openGuitar(options = {}) {
 	return app;
 }
 
+test("shows the weeks on goal, which count extra sessions", async () => {
+	const extraSessions = ["2027-03-02", "2027-03-04", "2027-03-06"].map((date) =>
+		buildExtraSession(date),
+	);
+
+	await openGuitar({ now: "2027-03-08T10:00", sessions: extraSessions });
+
+	expect(screen.getByText("1 week")).toBeOnTheScreen();
+});
+
 describe("the monthly chart", () => {
 	test("shows the hobby's total and its best month", async () => {
 		await openGuitar();
@@ -32,6 +44,14 @@ describe("the monthly chart", () => {
 		expect(screen.getByRole("link", { name: /Last 12 months/ })).toHaveTextContent(
 			/^1 h 30 minLast 12 months · January was your best/,
 		);
+	});
+
+	test("counts the sessions of a hobby that is never timed", async () => {
+		await openGuitar({
+			sessions: [buildDoneSession("2027-02-22"), buildDoneSession("2027-02-24")],
+		});
+
+		expect(screen.getByRole("link", { name: /Last 12 months/ })).toHaveTextContent(/^2 sessions/);
 	});
 
 	test("moves the calendar to the month of a bar", async () => {
@@ -58,6 +78,14 @@ describe("the calendar", () => {
 		await openGuitar();
 
 		expect(screen.getByLabelText("Wednesday 31 March, Planned")).toBeOnTheScreen();
+	});
+
+	test("opens a missed session of a week without a launch", async () => {
+		await openGuitar({ now: "2027-03-30T10:00" });
+
+		await pressButton("Monday 1 March, Missed");
+
+		expect(screen.getByLabelText("Note")).toBeOnTheScreen();
 	});
 
 	test("opens a day's session", async () => {
@@ -120,4 +148,12 @@ test("the gallery leads from a photo to its note", async () => {
 	await pressButton(/^Photo/);
 
 	expect(screen.getByText("Slow blues")).toBeOnTheScreen();
+});
+
+test("closes when its hobby is deleted", async () => {
+	const { store } = await openGuitar();
+
+	await act(async () => deleteHobby(store, buildId("Guitar")));
+
+	expect(screen.getByRole("heading", { name: "Progress" })).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
-import type { ReactNode } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { type ReactNode, useCallback } from "react";
 import Button from "@/components/Button";
-import EmptyState from "@/components/EmptyState";
 import NavigationHeader from "@/components/NavigationHeader";
 import Screen from "@/components/Screen";
 import { useUserState } from "@/hooks/useUserStore";
@@ -15,21 +15,21 @@ export default function HobbyDetailScreen({
 }: ScreenProps<"HobbyDetail">): ReactNode {
 	const { hobbyId, month } = route.params;
 	const hobby = useUserState((state) => selectHobby(state, hobbyId));
+	const isDeleted = hobby === undefined;
 
-	if (!hobby) {
-		return (
-			<Screen>
-				<NavigationHeader />
-				<EmptyState
-					icon="trash-outline"
-					title={getText("progress.hobbyMissingTitle")}
-					message={getText("progress.hobbyMissingMessage")}
-				/>
-			</Screen>
-		);
+	useFocusEffect(
+		useCallback(() => {
+			if (isDeleted) {
+				navigation.goBack();
+			}
+		}, [isDeleted, navigation]),
+	);
+
+	if (isDeleted) {
+		return null;
 	}
 	return (
-		<Screen>
+		<Screen isEdgeToEdge>
 			<NavigationHeader
 				title={hobby.name}
 				trailing={

@@ -37,6 +37,18 @@ test("without a done session, leads to Home", async () => {
 	expect(screen.getByRole("checkbox", { name: "Guitar, Monday 1 March, done" })).toBeOnTheScreen();
 });
 
+test("shows a hobby's weeks on goal", async () => {
+	await openProgress({ sessions: [potterySession] });
+
+	expect(screen.getByRole("button", { name: /^Pottery/ })).toHaveTextContent(/1 week on goal/);
+});
+
+test("shows the best streak after a miss has ended it", async () => {
+	await openProgress({ now: "2027-03-02T10:00", sessions: [guitarSession, potterySession] });
+
+	expect(screen.getByText("Streak · best 2")).toBeOnTheScreen();
+});
+
 test("shows the total of all hobbies", async () => {
 	await openProgress({ sessions: [guitarSession, potterySession] });
 

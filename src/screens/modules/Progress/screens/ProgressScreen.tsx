@@ -12,11 +12,8 @@ import { sumDurationSec } from "@/domain/progress/practice";
 import { useFocusedUserState } from "@/hooks/useFocusedUserState";
 import { formatTotalDuration } from "@/i18n/formatDuration";
 import { getText } from "@/i18n/getText";
-import {
-	selectHasDoneSessions,
-	selectHobbyProgress,
-	selectStreak,
-} from "@/store/selectors/progressSelectors";
+import { selectHasDoneSessions, selectHobbyProgress } from "@/store/selectors/progressSelectors";
+import { selectStreak } from "@/store/selectors/streakSelectors";
 import { SPACING } from "@/theme/metrics";
 import EmptyProgress from "../components/EmptyProgress";
 import HobbyProgressRow from "../components/HobbyProgressRow";

@@ -29,7 +29,7 @@ export default function WeekChartScreen({
 	const days = buildWeekChart({ sessions, weekStartDate });
 
 	return (
-		<Screen isModal>
+		<Screen isModal isEdgeToEdge>
 			<NavigationHeader title={getText("chart.title")} />
 			<ScrollContent>
 				{hobbies.length > 1 && (

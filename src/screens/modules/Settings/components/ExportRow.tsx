@@ -1,23 +1,21 @@
 import type { ReactNode } from "react";
 import ListRow from "@/components/ListRow";
-import { buildSessionsCsv } from "@/domain/progress/buildSessionsCsv";
 import { useRuntime } from "@/hooks/useRuntime";
 import { useUserStore } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
-import { listRecords } from "@/utils/recordIndex";
+import { selectSessionsCsv } from "@/store/selectors/progressSelectors";
 
 export default function ExportRow(): ReactNode {
 	const { services, toasts } = useRuntime();
 	const store = useUserStore();
 
-	function handlePress(): void {
-		const { hobbies, sessions } = store.getState();
-		services
-			.shareCsvFile(
-				"whittle-sessions.csv",
-				buildSessionsCsv({ hobbies, sessions: listRecords(sessions.byShard) }),
-			)
-			.catch(() => toasts.showToast({ message: getText("media.errors.saveFailed") }));
+	async function handlePress(): Promise<void> {
+		try {
+			await services.shareCsvFile("whittle-sessions.csv", selectSessionsCsv(store.getState()));
+		} catch (error) {
+			services.reportError(error);
+			toasts.showToast({ message: getText("progress.exportFailed") });
+		}
 	}
 
 	return (

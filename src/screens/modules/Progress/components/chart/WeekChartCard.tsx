@@ -80,6 +80,11 @@ export default function WeekChartCard({
 					>
 						<AppText testID="week-total" variant="screenTitle" isCompact>
 							{formatDuration(sumDurationSec(sessions))}
+							{sessions.length === 0 && (
+								<AppText variant="detail" color="textMuted" isCentered style={styles.emptyMessage}>
+									{getText("chart.noSessions")}
+								</AppText>
+							)}
 						</AppText>
 						<AppText variant="caption" color="textMuted">
 							{formatSessionCounts(sessions)}
@@ -105,5 +110,6 @@ export default function WeekChartCard({
 
 const styles = StyleSheet.create({
 	card: { gap: SPACING.md },
+	emptyMessage: { position: "absolute", top: "35%", width: "100%" },
 	bars: { flexDirection: "row" },
 });

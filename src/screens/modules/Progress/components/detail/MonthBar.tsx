@@ -12,11 +12,17 @@ import { formatPracticeTotals } from "../../utils/formatSessionCounts";
 const MAX_BAR_HEIGHT = 92;
 const MIN_BAR_HEIGHT = 4;
 
-type Props = { summary: MonthSummary; maxSec: number; color: string; onPress: () => void };
+type Props = {
+	summary: MonthSummary;
+	/** From 0 to 1, relative to the highest bar. */
+	heightRatio: number;
+	color: string;
+	onPress: () => void;
+};
 
-export default function MonthBar({ summary, maxSec, color, onPress }: Props): ReactNode {
+export default function MonthBar({ summary, heightRatio, color, onPress }: Props): ReactNode {
 	const styles = useStyles();
-	const { month, sessions, durationSec } = summary;
+	const { month, sessions } = summary;
 	return (
 		<Touchable
 			aria-label={`${formatDate(month, "monthAndYear")}, ${formatPracticeTotals(sessions)}`}
@@ -28,8 +34,11 @@ export default function MonthBar({ summary, maxSec, color, onPress }: Props): Re
 				<View
 					style={[
 						styles.bar,
-						sessions.length > 0 && { backgroundColor: color },
-						durationSec !== null && { height: (MAX_BAR_HEIGHT * durationSec) / maxSec },
+						{ height: MAX_BAR_HEIGHT * heightRatio },
+						sessions.length > 0 && {
+							backgroundColor: color,
+							opacity: heightRatio === 1 ? 1 : 0.42,
+						},
 					]}
 				/>
 			</View>

@@ -47,7 +47,7 @@ export default function MonthCalendar({ hobby, month, onMonthChange }: Props): R
 				))}
 				{selectCalendarDays(state, hobby.id, month).map((day, index) => (
 					<View key={index} style={styles.cell}>
-						{day && <MonthDay day={day} color={hobby.color} today={state.today} />}
+						{day && <MonthDay day={day} color={hobby.color} isToday={day.date === state.today} />}
 					</View>
 				))}
 			</View>

@@ -1,4 +1,3 @@
-import type { CalendarDate } from "@whittle/contract/primitives";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/components/AppText";
@@ -8,6 +7,7 @@ import MissedMark from "@/components/MissedMark";
 import Touchable from "@/components/Touchable";
 import { isDoneSession } from "@/domain/progress/practice";
 import { formatDate } from "@/i18n/formatDate";
+import { formatSessionState } from "@/i18n/formatSession";
 import { getText } from "@/i18n/getText";
 import type { CalendarDay } from "@/store/selectors/progressSelectors";
 import { FIXED_COLORS, getShadeColor } from "@/theme/colors";
@@ -16,12 +16,11 @@ import { useOpenDay } from "../../hooks/useOpenDay";
 
 const MARKER_SIZE = 34;
 
-type Props = { day: CalendarDay; color: string; today: CalendarDate };
+type Props = { day: CalendarDay; color: string; isToday: boolean };
 
-export default function MonthDay({ day, color, today }: Props): ReactNode {
+export default function MonthDay({ day, color, isToday }: Props): ReactNode {
 	const openDay = useOpenDay();
 	const { date, state, sessions } = day;
-	const isToday = date === today;
 	const marker = (
 		<View
 			style={[
@@ -55,9 +54,9 @@ export default function MonthDay({ day, color, today }: Props): ReactNode {
 			</View>
 		);
 	}
-	const stateText = getText(state === "timeOff" ? "progress.timeOff" : `session.status.${state}`);
+	const stateText = state === "timeOff" ? getText("progress.timeOff") : formatSessionState(state);
 	const label = `${formatDate(date, "longDate")}, ${stateText}`;
-	if (sessions.length === 0 || date > today) {
+	if (sessions.length === 0) {
 		return (
 			<View accessible aria-label={label} style={styles.day}>
 				{marker}

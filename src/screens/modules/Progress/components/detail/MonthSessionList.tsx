@@ -7,7 +7,8 @@ import type { CalendarMonth } from "@/domain/calendar/calendarDate";
 import { isDoneSession } from "@/domain/progress/practice";
 import { useFocusedUserState } from "@/hooks/useFocusedUserState";
 import { formatDate } from "@/i18n/formatDate";
-import { formatPracticeTime, formatSessionDuration } from "@/i18n/formatSession";
+import { joinCaption } from "@/i18n/formatList";
+import { formatCompletionTime, formatSessionDuration } from "@/i18n/formatSession";
 import { getText } from "@/i18n/getText";
 import { selectMonthSessions } from "@/store/selectors/monthSelectors";
 import DurationPill from "../DurationPill";
@@ -35,7 +36,10 @@ export default function MonthSessionList({ hobbyId, month }: Props): ReactNode {
 			{sortedSessions.map((session) => (
 				<ListRow
 					key={session.id}
-					title={formatPracticeTime(session, state.today)}
+					title={joinCaption(
+						formatDate(session.practiceDate, "shortDate"),
+						formatCompletionTime(session),
+					)}
 					caption={session.note.trim()}
 					onPress={() => navigation.navigate("Record", { sessionId: session.id })}
 					trailing={

@@ -1,5 +1,6 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Hobby } from "@whittle/contract/records";
+import sumBy from "lodash/sumBy";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/components/AppText";
@@ -7,6 +8,7 @@ import Card from "@/components/Card";
 import Icon from "@/components/Icon";
 import WeekChartLink from "@/components/WeekChartLink";
 import { type CalendarMonth, getMonth } from "@/domain/calendar/calendarDate";
+import type { MonthSummary } from "@/domain/progress/summarizeProgress";
 import { useFocusedUserState } from "@/hooks/useFocusedUserState";
 import { formatDate } from "@/i18n/formatDate";
 import { formatTotalDuration } from "@/i18n/formatDuration";
@@ -14,22 +16,28 @@ import { joinCaption } from "@/i18n/formatList";
 import { getText } from "@/i18n/getText";
 import { selectProgressSummary } from "@/store/selectors/progressSelectors";
 import { ROW_GAP } from "@/theme/metrics";
-import { getLevelColor } from "../../utils/getLevelColor";
 import MonthBar from "./MonthBar";
 
 type Props = { hobby: Hobby; onMonthPress: (month: CalendarMonth) => void };
 
-/** The hobby's practice time in each of the last twelve months. */
+/** The hobby's time in each of the last twelve months, or its session count if none is timed. */
 export default function MonthlyChart({ hobby, onMonthPress }: Props): ReactNode {
 	const state = useFocusedUserState();
 	const { months, totalSec, bestMonth } = selectProgressSummary(state, hobby.id);
-	const maxSec = Math.max(...months.map(({ durationSec }) => durationSec ?? 0));
+	const sessionCount = sumBy(months, ({ sessions }) => sessions.length);
+	const getValue = ({ sessions, durationSec }: MonthSummary): number =>
+		totalSec === null ? sessions.length : (durationSec ?? 0);
+	const maxValue = Math.max(...months.map(getValue));
 
 	return (
 		<Card style={styles.card}>
 			<WeekChartLink hobbyId={hobby.id} style={styles.header}>
 				<View style={styles.headerText}>
-					<AppText variant="title">{formatTotalDuration(totalSec)}</AppText>
+					<AppText variant="title">
+						{totalSec === null
+							? getText("session.count", { count: sessionCount })
+							: formatTotalDuration(totalSec)}
+					</AppText>
 					<AppText variant="caption" color="textMuted">
 						{joinCaption(
 							getText("progress.lastTwelveMonths"),
@@ -44,8 +52,8 @@ export default function MonthlyChart({ hobby, onMonthPress }: Props): ReactNode 
 					<MonthBar
 						key={summary.month}
 						summary={summary}
-						maxSec={maxSec}
-						color={getLevelColor(hobby.color, summary.durationSec === maxSec ? "high" : "low")}
+						heightRatio={maxValue > 0 ? getValue(summary) / maxValue : 0}
+						color={hobby.color}
 						onPress={() => onMonthPress(summary.month)}
 					/>
 				))}

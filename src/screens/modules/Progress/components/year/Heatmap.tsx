@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { DAYS_PER_WEEK } from "@/domain/calendar/calendarDate";
-import { PRACTICE_LEVELS } from "@/domain/progress/calculatePracticeLevels";
+import { PRACTICE_LEVELS, type PracticeLevel } from "@/domain/progress/calculatePracticeLevels";
 import type { HeatmapCell } from "@/domain/progress/listHeatmapCells";
-import { useTheme } from "@/theme/ThemeContext";
-import { getLevelColor } from "../../utils/getLevelColor";
+import { getShadeColor, HOBBY_COLORS } from "@/theme/colors";
+import { type Theme, useTheme } from "@/theme/ThemeContext";
 
 const CELL_PITCH = 12;
 const CELL_GAP = 2;
@@ -16,13 +16,16 @@ const HATCH_PATH = "m1 4l3 -3m-2.5 7.5l7 -7m-2.5 7.5l3 -3";
 type Props = {
 	/** In rows. Null leaves a position blank. */
 	cells: readonly (HeatmapCell | null)[];
-	color: string;
+	/** A hobby's color. Defaults to the accent's hue. */
+	color?: string;
 	columnCount?: number;
 };
 
 /** A grid of days that fills its parent's width. One path per kind of cell keeps the view count low. */
 export default function Heatmap({ cells, color, columnCount = DAYS_PER_WEEK }: Props): ReactNode {
-	const { colors } = useTheme();
+	const theme = useTheme();
+	const { colors } = theme;
+	const levelColors = getLevelColors(theme, color);
 	const width = columnCount * CELL_PITCH - CELL_GAP;
 	const height = Math.ceil(cells.length / columnCount) * CELL_PITCH - CELL_GAP;
 
@@ -42,9 +45,22 @@ export default function Heatmap({ cells, color, columnCount = DAYS_PER_WEEK }: P
 				<Path d={buildPath("empty")} fill={colors.fill} />
 				<Path d={buildPath("timeOff", HATCH_PATH)} stroke={colors.dot} strokeLinecap="round" />
 				{PRACTICE_LEVELS.map((level) => (
-					<Path key={level} d={buildPath(level)} fill={getLevelColor(color, level)} />
+					<Path key={level} d={buildPath(level)} fill={levelColors[level]} />
 				))}
 			</Svg>
 		</View>
 	);
+}
+
+/** A higher level is darker on a light card, and brighter on a dark one. A suffix is an alpha channel. */
+function getLevelColors(
+	{ scheme, colors }: Theme,
+	hobbyColor?: string,
+): Record<PracticeLevel, string> {
+	if (scheme === "dark") {
+		const color = hobbyColor ?? colors.primary;
+		return { low: `${color}57`, medium: `${color}A8`, high: color };
+	}
+	const color = hobbyColor ?? HOBBY_COLORS.orange;
+	return { low: `${color}61`, medium: `${color}C4`, high: getShadeColor(color) };
 }

@@ -6,7 +6,7 @@ import { getText } from "@/i18n/getText";
 import { SPACING } from "@/theme/metrics";
 import Heatmap from "./Heatmap";
 
-type Props = { color: string; hasTimeOff: boolean };
+type Props = { color?: string; hasTimeOff: boolean };
 
 export default function HeatmapLegend({ color, hasTimeOff }: Props): ReactNode {
 	return (
@@ -14,7 +14,7 @@ export default function HeatmapLegend({ color, hasTimeOff }: Props): ReactNode {
 			{hasTimeOff && (
 				<>
 					<View style={styles.timeOffSwatch}>
-						<Heatmap cells={["timeOff"]} columnCount={1} color={color} />
+						<Heatmap cells={["timeOff"]} columnCount={1} />
 					</View>
 					<AppText variant="caption" color="textMuted" isCompact style={styles.timeOffLabel}>
 						{getText("progress.timeOff")}

@@ -13,7 +13,7 @@ import Heatmap from "./Heatmap";
 type Props = {
 	summary: MonthSummary;
 	cells: readonly (HeatmapCell | null)[];
-	color: string;
+	color?: string;
 	onPress: () => void;
 };
 

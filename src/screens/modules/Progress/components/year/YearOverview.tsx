@@ -12,24 +12,23 @@ import { useFocusedUserState } from "@/hooks/useFocusedUserState";
 import { getText } from "@/i18n/getText";
 import { selectHobbies } from "@/store/selectors/hobbySelectors";
 import { selectProgressSummary, selectStartDate } from "@/store/selectors/progressSelectors";
+import { selectTimeOff } from "@/store/selectors/weekSelectors";
 import { SPACING } from "@/theme/metrics";
-import { useTheme } from "@/theme/ThemeContext";
 import HeatmapLegend from "./HeatmapLegend";
 import MonthTile from "./MonthTile";
 
 export default function YearOverview(): ReactNode {
 	const navigation = useNavigation();
-	const { colors } = useTheme();
 	const state = useFocusedUserState();
 	const [requestedHobbyId, setRequestedHobbyId] = useState<string>();
 
 	const hobbies = selectHobbies(state);
 	const selectedHobby = hobbies.find(({ id }) => id === requestedHobbyId);
-	const color = selectedHobby?.color ?? colors.primary;
+	const color = selectedHobby?.color;
 	const { months } = selectProgressSummary(state, selectedHobby?.id);
 	const heatmapData = {
 		levels: calculatePracticeLevels(months.flatMap(({ sessions }) => sessions)),
-		timeOff: [],
+		timeOff: selectTimeOff(state),
 		trackedRange: { startDate: selectStartDate(state, selectedHobby?.id), endDate: state.today },
 	};
 	const tiles = months.map((summary) => ({
