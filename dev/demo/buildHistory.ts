@@ -1,73 +1,92 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
-import type { Hobby, Session } from "@whittle/contract/records";
+import type { Hobby, Media, Session, TimeOff } from "@whittle/contract/records";
+import range from "lodash/range";
 import { v5 as createUuidV5 } from "uuid";
-import { addDays, countDaysBetween, getWeekday, listDates } from "@/domain/calendar/calendarDate";
-import { combineDateAndTime } from "@/domain/calendar/timeOfDay";
+import { addDays, getWeekday, getWeekStartDate, listDates } from "@/domain/calendar/calendarDate";
 import { createHobby } from "@/domain/planning/applyHobbyDraft";
-import { createGeneratedSession } from "@/domain/planning/createSession";
+import { type DateRange, isInRange } from "@/domain/planning/planWindow";
+import { attachMedia, distributeMedia } from "./buildMediaRecords";
+import { buildSessions } from "./buildSessions";
 import { HOBBY_TEMPLATES, type HobbyTemplate } from "./hobbyTemplates";
 
-/** No session is missed or skipped in this many last days, so the history ends on a streak. */
-const FINAL_STREAK_DAYS = 12;
+const DAYS_PER_YEAR = 365;
+const LAST_HOLIDAY_AGE_DAYS = 160;
 
-type Options = { userId: string; today: CalendarDate; hobbyCount: number; dayCount: number };
+type Options = {
+	userId: string;
+	today: CalendarDate;
+	hobbyCount: number;
+	dayCount: number;
+	/** The number of media records, which have no files. */
+	mediaCount?: number;
+};
 
-export type History = { hobbies: Hobby[]; sessions: Session[] };
+export type History = { hobbies: Hobby[]; timeOff: TimeOff[]; sessions: Session[]; media: Media[] };
 
 /** Builds the practice of the `dayCount` days before today. Equal options give equal records. */
-export function buildHistory({ userId, today, hobbyCount, dayCount }: Options): History {
+export function buildHistory({
+	userId,
+	today,
+	hobbyCount,
+	dayCount,
+	mediaCount = 0,
+}: Options): History {
 	const startDate = addDays(today, -dayCount);
-	const dates = listDates(startDate, addDays(today, -1));
-	const history: History = { hobbies: [], sessions: [] };
+	const timeOff = listTimeOffRanges(today, dayCount)
+		.filter((dateRange) => dateRange.startDate > startDate)
+		.map((dateRange) => createTimeOff(dateRange, startDate));
+	const availableDates = listDates(startDate, addDays(today, -1)).filter(
+		(date) => !timeOff.some((dateRange) => isInRange(date, dateRange)),
+	);
 
-	HOBBY_TEMPLATES.slice(0, hobbyCount).forEach((template, index) => {
+	function buildHobbyHistory(
+		template: HobbyTemplate,
+		index: number,
+	): { hobby: Hobby; sessions: Session[] } {
 		const { draft } = template;
 		const id = createUuidV5(draft.name, createUuidV5.URL);
+		// Hobbies are listed by createdAt, so each is 1 ms younger than the one before it.
 		const now = new Date(Date.parse(startDate) + index);
-		history.hobbies.push({
+		const hobby = {
 			...createHobby({ id, userId, draft, today: startDate, now }),
 			weekdays: draft.weekdays,
-		});
-		for (const date of dates.filter((date) => draft.weekdays.includes(getWeekday(date)))) {
-			const session = createGeneratedSession({ hobbyId: id, date });
-			history.sessions.push(
-				decideOutcome(session, date, template, countDaysBetween(date, today) <= FINAL_STREAK_DAYS),
-			);
-		}
-	});
-	return history;
+		};
+		const plannedDates = availableDates.filter((date) => draft.weekdays.includes(getWeekday(date)));
+		return { hobby, sessions: buildSessions({ hobbyId: id, template, plannedDates, today }) };
+	}
+
+	const hobbyHistories = HOBBY_TEMPLATES.slice(0, hobbyCount).map(buildHobbyHistory);
+	const sessions = hobbyHistories.flatMap((history) => history.sessions);
+	const media = distributeMedia(sessions, mediaCount);
+	return {
+		hobbies: hobbyHistories.map(({ hobby }) => hobby),
+		timeOff,
+		sessions: attachMedia(sessions, media),
+		media,
+	};
 }
 
-function decideOutcome(
-	session: Session,
-	date: CalendarDate,
-	{ usualLengthMin, notes }: HobbyTemplate,
-	isAlwaysDone: boolean,
-): Session {
-	// The id is a hash, so its last digits serve as seeded random numbers from 0 to 1.
-	const getRandom = (index: number): number =>
-		parseInt(session.id.slice(24 + 2 * index, 26 + 2 * index), 16) / 256;
-	if (!isAlwaysDone && getRandom(0) < 0.07) {
-		return session;
-	}
-	if (!isAlwaysDone && getRandom(0) < 0.2) {
-		return { ...session, status: "skipped", isUserEdited: true };
+/** Lists ten days in each past year, four days three weeks ago, and the end of next week. */
+function listTimeOffRanges(today: CalendarDate, dayCount: number): DateRange[] {
+	function buildRange(offsetFromMonday: number, length: number): DateRange {
+		const startDate = addDays(getWeekStartDate(today), offsetFromMonday);
+		return { startDate, endDate: addDays(startDate, length - 1) };
 	}
 
-	const completedAt = new Date(
-		combineDateAndTime(date, "17:30").getTime() + getRandom(1) * 4 * 3_600_000,
-	).toISOString();
-	const isTimed = getRandom(2) > 0.08;
-	const note = notes[Math.floor(getRandom(3) * notes.length * 2)] ?? "";
+	const holidayAges = range(LAST_HOLIDAY_AGE_DAYS, dayCount, DAYS_PER_YEAR);
+	return [
+		...holidayAges.map((ageDays) => buildRange(-ageDays, 10)),
+		buildRange(-18, 4),
+		buildRange(11, 3),
+	];
+}
+
+function createTimeOff(dateRange: DateRange, updateDate: CalendarDate): TimeOff {
 	return {
-		...session,
-		status: "done",
-		isUserEdited: true,
-		practiceDate: date,
-		completedAt,
-		durationSec: isTimed ? Math.round(usualLengthMin * 60 * (0.7 + 0.6 * getRandom(4))) : null,
-		durationSource: isTimed ? "timed" : null,
-		note,
-		updatedAt: completedAt,
+		...dateRange,
+		id: createUuidV5(dateRange.startDate, createUuidV5.URL),
+		fieldVersions: {},
+		updatedAt: new Date(updateDate).toISOString(),
+		deletedAt: null,
 	};
 }

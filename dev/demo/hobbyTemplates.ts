@@ -1,7 +1,13 @@
+import type { Weekday } from "@whittle/contract/primitives";
 import type { HobbyDraft } from "@whittle/contract/records";
 import { HOBBY_COLORS } from "@/theme/colors";
 
-export type HobbyTemplate = { draft: HobbyDraft; usualLengthMin: number; notes: string[] };
+export type HobbyTemplate = {
+	draft: HobbyDraft;
+	usualLengthMin: number;
+	/** The last past session on this weekday is replaced by an unscheduled one. */
+	replacedWeekday?: Weekday;
+};
 
 type Fields = Pick<HobbyDraft, "name" | "icon" | "color" | "weekdays"> &
 	Partial<Omit<HobbyTemplate, "draft">> & { isPinned?: boolean };
@@ -9,7 +15,7 @@ type Fields = Pick<HobbyDraft, "name" | "icon" | "color" | "weekdays"> &
 function createTemplate({
 	isPinned,
 	usualLengthMin = 30,
-	notes = [],
+	replacedWeekday,
 	...fields
 }: Fields): HobbyTemplate {
 	const schedule = isPinned
@@ -18,11 +24,14 @@ function createTemplate({
 	return {
 		draft: { ...fields, ...schedule, reminderMode: "off", reminderTime: null },
 		usualLengthMin,
-		notes,
+		replacedWeekday,
 	};
 }
 
 const { orange, blue, green, purple, pink, ochre, teal, olive, indigo, brown } = HOBBY_COLORS;
+
+/** Thursday. Only Writing, which is pinned, uses it in the demo account. */
+export const UNAVAILABLE_WEEKDAYS: Weekday[] = [4];
 
 /** The demo account has the first four. All twelve make 38 sessions a week. */
 export const HOBBY_TEMPLATES = (
@@ -33,19 +42,14 @@ export const HOBBY_TEMPLATES = (
 			color: orange,
 			weekdays: [1, 3, 5, 7],
 			usualLengthMin: 40,
-			notes: [
-				"Barre chords finally ring clean.",
-				"Slow blues in A with the metronome at 72.",
-				"New strings. Worked on the bridge.",
-			],
+			replacedWeekday: 3,
 		},
 		{
 			name: "Sketching",
 			icon: "draw",
 			color: blue,
-			weekdays: [1, 3, 5],
+			weekdays: [2, 5, 7],
 			usualLengthMin: 35,
-			notes: ["Hands again. The thumbs are getting better.", "Ten quick poses, two minutes each."],
 		},
 		{
 			name: "Pottery",
@@ -54,15 +58,14 @@ export const HOBBY_TEMPLATES = (
 			weekdays: [2, 6],
 			isPinned: true,
 			usualLengthMin: 90,
-			notes: ["Centred the clay on the second try.", "Trimmed two bowls.", "Glaze tests."],
 		},
 		{
 			name: "Writing",
 			icon: "fountain-pen-tip",
 			color: purple,
 			weekdays: [4],
+			isPinned: true,
 			usualLengthMin: 50,
-			notes: ["Cut the first page. It starts better now."],
 		},
 		{ name: "Piano", icon: "piano", color: pink, weekdays: [2, 4, 6, 7] },
 		{ name: "Baking", icon: "cupcake", color: ochre, weekdays: [3, 7] },

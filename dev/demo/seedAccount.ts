@@ -1,25 +1,22 @@
-import { randomUUID } from "node:crypto";
 import { openAsBlob } from "node:fs";
 import path from "node:path";
 import type { LoginRequest } from "@whittle/contract/api";
-import type { Session } from "@whittle/contract/records";
+import type { Collection } from "@whittle/contract/sync";
 import axios from "axios";
-import { chunk } from "lodash";
 import { toCalendarDate } from "@/domain/calendar/calendarDate";
+import { splitIntoBatches } from "@/observers/sync/splitIntoBatches";
 import type { Api } from "@/services/account";
 import { createHttpApi } from "@/services/api/createHttpApi";
 import { getAuthorizationHeaders } from "@/services/api/createRequestSender";
+import { addMilestones, type DemoUpload } from "./addMilestones";
 import { buildHistory } from "./buildHistory";
+import { UNAVAILABLE_WEEKDAYS } from "./hobbyTemplates";
 
 export const DEMO_LOGIN: LoginRequest = { email: "demo@example.com", password: "whittle-demo" };
 
-const DEMO_MEDIA = [
-	{ hobbyName: "Pottery", fileName: "vase.jpg", kind: "photo", durationSec: null },
-	{ hobbyName: "Pottery", fileName: "bowls.jpg", kind: "photo", durationSec: null },
-	{ hobbyName: "Pottery", fileName: "shelf.mp4", kind: "video", durationSec: 5 },
-	{ hobbyName: "Pottery", fileName: "jug.jpg", kind: "photo", durationSec: null },
-	{ hobbyName: "Guitar", fileName: "chords.m4a", kind: "audio", durationSec: 12 },
-] as const;
+const NEW_PHONE_QUERY = { seenRevision: 0 };
+
+type Client = { api: Api; token: string };
 
 /** Signs up `login` and uploads a history through the API, by default one year of four hobbies. */
 export async function seedAccount(
@@ -29,50 +26,45 @@ export async function seedAccount(
 ): Promise<void> {
 	const api = createHttpApi(apiUrl);
 	const { token, user } = await api.signUp(login);
-	const { hobbies, sessions } = buildHistory({
-		userId: user.id,
-		today: toCalendarDate(new Date()),
-		...size,
-	});
+	const client = { api, token };
+	const today = toCalendarDate(new Date());
+	const history = buildHistory({ userId: user.id, today, ...size });
+	const { sessions, uploads } = addMilestones(history, today);
 
-	await api.pushRecords(token, { seenRevision: 0 }, "hobbies", hobbies);
-	for (const batch of chunk(sessions, 500)) {
-		await api.pushRecords(token, { seenRevision: 0 }, "sessions", batch);
+	await api.updateAccount(token, NEW_PHONE_QUERY, {
+		dailyReminderTime: null,
+		unavailableWeekdays: UNAVAILABLE_WEEKDAYS,
+		fieldVersions: {},
+		updatedAt: new Date().toISOString(),
+	});
+	await pushAllRecords(client, "hobbies", history.hobbies);
+	await pushAllRecords(client, "timeOff", history.timeOff);
+	await pushAllRecords(client, "sessions", sessions);
+	for (const upload of uploads) {
+		await pushAllRecords(client, "media", [upload.record]);
+		await uploadFile(client, upload);
 	}
-	for (const media of DEMO_MEDIA) {
-		const hobby = hobbies.find(({ name }) => name === media.hobbyName);
-		const session = sessions.findLast(
-			({ hobbyId, status }) => hobbyId === hobby?.id && status === "done",
-		);
-		if (session) {
-			await uploadDemoMedia(api, token, session, media);
+}
+
+async function pushAllRecords(
+	{ api, token }: Client,
+	collection: Collection,
+	records: object[],
+): Promise<void> {
+	for (const batch of splitIntoBatches(records)) {
+		const { results } = await api.pushRecords(token, NEW_PHONE_QUERY, collection, batch);
+		const failure = results.find((result) => "error" in result);
+		if (failure) {
+			throw new Error(`The server rejected a record of ${collection}: ${JSON.stringify(failure)}`);
 		}
 	}
 }
 
-async function uploadDemoMedia(
-	api: Api,
-	token: string,
-	session: Session,
-	{ fileName, kind, durationSec }: (typeof DEMO_MEDIA)[number],
-): Promise<void> {
-	const identity = { id: randomUUID(), sessionId: session.id, kind };
-	const file = await openAsBlob(path.join(__dirname, "media", fileName));
+async function uploadFile({ api, token }: Client, { record, fileName }: DemoUpload): Promise<void> {
 	const body = new FormData();
-	Object.entries({ ...identity, file }).forEach(([name, value]) => body.append(name, value));
+	body.append("id", record.id);
+	body.append("sessionId", record.sessionId);
+	body.append("kind", record.kind);
+	body.append("file", await openAsBlob(path.join(__dirname, "media", fileName)));
 	await axios.post(`${api.baseUrl}/media`, body, { headers: getAuthorizationHeaders(token) });
-
-	const { updatedAt } = session;
-	await api.pushRecords(token, { seenRevision: 0 }, "media", [
-		{
-			fieldVersions: {},
-			...identity,
-			durationSec,
-			remoteKey: null,
-			filterId: null,
-			createdAt: updatedAt,
-			updatedAt,
-			deletedAt: null,
-		},
-	]);
 }
