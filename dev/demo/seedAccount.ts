@@ -41,8 +41,8 @@ export async function seedAccount(
 	await pushAllRecords(client, "timeOff", history.timeOff);
 	await pushAllRecords(client, "sessions", sessions);
 	for (const upload of uploads) {
-		await pushAllRecords(client, "media", [upload.record]);
 		await uploadFile(client, upload);
+		await pushAllRecords(client, "media", [upload.record]);
 	}
 }
 
