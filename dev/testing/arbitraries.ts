@@ -36,3 +36,4 @@ export const pinnedScheduleArbitrary = fc.record({
 	weekdays: fc.subarray([...WEEKDAYS], { minLength: 1 }),
 });
 export const scheduleArbitrary = fc.oneof(countScheduleArbitrary, pinnedScheduleArbitrary);
+export const unavailableWeekdaysArbitrary = fc.subarray([...WEEKDAYS], { maxLength: 6 });

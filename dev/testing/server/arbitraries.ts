@@ -3,6 +3,9 @@ import { removeUnstorableCharacters } from "@whittle/contract/primitives";
 import { hobbySchema, mediaSchema, sessionSchema } from "@whittle/contract/records";
 import fc from "fast-check";
 import type { z } from "zod";
+import { buildId } from "../builders";
+import { eraseDeletedHobby, HOBBY_GROUPS } from "@whittle/contract/merge/mergeHobby";
+import { eraseDeletedSession, SESSION_GROUPS } from "@whittle/contract/merge/mergeSession";
 
 const instant = fc
 	.oneof(
@@ -20,7 +23,17 @@ const slug = fc.stringMatching(/^[a-z0-9-]{1,50}$/);
 const text = fc
 	.string({ unit: "binary", maxLength: 40, size: "max" })
 	.map(removeUnstorableCharacters);
+const weekdays = fc.shuffledSubarray([1, 2, 3, 4, 5, 6, 7]);
+const perWeek = fc.option(fc.integer({ min: 1, max: 7 }));
+const versionVector = fc.dictionary(
+	fc.constantFrom(buildId("first phone"), buildId("second phone")),
+	instant,
+);
 const syncedFields = {
+	fieldVersions: fc.dictionary(
+		fc.constantFrom(...Object.keys({ ...HOBBY_GROUPS, ...SESSION_GROUPS })),
+		versionVector,
+	),
 	id: fc.uuid(),
 	updatedAt: instant,
 	deletedAt: fc.option(instant, { freq: 2 }),
@@ -44,15 +57,21 @@ export const hobbyArbitrary = buildRecordArbitrary(hobbySchema, {
 	color: fc.stringMatching(/^#[0-9A-Fa-f]{6}$/),
 	icon: slug,
 	scheduleMode: fc.constantFrom("weekdays", "count"),
-	weekdays: fc.shuffledSubarray([1, 2, 3, 4, 5, 6, 7]),
-	perWeek: fc.option(fc.integer({ min: 1, max: 7 })),
+	weekdays,
+	perWeek,
 	archived: fc.boolean(),
 	scheduleStartDate: calendarDate,
 	scheduleUpdatedAt: instant,
+	scheduleHistory: fc.array(fc.record({ startDate: calendarDate, weekdays, perWeek }), {
+		maxLength: 2,
+	}),
+	pauses: fc.array(fc.record({ startDate: calendarDate, endDate: fc.option(calendarDate) }), {
+		maxLength: 2,
+	}),
 	reminderMode: fc.constantFrom("off", "daily", "custom"),
 	reminderTime: fc.option(instant.map((value) => value.slice(11, 16))),
 	createdAt: instant,
-});
+}).map(eraseDeletedHobby);
 
 export const sessionArbitrary = buildRecordArbitrary(sessionSchema, {
 	...syncedFields,
@@ -65,10 +84,11 @@ export const sessionArbitrary = buildRecordArbitrary(sessionSchema, {
 	completedAt: fc.option(instant, { freq: 3 }),
 	durationSec: fc.option(fc.integer({ min: 1, max: MAX_DURATION_SEC }), { freq: 3 }),
 	durationSource: fc.option(fc.constantFrom("timed", "typed", "usual"), { freq: 3 }),
-	completionUpdatedAt: fc.option(instant),
+	replacedDurationSec: fc.option(fc.integer({ min: 1, max: MAX_DURATION_SEC })),
+	hasStopwatchTime: fc.boolean(),
 	note: text,
-	noteUpdatedAt: fc.option(instant),
-});
+	mediaIds: fc.array(fc.uuid(), { maxLength: 2 }),
+}).map(eraseDeletedSession);
 
 export const mediaArbitrary = buildRecordArbitrary(mediaSchema, {
 	...syncedFields,

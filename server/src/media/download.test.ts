@@ -15,10 +15,10 @@ test("returns the uploaded bytes", async () => {
 	expect((await owner.downloadFile(PHOTO.id)).body).toEqual(await readBytes(PHOTO_FILE));
 });
 
-test("forbids shared caches", async () => {
+test("forbids caching", async () => {
 	const { headers } = await owner.downloadFile(PHOTO.id);
 
-	expect(headers.get("cache-control")).toBe("private, no-cache");
+	expect(headers.get("cache-control")).toBe("no-store");
 });
 
 test("forbids content sniffing", async () => {
@@ -34,7 +34,7 @@ test("returns a requested range", async () => {
 	expect(body).toEqual(await readBytes(PHOTO_FILE.slice(100, 200)));
 });
 
-test("refuses a range beyond the end of the file", async () => {
+test("rejects a range beyond the end of the file", async () => {
 	expect((await owner.downloadFile(PHOTO.id, { range: "bytes=5000-" })).status).toBe(416);
 });
 
@@ -54,4 +54,13 @@ test("answers not_found for a record whose file is missing from a restored backu
 	await server.app.storage.removeFiles([owner.remoteKey]);
 
 	expect(await owner.downloadFile(PHOTO.id)).toMatchObject(NOT_FOUND);
+});
+
+test("serves a file that was lost and then uploaded again", async () => {
+	const owner = await signUpWithPhoto(server.api);
+	await server.app.storage.removeFiles([owner.remoteKey]);
+
+	await owner.uploadFile(PHOTO, PHOTO_FILE);
+
+	expect((await owner.downloadFile(PHOTO.id)).status).toBe(200);
 });

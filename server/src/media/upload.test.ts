@@ -92,7 +92,7 @@ describe("formats", () => {
 		["HTML that is declared as JPEG", new Blob(["<html></html>"], { type: "image/jpeg" })],
 		["a video", buildIsoFile("mp42")],
 		["an empty file", new Blob([])],
-	])("refuses %s as a photo", async (_name, file) => {
+	])("rejects %s as a photo", async (_name, file) => {
 		await expectRefusal(await client.uploadFile(PHOTO, file), "unsupported_media_type", "file");
 	});
 
@@ -121,13 +121,13 @@ describe("formats", () => {
 });
 
 describe("limits", () => {
-	test("refuses a file that exceeds the size limit by one byte", async () => {
+	test("rejects a file that exceeds the size limit by one byte", async () => {
 		const response = await client.uploadFile(PHOTO, buildJpegFile(MAX_MEDIA_FILE_BYTES + 1));
 
 		await expectRefusal(response, "payload_too_large", "file");
 	});
 
-	test("refuses one of two concurrent uploads that together exceed the quota", async () => {
+	test("rejects one of two concurrent uploads that together exceed the quota", async () => {
 		const responses = await Promise.all([
 			client.uploadFile(PHOTO, LARGEST_FILE),
 			client.uploadFile({ ...PHOTO, id: buildId() }, PHOTO_FILE),
@@ -156,7 +156,7 @@ describe("limits", () => {
 });
 
 describe("parents", () => {
-	test("refuses an unknown session", async () => {
+	test("rejects an unknown session", async () => {
 		const response = await client.uploadFile({ ...PHOTO, sessionId: buildId() }, PHOTO_FILE);
 
 		await expectRefusal(response, "parent_not_found", "sessionId");
@@ -166,7 +166,7 @@ describe("parents", () => {
 		["media", PHOTO],
 		["sessions", SESSION],
 		["hobbies", HOBBY],
-	] as const)("refuses an upload after a deletion in %s", async (resource, record) => {
+	] as const)("rejects an upload after a deletion in %s", async (resource, record) => {
 		await client.deleteRecord(resource, record);
 
 		await expectRefusal(await client.uploadFile(PHOTO, PHOTO_FILE), "media_deleted");
@@ -191,7 +191,7 @@ describe("malformed forms", () => {
 		await expectRefusal(response, "invalid_request", `body.${field}:`);
 	});
 
-	test("refuses a second file", async () => {
+	test("rejects a second file", async () => {
 		const form = buildUploadForm(PHOTO, PHOTO_FILE);
 		form.append("file", PHOTO_FILE);
 
@@ -202,14 +202,14 @@ describe("malformed forms", () => {
 		);
 	});
 
-	test("refuses a JSON body", async () => {
+	test("rejects a JSON body", async () => {
 		await expectRefusal(
 			await client.sendRequest("POST", "/media", PHOTO),
 			"unsupported_media_type",
 		);
 	});
 
-	test("refuses a body that is truncated at any offset", async () => {
+	test("rejects a body that is truncated at any offset", async () => {
 		const encodedForm = new Response(buildUploadForm(PHOTO, buildFile("GIF89a")));
 		const headers = Object.fromEntries(encodedForm.headers);
 		const body = await encodedForm.text();

@@ -5,9 +5,9 @@ import type { UserClient } from "@dev/testing/server/apiClient";
 import { hobbyArbitrary, mediaArbitrary, sessionArbitrary } from "@dev/testing/server/arbitraries";
 import { HOBBY, PHOTO, PHOTO_FILE, SESSION, signUpWithSession } from "@dev/testing/server/fixtures";
 import { setUpTestApp } from "@dev/testing/server/setUpTestApp";
-import { mergeHobby } from "../hobbies/mergeHobby";
-import { mergeMedia } from "../media/mergeMedia";
-import { mergeSession } from "../sessions/mergeSession";
+import { mergeHobby } from "@whittle/contract/merge/mergeHobby";
+import { mergeMedia } from "@whittle/contract/merge/mergeMedia";
+import { mergeSession } from "@whittle/contract/merge/mergeSession";
 
 // The results must not depend on how the database server is configured.
 process.env.PGOPTIONS = "-c TimeZone=Asia/Kathmandu -c DateStyle=German";
@@ -31,8 +31,8 @@ test("the merge of any two valid hobbies is pulled exactly", async () => {
 	await fc.assert(
 		fc.asyncProperty(hobbyArbitrary, hobbyArbitrary, async (first, second) => {
 			const keys = { id: buildId(), userId: client.user.id };
-			await client.putRecord("hobbies", { ...first, ...keys });
-			await client.putRecord("hobbies", { ...second, ...keys });
+			await client.putBatch("hobbies", [{ ...first, ...keys }]);
+			await client.putBatch("hobbies", [{ ...second, ...keys }]);
 
 			expect((await pullNextPage()).hobbies).toEqual([{ ...mergeHobby(first, second), ...keys }]);
 		}),
@@ -43,8 +43,8 @@ test("the merge of any two valid sessions is pulled exactly", async () => {
 	await fc.assert(
 		fc.asyncProperty(sessionArbitrary, sessionArbitrary, async (first, second) => {
 			const keys = { id: buildId(), hobbyId: HOBBY.id };
-			await client.putRecord("sessions", { ...first, ...keys });
-			await client.putRecord("sessions", { ...second, ...keys });
+			await client.putBatch("sessions", [{ ...first, ...keys }]);
+			await client.putBatch("sessions", [{ ...second, ...keys }]);
 
 			const { sessions } = await pullNextPage();
 			expect(sessions).toEqual([{ ...mergeSession(first, second), ...keys }]);
@@ -58,7 +58,7 @@ test("the merge of an upload and any valid media record is pulled exactly", asyn
 			const id = buildId();
 			await client.uploadFile({ ...PHOTO, id }, PHOTO_FILE);
 			const [uploaded] = (await client.pullPage(cursor)).media;
-			await client.putRecord("media", { ...media, id });
+			await client.putBatch("media", [{ ...media, id }]);
 
 			expect((await pullNextPage()).media).toEqual([mergeMedia(uploaded!, { ...media, id })]);
 		}),

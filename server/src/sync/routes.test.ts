@@ -1,4 +1,4 @@
-import { MAX_CHANGES_PAGE_SIZE } from "@whittle/contract/limits";
+import { MAX_CHANGES_PAGE_BYTES, MAX_CHANGES_PAGE_SIZE } from "@whittle/contract/limits";
 import type { ChangesResponse } from "@whittle/contract/sync";
 import { buildId } from "@dev/testing/builders";
 import { HOBBY, SESSION, signUpWithPhoto } from "@dev/testing/server/fixtures";
@@ -32,6 +32,19 @@ test.each([
 	expect(new Set(pages.flatMap(listIds)).size).toBe(recordCount);
 });
 
+test("limits a page of long notes by its bytes", async () => {
+	const client = await signUpWithRecords(100);
+	await server.runQuery("UPDATE sessions SET note = repeat('🎸', 10000) WHERE user_id = $1", [
+		client.user.id,
+	]);
+
+	const pageSizes = (await client.pullAllPages()).map((page) =>
+		Buffer.byteLength(JSON.stringify(page)),
+	);
+
+	expect(Math.max(...pageSizes)).toBeLessThan(1.1 * MAX_CHANGES_PAGE_BYTES);
+});
+
 test("pages through a cascade that exceeds the page size", async () => {
 	const client = await signUpWithRecords(1500);
 	const { cursor } = (await client.pullAllPages()).at(-1)!;
@@ -49,10 +62,19 @@ test("returns an empty page for the current cursor", async () => {
 
 	const page = await client.pullPage(cursor);
 
-	expect(page).toEqual({ user, hobbies: [], sessions: [], media: [], cursor, hasMore: false });
+	expect(page).toEqual({
+		user,
+		hobbies: [],
+		timeOff: [],
+		sessions: [],
+		media: [],
+		cursor,
+		hasMore: false,
+		revision: cursor,
+	});
 });
 
-test("refuses a cursor above the user's counter", async () => {
+test("rejects a cursor above the user's counter", async () => {
 	const client = await signUpWithPhoto(server.api);
 	const { cursor } = await client.pullPage();
 
