@@ -117,8 +117,11 @@ export const account = {
 		changeCount: { one: "1 change", other: "%{count} changes" },
 		mediaCount: { one: "1 media file", other: "%{count} media files" },
 		stopwatchCount: { one: "the time on 1 stopwatch", other: "the time on %{count} stopwatches" },
-		refused: "Refused by the server",
+		rejected: "Refused by the server",
 		syncNow: "Back up now",
 		mediaFile: "Media file",
+		timeOff: "Time off",
+		deletedHobby: "A deleted hobby",
+		accountSettings: "Your settings",
 	},
 };

@@ -1,5 +1,4 @@
 import type { Hobby } from "@whittle/contract/records";
-import { updateRecord } from "@/domain/records";
 import { selectHobbies } from "../selectors/hobbySelectors";
 import type { UserStore } from "../userStore";
 import { commitChanges } from "./recordChanges";
@@ -12,6 +11,6 @@ export function setReminderMode(
 ): void {
 	const hobbies = selectHobbies(store.getState())
 		.filter(({ id }) => hobbyIds.includes(id))
-		.map((hobby) => updateRecord(hobby, { reminderMode }, store.getNow()));
+		.map((hobby) => ({ ...hobby, reminderMode }));
 	commitChanges(store, { hobbies });
 }

@@ -7,7 +7,6 @@ import Screen from "@/components/Screen";
 import { useRuntime } from "@/hooks/useRuntime";
 import { useUserRuntime, useUserState } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
-import { selectDownloadedSessionCount } from "@/store/selectors/downloadSelectors";
 import { useTheme } from "@/theme/ThemeContext";
 
 export default function FirstDownloadScreen(): ReactNode {
@@ -15,7 +14,7 @@ export default function FirstDownloadScreen(): ReactNode {
 	const { sync } = useUserRuntime();
 	const { status, failureKind } = useStore(sync);
 	const { colors } = useTheme();
-	const count = useUserState(selectDownloadedSessionCount);
+	const count = useUserState((state) => state.downloadedSessionCount);
 
 	return (
 		<Screen>

@@ -9,8 +9,10 @@ import { useAccountForm } from "@/hooks/useAccountForm";
 import { useOpenPrivacyPage } from "@/hooks/useOpenPrivacyPage";
 import { useRuntime } from "@/hooks/useRuntime";
 import { getText } from "@/i18n/getText";
+import type { SignedOutScreenProps } from "@/types/navigation";
+import { StyleSheet } from "react-native";
 
-export default function SignUpScreen(): ReactNode {
+export default function SignUpScreen({ navigation }: SignedOutScreenProps<"SignUp">): ReactNode {
 	const { services, account } = useRuntime();
 	const openPrivacyPage = useOpenPrivacyPage();
 	const form = useAccountForm({
@@ -26,8 +28,10 @@ export default function SignUpScreen(): ReactNode {
 			<EmailField form={form} name="email" hasNextField />
 			<PasswordField form={form} name="password" isNew />
 			<SubmitButton form={form} label={getText("auth.signUp")} />
+			<Button variant="plain" isCompact label={getText("welcome.signIn")} onPress={() => navigation.popTo("SignIn")} />
 			<Button
-				variant="plain"
+				variant="muted"
+				style={styles.privacyLink}
 				isCompact
 				icon="shield-checkmark-outline"
 				label={getText("settings.privacy")}
@@ -36,3 +40,7 @@ export default function SignUpScreen(): ReactNode {
 		</FormScreen>
 	);
 }
+
+const styles = StyleSheet.create({
+	privacyLink: { marginTop: "auto" },
+});

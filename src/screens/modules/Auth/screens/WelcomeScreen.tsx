@@ -38,6 +38,7 @@ export default function WelcomeScreen({ navigation }: SignedOutScreenProps<"Welc
 				<Button label={getText("welcome.signUp")} onPress={() => navigation.navigate("SignUp")} />
 				<Button
 					variant="plain"
+					style={styles.signInButton}
 					label={getText("welcome.signIn")}
 					onPress={() => navigation.navigate("SignIn")}
 				/>
@@ -53,7 +54,8 @@ const styles = StyleSheet.create({
 		paddingHorizontal: SPACING.lg,
 		paddingBottom: SPACING.sm,
 	},
-	text: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+	text: { gap: SPACING.sm },
 	largeHeadline: { fontSize: 40, lineHeight: 46 },
+	signInButton: { paddingHorizontal: 0, paddingVertical: SPACING.sm },
 	footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 });

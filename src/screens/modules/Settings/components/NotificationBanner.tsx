@@ -10,7 +10,7 @@ export default function NotificationBanner(): ReactNode {
 	const { lifecycle } = useServices();
 	const { permissionStatus } = useStore(useUserRuntime().reminders);
 	const hasReminders = useUserState(selectHasReminders);
-	// Android reports a first refusal as undetermined, because it would show its prompt once more.
+	// Android reports a first denial as undetermined, because it would show its prompt once more.
 	const isBlocked =
 		permissionStatus === "denied" || (permissionStatus === "undetermined" && hasReminders);
 	return (

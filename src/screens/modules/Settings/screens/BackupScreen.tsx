@@ -11,7 +11,7 @@ import { formatUnsyncedItems } from "@/runtime/formatUnsyncedItems";
 import { requeueRefusedRecords } from "@/store/actions/syncActions";
 import { selectUnsyncedCounts } from "@/store/selectors/syncSelectors";
 import BackupStatusRow from "../components/BackupStatusRow";
-import RefusedRecords from "../components/RefusedRecords";
+import RejectedRecords from "../components/RejectedRecords";
 import { useBackupFailures } from "../hooks/useBackupFailures";
 
 export default function BackupScreen(): ReactNode {
@@ -56,7 +56,7 @@ export default function BackupScreen(): ReactNode {
 					/>
 				)}
 			</ListCard>
-			<RefusedRecords />
+			<RejectedRecords />
 		</Sheet>
 	);
 }

@@ -4,7 +4,7 @@ import ListRow from "@/components/ListRow";
 import SectionTitle from "@/components/SectionTitle";
 import { getDisplayDate } from "@/domain/records";
 import { useUserState } from "@/hooks/useUserStore";
-import { formatRelativeDate } from "@/i18n/formatDate";
+import { formatDateRange, formatRelativeDate } from "@/i18n/formatDate";
 import { joinCaption } from "@/i18n/formatList";
 import { getText } from "@/i18n/getText";
 import { selectHobby } from "@/store/selectors/hobbySelectors";
@@ -14,9 +14,9 @@ import type { UserState } from "@/store/userStore";
 
 const MAX_ROW_COUNT = 50;
 
-type RefusedRecord = ReturnType<typeof selectRefusedRecords>[number];
+type RejectedRecord = ReturnType<typeof selectRefusedRecords>[number];
 
-export default function RefusedRecords(): ReactNode {
+export default function RejectedRecords(): ReactNode {
 	const state = useUserState((currentState) => currentState);
 	const records = selectRefusedRecords(state);
 	if (records.length === 0) {
@@ -24,7 +24,7 @@ export default function RefusedRecords(): ReactNode {
 	}
 	return (
 		<>
-			<SectionTitle title={joinCaption(getText("backup.refused"), String(records.length))} />
+			<SectionTitle title={joinCaption(getText("backup.rejected"), String(records.length))} />
 			<ListCard>
 				{records.slice(0, MAX_ROW_COUNT).map((record) => (
 					<ListRow
@@ -38,7 +38,7 @@ export default function RefusedRecords(): ReactNode {
 	);
 }
 
-function describeRecord(state: UserState, record: RefusedRecord): string {
+function describeRecord(state: UserState, record: RejectedRecord): string {
 	if ("sessionId" in record) {
 		const session = selectSession(state, record.sessionId);
 		return joinCaption(
@@ -50,5 +50,11 @@ function describeRecord(state: UserState, record: RefusedRecord): string {
 		const date = formatRelativeDate(getDisplayDate(record) ?? state.today, state.today);
 		return joinCaption(selectHobby(state, record.hobbyId)?.name ?? null, date);
 	}
-	return "name" in record ? record.name : getText("editor.dailyReminderTime");
+	if ("endDate" in record) {
+		return joinCaption(getText("backup.timeOff"), formatDateRange(record, state.today));
+	}
+	if ("name" in record) {
+		return record.deletedAt === null ? record.name : getText("backup.deletedHobby");
+	}
+	return getText("backup.accountSettings");
 }
