@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 import { clickControl, openTodaySession, signUpWithHobby, test } from "./fixtures";
+import { recordVoiceMemo } from "./mediaSteps";
 
 test.beforeEach(async ({ page }) => {
 	await signUpWithHobby(page);
@@ -23,16 +24,29 @@ test("acceptance check 10: a photo attached offline is pending until it uploads 
 });
 
 test("a recorded voice memo is uploaded", async ({ page }) => {
-	await clickControl(page, "Voice memo");
-	await clickControl(page, "Start recording");
-	await page
-		.getByRole("timer")
-		.getByText(/0:0[1-9]/)
-		.waitFor();
-
-	await clickControl(page, "Stop and save");
+	await recordVoiceMemo(page);
 
 	await expect(page.getByRole("button", { name: /^Voice memo, 0:0\d$/ })).toBeVisible();
+});
+
+test("a done session plays its voice memo in place", async ({ page }) => {
+	await recordVoiceMemo(page);
+	await clickControl(page, "Done");
+	await openTodaySession(page);
+
+	await clickControl(page, "Play voice memo");
+
+	await expect(page.getByRole("button", { name: "Pause voice memo" })).toBeVisible();
+});
+
+test("a length typed as 1h30 shows on the done session", async ({ page }) => {
+	await clickControl(page, /Tap the time/);
+	await page.keyboard.type("1h30");
+	await clickControl(page, "Done");
+
+	await openTodaySession(page);
+
+	await expect(page.getByRole("link", { name: "1 h 30 min" }).last()).toBeVisible();
 });
 
 test("Home responds after the sheet's close is interrupted and then repeated", async ({ page }) => {

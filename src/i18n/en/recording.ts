@@ -20,6 +20,8 @@ export const recording = {
 		exceedsMaxDuration: "The stopwatch ran for over 12 hours. How long did you practise?",
 		untimedHint: "It still counts",
 		clearLength: "Clear length",
+		lengthCleared: "Length cleared",
+		replacedLength: "Replaced %{duration}, also recorded for this session",
 		edit: "Edit",
 		editLabel: "Edit length and date",
 		finishEditing: "Finish editing",

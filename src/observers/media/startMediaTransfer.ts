@@ -10,8 +10,8 @@ import {
 import type { MediaContext } from "./mediaContext";
 import { uploadQueuedMedia } from "./uploadMedia";
 
-/** Lets a burst of session changes, such as typing a note, read the upload queue once. */
-const SESSION_CHANGE_DELAY_MS = 500;
+/** Lets a burst of store changes, such as typing a note, read the upload queue once. */
+const QUEUE_CHECK_DELAY_MS = 500;
 
 /** `failureKind` is set from a failed upload until a pass over the queue has no failure. */
 type UploadStatus = { failureKind: FailureKind | null };
@@ -57,9 +57,9 @@ export function startMediaTransfer(context: MediaContext): MediaTransfer {
 			if (state.media !== previous.media) {
 				void deletionTask.runNow();
 				uploadTask.scheduleRun(0);
-			} else if (state.sessions !== previous.sessions) {
-				// A file joins the upload queue when the server acknowledges its session.
-				uploadTask.scheduleRun(SESSION_CHANGE_DELAY_MS);
+			} else {
+				// Other changes can queue a file too, such as the server's acknowledgement of its session.
+				uploadTask.scheduleRun(QUEUE_CHECK_DELAY_MS);
 			}
 		}),
 	];

@@ -6,6 +6,7 @@ import { addUnscheduledSession } from "@/store/actions/sessionActions";
 import { selectHobby } from "@/store/selectors/hobbySelectors";
 import { selectTodaySessions } from "@/store/selectors/planSelectors";
 import { selectRunningTimer, selectSession } from "@/store/selectors/sessionSelectors";
+import { selectSessionState } from "@/store/selectors/weekSelectors";
 import type { UserState } from "@/store/userStore";
 import type { ScreenProps } from "@/types/navigation";
 import CaptureView from "../components/CaptureView";
@@ -20,7 +21,8 @@ export default function CameraScreen({ route }: ScreenProps<"Camera">): ReactNod
 
 	/** A new session is created by its first capture, so cancelling creates nothing. */
 	function resolveSessionId({ hobbyId, sessionId }: CaptureTarget): string {
-		const resolvedId = sessionId ?? addUnscheduledSession(store, hobbyId, store.getState().today);
+		const resolvedId =
+			sessionId ?? addUnscheduledSession(store, hobbyId, store.getState().openDate);
 		setTarget({ hobbyId, sessionId: resolvedId });
 		return resolvedId;
 	}
@@ -53,7 +55,10 @@ function selectInitialTarget(
 /** Returns the session whose stopwatch is running, or else today's first planned one. */
 function selectNextSession(state: UserState): Session | undefined {
 	const runningTimer = selectRunningTimer(state);
-	return runningTimer
-		? selectSession(state, runningTimer.sessionId)
-		: selectTodaySessions(state).find(({ status }) => status === "planned");
+	if (runningTimer) {
+		return selectSession(state, runningTimer.sessionId);
+	}
+	return selectTodaySessions(state).find(
+		(session) => selectSessionState(state, session) === "planned",
+	);
 }

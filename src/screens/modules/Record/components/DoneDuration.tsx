@@ -2,9 +2,11 @@ import { type ReactNode, useState } from "react";
 import ButtonRow from "@/components/ButtonRow";
 import ListCard from "@/components/ListCard";
 import PastDateRow from "@/components/PastDateRow";
+import { useRuntime } from "@/hooks/useRuntime";
 import { useUserStore } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
-import { setPracticeDate } from "@/store/actions/completionActions";
+import { clearDuration, setPracticeDate } from "@/store/actions/completionActions";
+import { runWithUndo } from "@/store/actions/runWithUndo";
 import type { DurationDraft } from "../hooks/useDurationDraft";
 import type { SessionSummary } from "../utils/selectSessionSummary";
 import DurationCard from "./DurationCard";
@@ -16,7 +18,16 @@ type Props = { session: SessionSummary; draft: DurationDraft };
 /** A done session's duration. Edit expands it to controls that store each correction at once. */
 export default function DoneDuration({ session, draft }: Props): ReactNode {
 	const store = useUserStore();
+	const { toasts } = useRuntime();
 	const [isEditing, setIsEditing] = useState(false);
+
+	function handleClearPress(): void {
+		const undoClear = runWithUndo(store, () => clearDuration(store, session.id));
+		toasts.showToast({
+			message: getText("record.lengthCleared"),
+			action: { label: getText("common.undo"), onPress: undoClear },
+		});
+	}
 
 	if (draft.text !== null) {
 		return <DurationEditor sessionId={session.id} draft={draft} />;
@@ -38,6 +49,11 @@ export default function DoneDuration({ session, draft }: Props): ReactNode {
 			)}
 			<ButtonRow
 				buttons={[
+					{
+						label: getText("record.clearLength"),
+						isDisabled: session.durationSec === null,
+						onPress: handleClearPress,
+					},
 					{
 						label: getText("record.finishEditing"),
 						variant: "primary",

@@ -12,7 +12,7 @@ import type { SessionSummary } from "../utils/selectSessionSummary";
 type Props = { session: SessionSummary; onEdit: () => void };
 
 export default function DurationCard({ session, onEdit }: Props): ReactNode {
-	const { hobbyId, practiceDate, durationSec, durationSource } = session;
+	const { hobbyId, practiceDate, durationSec, durationSource, replacedDurationSec } = session;
 	return (
 		<Card style={styles.card}>
 			<View style={styles.text}>
@@ -34,6 +34,11 @@ export default function DurationCard({ session, onEdit }: Props): ReactNode {
 							{formatDuration(durationSec)}
 						</AppText>
 					</WeekChartLink>
+				)}
+				{replacedDurationSec !== null && (
+					<AppText variant="caption" color="textMuted">
+						{getText("record.replacedLength", { duration: formatDuration(replacedDurationSec) })}
+					</AppText>
 				)}
 			</View>
 			<Button

@@ -6,9 +6,10 @@ import { getDisplayDate } from "@/domain/records";
 import { useUserState } from "@/hooks/useUserStore";
 import { formatRelativeDate, formatShortDate } from "@/i18n/formatDate";
 import { joinCaption } from "@/i18n/formatList";
-import { formatCompletionTime, formatUsualLength } from "@/i18n/formatSession";
+import { formatCompletionTime, formatSessionState, formatUsualLength } from "@/i18n/formatSession";
 import { getText } from "@/i18n/getText";
 import { selectSession, selectUsualLengthSec } from "@/store/selectors/sessionSelectors";
+import { selectSessionState } from "@/store/selectors/weekSelectors";
 import type { UserState } from "@/store/userStore";
 import type { SessionSummary } from "../utils/selectSessionSummary";
 
@@ -49,10 +50,10 @@ function selectCaptionText(state: UserState, sessionId: string): string {
 			formatCompletionTime(session),
 		);
 	}
-	const sessionState = session.status;
+	const sessionState = selectSessionState(state, session);
 	return joinCaption(
 		formatRelativeDate(getDisplayDate(session) ?? today, today),
-		sessionState !== "planned" && getText(`session.status.${sessionState}`),
+		sessionState !== "planned" && formatSessionState(sessionState),
 	);
 }
 

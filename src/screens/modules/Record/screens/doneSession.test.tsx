@@ -49,6 +49,12 @@ test("an untimed one says so", async () => {
 	expect(screen.getByText("Not timed")).toBeOnTheScreen();
 });
 
+test("names a length that a merge replaced", async () => {
+	await openMonday({ sessions: [{ ...session, replacedDurationSec: 2700 }] });
+
+	expect(screen.getByText(/^Replaced 45 min/)).toBeOnTheScreen();
+});
+
 test("the mosaic counts the photos beyond its three tiles", async () => {
 	await openDoneSession(times(5, () => buildMedia(session.id)));
 
@@ -74,6 +80,23 @@ describe("Edit", () => {
 		await pressButton("Finish editing");
 
 		expect(screen.getByRole("link", { name: "1 h 30 min" })).toBeOnTheScreen();
+	});
+
+	test("clears the length", async () => {
+		const { store } = await editDoneSession();
+
+		await pressButton("Clear length");
+
+		expect(getSession(store, MONDAY)).toMatchObject({ status: "done", durationSec: null });
+	});
+
+	test("Undo restores a cleared length", async () => {
+		const { store } = await editDoneSession();
+		await pressButton("Clear length");
+
+		await pressButton("Undo");
+
+		expect(getSession(store, MONDAY)).toMatchObject({ durationSec: 1800, durationSource: "timed" });
 	});
 
 	test.each([

@@ -41,7 +41,7 @@ export default function ComparedPhoto({ photo: { media, date } }: Props): ReactN
 const useStyles = createThemedStyles((colors) => ({
 	column: { flex: 1, gap: SPACING.sm },
 	frame: {
-		flex: 1,
+		aspectRatio: 3 / 4,
 		justifyContent: "center",
 		overflow: "hidden",
 		borderRadius: RADIUS.field,

@@ -7,10 +7,8 @@ import {
 	useWindowDimensions,
 	View,
 } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { Gallery, type GalleryRefType, type Size } from "react-native-zoom-toolkit";
-import { useMediaUri } from "@/hooks/useMediaUri";
-import { useUserRuntime } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
 import type { StoredMedia } from "@/store/storedRecords";
 import { SPACING } from "@/theme/metrics";
@@ -31,7 +29,7 @@ type Props = {
 
 /**
  * Pages by swiping, and zooms photos by pinch and double tap. Gallery's pages receive no touches, so
- * the visible page's player and buttons are an overlay that scrolls with it.
+ * the visible page's player and buttons are an overlay.
  */
 export default function MediaPager({
 	mediaIds,
@@ -42,11 +40,10 @@ export default function MediaPager({
 	const galleryRef = useRef<GalleryRefType>(null);
 	const isFocused = useIsFocused();
 	const [pageSize, setPageSize] = useState<Size<number>>(useWindowDimensions());
-	const file = useMediaUri(useUserRuntime().mediaTransfer.loadFile, media.id);
 	const index = mediaIds.indexOf(media.id);
 	const pageOffset = index * (pageSize.width + PAGE_GAP);
 	const scrollOffset = useSharedValue(pageOffset);
-	const overlayStyle = useAnimatedStyle(() => ({
+	const scrollStyle = useAnimatedStyle(() => ({
 		transform: [{ translateX: pageOffset - scrollOffset.get() }],
 	}));
 
@@ -90,9 +87,7 @@ export default function MediaPager({
 				/>
 			</View>
 			{isFocused && (
-				<Animated.View style={[styles.overlay, overlayStyle]}>
-					<PageOverlay key={media.id} media={media} file={file} pageSize={pageSize} />
-				</Animated.View>
+				<PageOverlay key={media.id} media={media} pageSize={pageSize} scrollStyle={scrollStyle} />
 			)}
 		</View>
 	);
@@ -100,5 +95,4 @@ export default function MediaPager({
 
 const styles = StyleSheet.create({
 	pager: { flex: 1, overflow: "hidden" },
-	overlay: { ...StyleSheet.absoluteFill, justifyContent: "center", pointerEvents: "box-none" },
 });

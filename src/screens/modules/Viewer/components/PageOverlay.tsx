@@ -1,17 +1,16 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import type { Size } from "react-native-zoom-toolkit";
-import type { MediaUri } from "@/hooks/useMediaUri";
-import type { StoredMedia } from "@/store/storedRecords";
+import { useMediaUri } from "@/hooks/useMediaUri";
+import { useUserRuntime } from "@/hooks/useUserStore";
 import { FIXED_COLORS } from "@/theme/colors";
 import AudioPlayer from "./AudioPlayer";
 import FailureMessage from "./FailureMessage";
-import VideoPlayer from "./VideoPlayer";
-
-type Props = { media: StoredMedia; file: MediaUri; pageSize: Size<number> };
+import VideoPlayer, { type PageProps } from "./VideoPlayer";
 
 /** The download state of the visible page, and then its player. */
-export default function PageOverlay({ media, file, pageSize }: Props): ReactNode {
+export default function PageOverlay(props: PageProps): ReactNode {
+	const { media } = props;
+	const file = useMediaUri(useUserRuntime().mediaTransfer.loadFile, media.id);
 	if (file.hasFailed) {
 		return <FailureMessage reason="downloadFailed" onRetry={file.retryLoad} />;
 	}
@@ -22,12 +21,12 @@ export default function PageOverlay({ media, file, pageSize }: Props): ReactNode
 		return null;
 	}
 	return media.kind === "video" ? (
-		<VideoPlayer media={media} uri={file.uri} pageSize={pageSize} />
+		<VideoPlayer {...props} uri={file.uri} />
 	) : (
 		<AudioPlayer uri={file.uri} />
 	);
 }
 
 const styles = StyleSheet.create({
-	spinner: { pointerEvents: "none" },
+	spinner: { ...StyleSheet.absoluteFill, pointerEvents: "none" },
 });

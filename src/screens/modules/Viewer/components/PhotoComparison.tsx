@@ -23,13 +23,15 @@ export default function PhotoComparison({ photos, defaultLeft, defaultRight }: P
 
 	return (
 		<View style={styles.content}>
-			<View style={styles.photos}>
-				<ComparedPhoto photo={left} />
-				<ComparedPhoto photo={right} />
+			<View style={styles.comparison}>
+				<AppText variant="title" isCentered isCompact>
+					{formatInterval(left.date, right.date)}
+				</AppText>
+				<View style={styles.photos}>
+					<ComparedPhoto photo={left} />
+					<ComparedPhoto photo={right} />
+				</View>
 			</View>
-			<AppText variant="section" color="primary" isCentered isCompact>
-				{formatInterval(left.date, right.date)}
-			</AppText>
 			<PhotoPicker
 				label={getText("compare.left")}
 				photos={photos}
@@ -48,5 +50,6 @@ export default function PhotoComparison({ photos, defaultLeft, defaultRight }: P
 
 const styles = StyleSheet.create({
 	content: { flex: 1, gap: SPACING.sm, paddingBottom: SPACING.sm },
-	photos: { flex: 1, flexDirection: "row", gap: SPACING.xs },
+	comparison: { flex: 1, justifyContent: "center", gap: SPACING.md },
+	photos: { flexDirection: "row", gap: SPACING.xs, paddingHorizontal: SPACING.xs },
 });

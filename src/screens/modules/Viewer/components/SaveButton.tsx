@@ -31,7 +31,6 @@ export default function SaveButton({ media }: Props): ReactNode {
 
 	return (
 		<IconButton
-			variant="muted"
 			icon="download-outline"
 			label={getText("viewer.save")}
 			isDisabled={media.localPath === null}

@@ -12,12 +12,7 @@ export default function ViewerHeader({ title, caption, trailing }: Props): React
 	const closeScreen = useCloseScreen();
 	return (
 		<View style={styles.row}>
-			<IconButton
-				variant="muted"
-				icon="close"
-				label={getText("common.close")}
-				onPress={closeScreen}
-			/>
+			<IconButton icon="close" label={getText("common.close")} onPress={closeScreen} />
 			<View style={styles.text}>
 				<AppText role="heading" variant="bodyStrong" isCompact isCentered numberOfLines={1}>
 					{title}
@@ -32,7 +27,13 @@ export default function ViewerHeader({ title, caption, trailing }: Props): React
 }
 
 const styles = StyleSheet.create({
-	row: { flexDirection: "row", alignItems: "center", padding: SPACING.sm },
+	row: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: SPACING.sm,
+		paddingHorizontal: SPACING.md,
+		paddingVertical: SPACING.sm,
+	},
 	text: { flex: 1 },
 	trailing: { width: TOUCH_TARGET_SIZE },
 });

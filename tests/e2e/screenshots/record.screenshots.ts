@@ -1,0 +1,86 @@
+import { clickControl, openTodaySession, signUpWithHobby } from "../fixtures";
+import {
+	DEMO_PHOTOS,
+	DEMO_VIDEO,
+	pickFiles,
+	recordVoiceMemo,
+	swipeToNextPage,
+} from "../mediaSteps";
+import { describeVariants, test } from "./harness";
+
+const NOTE = "Centred the clay on the second try. The teal glaze ran less than I feared.";
+
+describeVariants(() => {
+	test("recording", async ({ page, context, saveScreenshot, signInWithHistory }) => {
+		await signInWithHistory({ hobbyCount: 4, dayCount: 28 });
+		await openTodaySession(page);
+		await clickControl(page, "Add 5 minutes");
+		await clickControl(page, "Start");
+		await clickControl(page, "Rain", "switch");
+		await page
+			.getByRole("textbox", { name: "Note" })
+			.fill("Slow and even. The bridge is coming together.");
+		await page.getByRole("textbox", { name: "Note" }).blur();
+		await saveScreenshot("record-running", { readmeVariant: "light" });
+
+		await clickControl(page, "Camera");
+		await clickControl(page, "Warm", "radio");
+		await clickControl(page, "Grid", "switch");
+		await clickControl(page, "Take photo");
+		await saveScreenshot("camera", { readmeVariant: "dark" });
+		await clickControl(page, "Close");
+		await clickControl(page, "Voice memo");
+		await clickControl(page, "Start recording");
+		await saveScreenshot("voice-memo");
+		await clickControl(page, "Stop and save");
+		await saveScreenshot("record-media");
+
+		await clickControl(page, "Pause");
+		await clickControl(page, /Tap the time/);
+		await page.keyboard.type("1.30\n");
+		await saveScreenshot("record-typing");
+		await clickControl(page, "Close");
+		await saveScreenshot("record-typing-closed");
+
+		await context.clearPermissions();
+		await context.grantPermissions([]);
+		await page.goto("/#whittle://camera");
+		await page.reload();
+		await page.getByText("Whittle needs the camera").waitFor();
+		await saveScreenshot("camera-denied");
+		await clickControl(page, /^Attaching to/);
+		await saveScreenshot("camera-target");
+	});
+
+	test("done session", async ({ page, saveScreenshot }) => {
+		await signUpWithHobby(page);
+		await openTodaySession(page);
+		await clickControl(page, "Done");
+		await openTodaySession(page);
+		await saveScreenshot("record-untimed");
+
+		await clickControl(page, "Edit length and date");
+		await clickControl(page, /Tap the time/);
+		await page.keyboard.type("1h30\n");
+		await saveScreenshot("record-edit");
+		await clickControl(page, "Finish editing");
+		await page.getByRole("textbox", { name: "Note" }).fill(NOTE);
+		await recordVoiceMemo(page);
+		await pickFiles(page, [DEMO_VIDEO, ...DEMO_PHOTOS]);
+		await page.getByLabel("1 more").waitFor();
+		await saveScreenshot("record-done");
+		await clickControl(page, "More actions");
+		await saveScreenshot("record-menu");
+		await clickControl(page, "Close");
+
+		await clickControl(page, /^Photo/);
+		await saveScreenshot("viewer-photo");
+		await clickControl(page, "Compare");
+		await saveScreenshot("compare");
+		await clickControl(page, "Close");
+		await swipeToNextPage(page);
+		await saveScreenshot("viewer-video");
+		await swipeToNextPage(page);
+		await saveScreenshot("viewer-memo");
+	});
+});
