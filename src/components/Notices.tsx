@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, use } from "react";
 import { UserRuntimeContext } from "@/hooks/useUserStore";
+import ReplacedDurationBanner from "./ReplacedDurationBanner";
 import StorageBanner from "./StorageBanner";
 import ToastView from "./ToastView";
 
@@ -15,6 +16,7 @@ export default function Notices(): ReactNode {
 		<>
 			<ToastView />
 			<StorageBanner />
+			<ReplacedDurationBanner />
 		</>
 	);
 }
