@@ -1,5 +1,5 @@
 import { buildHobby } from "./builders";
-import { openTab, pressButton, renderApp } from "./renderApp";
+import { openTab, pressButton, pressControl, renderApp } from "./renderApp";
 
 type Options = Parameters<typeof renderApp>[0];
 
@@ -14,4 +14,11 @@ export async function openGuitarEditor(options?: Options) {
 	await openTab("Plan");
 	await pressButton(/^Edit Guitar/);
 	return app;
+}
+
+export async function markUnavailable(...weekdayNames: string[]) {
+	await pressButton(/^Days I'm not free/);
+	for (const weekdayName of weekdayNames) {
+		await pressControl("checkbox", `Not free on ${weekdayName}`);
+	}
 }

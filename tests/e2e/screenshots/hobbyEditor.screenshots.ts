@@ -17,8 +17,16 @@ describeVariants(() => {
 
 		await clickControl(page, "Colour and icon");
 		await saveScreenshot("editor-icons");
+		await clickControl(page, "Colour and icon");
+
+		await clickControl(page, "6 a week", "radio");
+		await clickControl(page, /^Days I'm not free/);
+		await clickControl(page, "Not free on Thursday", "checkbox");
+		await clickControl(page, "Not free on Sunday", "checkbox");
+		await saveScreenshot("editor-unavailable");
 
 		await clickControl(page, "Save");
+		await saveScreenshot("editor-saved");
 		await clickControl(page, "Plan", "tab");
 		await clickControl(page, /^Edit Botanical/);
 		await clickControl(page, "Pause hobby");

@@ -1,19 +1,26 @@
 import { MAX_ACTIVE_HOBBY_COUNT } from "@whittle/contract/limits";
 import type { Hobby } from "@whittle/contract/records";
-import type { HobbyChange } from "@/store/actions/hobbyActions";
 import { useRuntime } from "@/hooks/useRuntime";
 import { useUserStore } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
 import { deleteHobby, pauseHobby, resumeHobby } from "@/store/actions/hobbyActions";
-import { selectHasHobbyCapacity } from "@/store/selectors/hobbySelectors";
-import { selectMediaOfSessions } from "@/store/selectors/mediaSelectors";
+import { runWithUndo } from "@/store/actions/runWithUndo";
+import { selectHasHobbyCapacity, selectHobby } from "@/store/selectors/hobbySelectors";
+import { selectSessionMedia } from "@/store/selectors/mediaSelectors";
 import { selectHobbySessions } from "@/store/selectors/sessionSelectors";
+import type { UserState } from "@/store/userStore";
 import { formatDeleteMessage } from "../utils/formatDeleteMessage";
 import { formatMovedHobbies } from "../utils/formatMovedHobbies";
+import { saveHobbyForm } from "../utils/saveHobbyForm";
+import type { HobbyFormValues } from "./useHobbyForm";
+
+type NamedHobby = Pick<Hobby, "id" | "name">;
+type Outcome = "added" | "saved" | "paused" | "resumed" | "deleted";
 
 type HobbyActions = {
+	saveForm: (hobbyId: string, values: HobbyFormValues) => void;
 	togglePaused: (hobby: Hobby) => void;
-	/** Resolves to whether the user confirmed the deletion. */
+	/** Resolves to whether the user confirmed the deletion, which has no Undo. */
 	confirmAndDelete: (hobby: Hobby) => Promise<boolean>;
 };
 
@@ -22,17 +29,31 @@ export function useHobbyActions(): HobbyActions {
 	const { services, toasts } = useRuntime();
 	const store = useUserStore();
 
-	function announceChange(result: "paused" | "resumed" | "deleted", change: HobbyChange): void {
-		const summary = getText(`editor.${result}`, { name: change.hobby.name });
-		const moves = formatMovedHobbies(change.movedHobbies, store.getState().today);
-		toasts.showToast({ message: moves === null ? summary : `${summary} ${moves}` });
+	function formatOutcome(outcome: Outcome, { id, name }: NamedHobby, before: UserState): string {
+		const summary = getText(`editor.${outcome}`, { name });
+		const moves = formatMovedHobbies(before, store.getState(), id);
+		return moves === null ? summary : `${summary} ${moves}`;
 	}
 
-	function togglePaused({ id, archived }: Hobby): void {
-		if (!archived) {
-			announceChange("paused", pauseHobby(store, id));
+	function runUndoableAction(outcome: Outcome, hobby: NamedHobby, action: () => void): void {
+		const before = store.getState();
+		const undoAction = runWithUndo(store, action);
+		toasts.showToast({
+			message: formatOutcome(outcome, hobby, before),
+			action: { label: getText("common.undo"), onPress: undoAction },
+		});
+	}
+
+	function saveForm(id: string, values: HobbyFormValues): void {
+		const outcome = selectHobby(store.getState(), id) ? "saved" : "added";
+		runUndoableAction(outcome, { id, name: values.name }, () => saveHobbyForm(store, id, values));
+	}
+
+	function togglePaused(hobby: Hobby): void {
+		if (!hobby.archived) {
+			runUndoableAction("paused", hobby, () => pauseHobby(store, hobby.id));
 		} else if (selectHasHobbyCapacity(store.getState())) {
-			announceChange("resumed", resumeHobby(store, id));
+			runUndoableAction("resumed", hobby, () => resumeHobby(store, hobby.id));
 		} else {
 			toasts.showToast({
 				message: getText("editor.limitReached", { max: MAX_ACTIVE_HOBBY_COUNT }),
@@ -40,20 +61,22 @@ export function useHobbyActions(): HobbyActions {
 		}
 	}
 
-	async function confirmAndDelete({ id, name }: Hobby): Promise<boolean> {
-		const state = store.getState();
-		const sessions = selectHobbySessions(state, id);
+	async function confirmAndDelete(hobby: Hobby): Promise<boolean> {
+		const before = store.getState();
+		const sessions = selectHobbySessions(before, hobby.id);
+		const media = sessions.flatMap(({ id }) => selectSessionMedia(before, id));
 		const isConfirmed = await services.requestConfirmation({
-			title: getText("editor.deleteTitle", { name }),
-			message: formatDeleteMessage(sessions, selectMediaOfSessions(state, sessions).length),
+			title: getText("editor.deleteTitle", { name: hobby.name }),
+			message: formatDeleteMessage(sessions, media.length),
 			confirmLabel: getText("common.delete"),
 			cancelLabel: getText("common.cancel"),
 		});
 		if (isConfirmed) {
-			announceChange("deleted", deleteHobby(store, id));
+			deleteHobby(store, hobby.id);
+			toasts.showToast({ message: formatOutcome("deleted", hobby, before) });
 		}
 		return isConfirmed;
 	}
 
-	return { togglePaused, confirmAndDelete };
+	return { saveForm, togglePaused, confirmAndDelete };
 }

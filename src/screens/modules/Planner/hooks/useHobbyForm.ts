@@ -1,9 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { timeOfDaySchema } from "@whittle/contract/primitives";
+import { timeOfDaySchema, weekdaySchema } from "@whittle/contract/primitives";
 import { type Hobby, hobbyDraftSchema } from "@whittle/contract/records";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
+import { useStore } from "zustand";
 import { DEFAULT_REMINDER_TIME } from "@/domain/calendar/timeOfDay";
+import { useRuntime } from "@/hooks/useRuntime";
 import { useUserState } from "@/hooks/useUserStore";
 import { selectHobbies } from "@/store/selectors/hobbySelectors";
 import { DEFAULT_HOBBY_ICON } from "@/theme/hobbyIcons";
@@ -14,6 +16,7 @@ const DEFAULT_PER_WEEK = 3;
 const hobbyFormSchema = hobbyDraftSchema.safeExtend({
 	reminderTime: timeOfDaySchema,
 	dailyReminderTime: timeOfDaySchema.nullable(),
+	unavailableWeekdays: weekdaySchema.array(),
 });
 
 export type HobbyFormValues = z.infer<typeof hobbyFormSchema>;
@@ -25,7 +28,8 @@ export function useHobbyForm(
 	starter?: Starter,
 ): UseFormReturn<HobbyFormValues> {
 	const hobbies = useUserState(selectHobbies);
-	const storedDailyTime = useUserState((state) => state.user.dailyReminderTime);
+	const user = useUserState((state) => state.user);
+	const lastDailyTime = useStore(useRuntime().preferences, (state) => state.lastDailyReminderTime);
 	const { name, icon, color } = hobby ??
 		starter ?? {
 			name: "",
@@ -49,7 +53,8 @@ export function useHobbyForm(
 			perWeek: hobby?.perWeek ?? hobby?.weekdays.length ?? DEFAULT_PER_WEEK,
 			reminderMode: hobby?.reminderMode ?? "daily",
 			reminderTime: hobby?.reminderTime ?? DEFAULT_REMINDER_TIME,
-			dailyReminderTime: storedDailyTime ?? (shouldEnableDailyTime ? DEFAULT_REMINDER_TIME : null),
+			unavailableWeekdays: user.unavailableWeekdays,
+			dailyReminderTime: user.dailyReminderTime ?? (shouldEnableDailyTime ? lastDailyTime : null),
 		},
 	});
 }

@@ -2,30 +2,9 @@ import { act, screen } from "@testing-library/react-native";
 import { range } from "lodash";
 import { applyServerRecords } from "@/store/actions/applyServerRecords";
 import { buildDoneSession, buildHobby, buildMedia } from "@dev/testing/builders";
-import { openGuitarEditor, openNewHobbyEditor } from "@dev/testing/hobbyEditor";
+import { markUnavailable, openGuitarEditor, openNewHobbyEditor } from "@dev/testing/hobbyEditor";
+import { formatVisibleDays } from "@dev/testing/openTestStore";
 import { openTab, pressButton, pressControl, typeText } from "@dev/testing/renderApp";
-
-test("Set days with no day gets an inline error", async () => {
-	await openNewHobbyEditor();
-	await typeText("Name", "Guitar");
-	await pressControl("radio", "Set days");
-
-	await pressButton("Save");
-
-	expect(screen.getByRole("alert")).toHaveTextContent("Pick at least one day.");
-});
-
-test("the preview names a hobby that saving would move", async () => {
-	await openNewHobbyEditor({ hobbies: [buildHobby({ perWeek: 3, weekdays: [1, 3, 5] })] });
-	await pressControl("radio", "Set days");
-
-	for (const weekday of ["Monday", "Wednesday", "Friday"]) {
-		await pressControl("checkbox", weekday);
-	}
-
-	expect(screen.getByText(/^Guitar moves to Tue, Thu and Sat from next week/)).toBeOnTheScreen();
-	expect(screen.getByLabelText("Tuesday: Guitar")).toBeOnTheScreen();
-});
 
 describe("when another phone's schedule arrives during a rename", () => {
 	async function renameDuringSync() {
@@ -120,6 +99,78 @@ test("a 51st active hobby is rejected with the reason", async () => {
 		hobbies: range(50).map((index) => buildHobby({ name: `Hobby ${index}`, weekdays: [7] })),
 	});
 
-	expect(screen.getByRole("alert")).toHaveTextContent(/up to 50 active hobbies/);
-	expect(screen.getByLabelText("Save")).toBeDisabled();
+	expect(screen.getByText(/up to 50 active hobbies/)).toBeOnTheScreen();
+	expect(screen.queryByLabelText("Save")).not.toBeOnTheScreen();
+});
+
+test("the editor says so when another phone deletes its hobby", async () => {
+	const { store } = await openGuitarEditor();
+	await typeText("Name", "Bass");
+	const tombstone = buildHobby({ deletedAt: new Date().toISOString() });
+
+	await act(async () => applyServerRecords(store, { hobbies: [tombstone] }));
+
+	expect(screen.getByText("This hobby is gone")).toBeOnTheScreen();
+});
+
+test("deleting a hobby with unsaved edits closes the editor after one prompt", async () => {
+	const { services } = await openGuitarEditor();
+	await typeText("Name", "Bass");
+
+	await pressButton("Delete hobby");
+
+	expect(services.requestConfirmation).toHaveBeenCalledTimes(1);
+	expect(screen.getByRole("heading", { name: "Plan" })).toBeOnTheScreen();
+});
+
+describe("Undo", () => {
+	test("after Save restores the schedule and the unavailable weekdays", async () => {
+		const { store } = await openGuitarEditor();
+		await pressControl("radio", "Times a week");
+		await pressControl("radio", "5 a week");
+		await markUnavailable("Monday");
+		await pressButton("Save");
+
+		await pressButton("Undo");
+
+		expect(formatVisibleDays(store, "2027-03-01")).toBe("Mon Wed Fri");
+		expect(store.getState().user.unavailableWeekdays).toEqual([]);
+	});
+
+	test("after adding a hobby removes it", async () => {
+		await openNewHobbyEditor();
+		await typeText("Name", "Guitar");
+		await pressButton("Save");
+
+		await pressButton("Undo");
+
+		expect(screen.getByText("What would you like to keep up?")).toBeOnTheScreen();
+	});
+
+	test("after Pause restores the plan", async () => {
+		const { store } = await openGuitarEditor();
+		await pressButton("Pause hobby");
+
+		await pressButton("Undo");
+
+		expect(formatVisibleDays(store, "2027-03-01")).toBe("Mon Wed Fri");
+	});
+
+	test("after Resume pauses the hobby again", async () => {
+		const { store } = await openGuitarEditor();
+		await pressButton("Pause hobby");
+		await pressButton("Resume hobby");
+
+		await pressButton("Undo");
+
+		expect(formatVisibleDays(store, "2027-03-01")).toBe("");
+	});
+
+	test("is not offered after a Save without edits", async () => {
+		await openGuitarEditor();
+
+		await pressButton("Save");
+
+		expect(screen.queryByRole("button", { name: "Undo" })).not.toBeOnTheScreen();
+	});
 });

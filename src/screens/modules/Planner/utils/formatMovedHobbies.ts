@@ -1,16 +1,28 @@
-import type { CalendarDate } from "@whittle/contract/primitives";
-import type { Hobby } from "@whittle/contract/records";
+import isEqual from "lodash/isEqual";
 import { formatWeekdays } from "@/i18n/formatHobby";
 import { formatList } from "@/i18n/formatList";
 import { getText } from "@/i18n/getText";
+import { selectActiveHobbies, selectHobby } from "@/store/selectors/hobbySelectors";
+import type { UserState } from "@/store/userStore";
 
+const MAX_NAME_COUNT = 3;
+
+/** Describes the other hobbies whose weekdays an action on `editedHobbyId` changed, if any. */
 export function formatMovedHobbies(
-	movedHobbies: readonly Hobby[],
-	today: CalendarDate,
+	before: UserState,
+	after: UserState,
+	editedHobbyId: string,
 ): string | null {
+	const movedHobbies = selectActiveHobbies(after).filter(
+		({ id, weekdays }) =>
+			id !== editedHobbyId && !isEqual(weekdays, selectHobby(before, id)?.weekdays),
+	);
 	const [hobby] = movedHobbies;
 	if (!hobby) {
 		return null;
+	}
+	if (movedHobbies.length > MAX_NAME_COUNT) {
+		return getText("editor.manyHobbiesMove", { hobbyCount: movedHobbies.length });
 	}
 	if (movedHobbies.length > 1) {
 		return getText("editor.hobbiesMove", {
@@ -18,10 +30,7 @@ export function formatMovedHobbies(
 		});
 	}
 	return getText(
-		hobby.scheduleStartDate > today ? "editor.hobbyMovesNextWeek" : "editor.hobbyMoves",
-		{
-			name: hobby.name,
-			weekdays: formatWeekdays(hobby.weekdays),
-		},
+		hobby.scheduleStartDate > after.today ? "editor.hobbyMovesNextWeek" : "editor.hobbyMoves",
+		{ name: hobby.name, weekdays: formatWeekdays(hobby.weekdays) },
 	);
 }

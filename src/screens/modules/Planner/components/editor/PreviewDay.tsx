@@ -1,51 +1,66 @@
 import type { Weekday } from "@whittle/contract/primitives";
 import type { Hobby } from "@whittle/contract/records";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import AppText from "@/components/AppText";
+import HatchPattern from "@/components/HatchPattern";
 import HobbyIcon from "@/components/HobbyIcon";
 import { formatWeekday } from "@/i18n/formatDate";
 import { formatList } from "@/i18n/formatList";
 import { getText } from "@/i18n/getText";
-import { FIXED_COLORS, getTintColor } from "@/theme/colors";
+import { getTintColor } from "@/theme/colors";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { SPACING } from "@/theme/metrics";
 
 const MAX_BLOCK_COUNT = 5;
+const BLOCK_HEIGHT = 28;
 
-type Props = { weekday: Weekday; hobbies: readonly Hobby[]; editedHobbyId: string };
+type Props = {
+	weekday: Weekday;
+	hobbies: readonly Hobby[];
+	editedHobbyId: string;
+	isUnavailable: boolean;
+};
 
-export default function PreviewDay({ weekday, hobbies, editedHobbyId }: Props): ReactNode {
+export default function PreviewDay({
+	weekday,
+	hobbies,
+	editedHobbyId,
+	isUnavailable,
+}: Props): ReactNode {
 	const styles = useStyles();
-	const names = formatList(hobbies.map(({ name }) => name)) || getText("home.restDay");
+	const emptyLabel = getText(isUnavailable ? "editor.unavailableDay" : "editor.restDay");
+	const label = hobbies.length > 0 ? formatList(hobbies.map(({ name }) => name)) : emptyLabel;
 	const hiddenCount = hobbies.length - MAX_BLOCK_COUNT;
 	return (
 		<View
 			accessible
-			aria-label={`${formatWeekday(weekday, "weekday")}: ${names}`}
+			aria-label={`${formatWeekday(weekday, "weekday")}: ${label}`}
 			style={styles.column}
 		>
-			{hobbies.slice(0, MAX_BLOCK_COUNT).map(({ id, color, icon }) => (
-				<View
-					key={id}
-					style={[
-						styles.block,
-						{ backgroundColor: id === editedHobbyId ? color : getTintColor(color) },
-					]}
-				>
-					<HobbyIcon
-						icon={icon}
-						size={16}
-						color={id === editedHobbyId ? FIXED_COLORS.white : color}
-					/>
-				</View>
-			))}
-			{hobbies.length === 0 && <View style={[styles.block, styles.emptyBlock]} />}
-			{hiddenCount > 0 && (
-				<AppText variant="small" color="textMuted" isCentered isCompact>
-					+{hiddenCount}
-				</AppText>
-			)}
+			<View style={styles.blocks}>
+				{isUnavailable && <HatchPattern style={styles.hatch} />}
+				{hiddenCount > 0 && (
+					<AppText variant="small" color="textMuted" isCentered isCompact>
+						+{hiddenCount}
+					</AppText>
+				)}
+				{hobbies.slice(0, MAX_BLOCK_COUNT).map(({ id, color, icon }) => (
+					<View
+						key={id}
+						style={[
+							styles.block,
+							{ borderColor: color, backgroundColor: getTintColor(color) },
+							id === editedHobbyId && styles.editedBlock,
+						]}
+					>
+						<HobbyIcon icon={icon} size={16} color={color} />
+					</View>
+				))}
+				{hobbies.length === 0 && !isUnavailable && (
+					<View style={[styles.block, styles.emptyBlock]} />
+				)}
+			</View>
 			<AppText variant="caption" color="textMuted" isCentered isCompact>
 				{formatWeekday(weekday, "weekdayInitial")}
 			</AppText>
@@ -55,6 +70,14 @@ export default function PreviewDay({ weekday, hobbies, editedHobbyId }: Props): 
 
 const useStyles = createThemedStyles((colors) => ({
 	column: { flex: 1, gap: SPACING.xs, paddingHorizontal: 3 },
-	block: { alignItems: "center", justifyContent: "center", height: 28, borderRadius: SPACING.sm },
+	blocks: { flexGrow: 1, justifyContent: "flex-end", gap: SPACING.xs, minHeight: BLOCK_HEIGHT },
+	hatch: { ...StyleSheet.absoluteFill, borderRadius: SPACING.sm },
+	block: {
+		alignItems: "center",
+		justifyContent: "center",
+		height: BLOCK_HEIGHT,
+		borderRadius: SPACING.sm,
+	},
+	editedBlock: { borderWidth: 2 },
 	emptyBlock: { backgroundColor: colors.background },
 }));

@@ -7,12 +7,13 @@ import Card from "@/components/Card";
 import SectionTitle from "@/components/SectionTitle";
 import SegmentedControl from "@/components/SegmentedControl";
 import TimeOfDayRow from "@/components/TimeOfDayRow";
-import { DEFAULT_REMINDER_TIME } from "@/domain/calendar/timeOfDay";
+import { useRuntime } from "@/hooks/useRuntime";
 import { getText } from "@/i18n/getText";
 import { SPACING } from "@/theme/metrics";
 import type { HobbyFormValues } from "../../hooks/useHobbyForm";
 
 export default function ReminderFields(): ReactNode {
+	const { preferences } = useRuntime();
 	const mode = useController<HobbyFormValues, "reminderMode">({ name: "reminderMode" }).field;
 	const customTime = useController<HobbyFormValues, "reminderTime">({ name: "reminderTime" }).field;
 	const dailyTime = useController<HobbyFormValues, "dailyReminderTime">({
@@ -20,7 +21,7 @@ export default function ReminderFields(): ReactNode {
 	}).field;
 
 	function enableDailyTime(): void {
-		dailyTime.onChange(dailyTime.value ?? DEFAULT_REMINDER_TIME);
+		dailyTime.onChange(dailyTime.value ?? preferences.getState().lastDailyReminderTime);
 	}
 
 	function handleModeChange(reminderMode: HobbyFormValues["reminderMode"]): void {

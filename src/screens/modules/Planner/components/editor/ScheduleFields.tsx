@@ -13,6 +13,7 @@ import { formatWeekday } from "@/i18n/formatDate";
 import { getText } from "@/i18n/getText";
 import { ROW_GAP } from "@/theme/metrics";
 import type { HobbyFormValues } from "../../hooks/useHobbyForm";
+import AvailabilityField from "./AvailabilityField";
 import RoundOption from "./RoundOption";
 import WeekPreview from "./WeekPreview";
 
@@ -67,12 +68,13 @@ export default function ScheduleFields({ hobbyId }: Props): ReactNode {
 				)}
 				<Separator />
 				<WeekPreview hobbyId={hobbyId} />
+				<AvailabilityField />
 			</Card>
 		</>
 	);
 }
 
 const styles = StyleSheet.create({
-	card: { gap: ROW_GAP },
+	card: { gap: ROW_GAP, paddingBottom: 0 },
 	options: { flexDirection: "row" },
 });

@@ -1,58 +1,38 @@
-import unionBy from "lodash/unionBy";
-import { type ReactNode, useMemo } from "react";
-import { useFormContext, useWatch } from "react-hook-form";
+import type { Weekday } from "@whittle/contract/primitives";
+import type { Hobby } from "@whittle/contract/records";
+import intersection from "lodash/intersection";
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/components/AppText";
-import Icon from "@/components/Icon";
 import { WEEKDAYS } from "@/domain/calendar/calendarDate";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useToday, useUserState, useUserStore } from "@/hooks/useUserStore";
+import { formatWeekdays } from "@/i18n/formatHobby";
 import { getText } from "@/i18n/getText";
-import { previewHobby } from "@/store/actions/hobbyActions";
 import { selectActiveHobbies } from "@/store/selectors/hobbySelectors";
 import { SPACING } from "@/theme/metrics";
 import type { HobbyFormValues } from "../../hooks/useHobbyForm";
-import { formatMovedHobbies } from "../../utils/formatMovedHobbies";
+import { useSchedulePreview } from "../../hooks/useSchedulePreview";
+import CurrentWeekPreview from "./CurrentWeekPreview";
 import PreviewDay from "./PreviewDay";
+import PreviewNote from "./PreviewNote";
 
 type Props = { hobbyId: string };
 
 /** Shows the week that saving the form would produce. */
 export default function WeekPreview({ hobbyId }: Props): ReactNode {
-	const store = useUserStore();
-	const today = useToday();
-	const activeHobbies = useUserState(selectActiveHobbies);
-	const { control, getValues } = useFormContext<HobbyFormValues>();
-	const [name, color, icon] = useWatch({ control, name: ["name", "color", "icon"] });
-	const [scheduleMode, weekdays, perWeek] = useWatch({
-		control,
-		name: ["scheduleMode", "weekdays", "perWeek"],
-	});
+	const { previewState, movesMessage } = useSchedulePreview(hobbyId);
+	const [color, icon] = useWatch<HobbyFormValues, ["color", "icon"]>({ name: ["color", "icon"] });
+	const { unavailableWeekdays } = previewState.user;
+	const activeHobbies = selectActiveHobbies(previewState);
+	const savedHobby = activeHobbies.find(({ id }) => id === hobbyId);
 
-	// The search depends on the schedule only, so typing a name does not repeat it.
-	const { hobby, movedHobbies, otherHobbies } = useMemo(() => {
-		const change = previewHobby(store, hobbyId, {
-			...getValues(),
-			scheduleMode,
-			weekdays,
-			perWeek,
-		});
-		const hobbies = unionBy(change.movedHobbies, activeHobbies, "id");
-		return { ...change, otherHobbies: hobbies.filter(({ id }) => id !== hobbyId) };
-	}, [store, hobbyId, activeHobbies, getValues, scheduleMode, weekdays, perWeek]);
-
-	const moves = formatMovedHobbies(movedHobbies, today);
-	useAnnouncement(moves);
-
-	if (hobby.archived) {
-		return (
-			<AppText variant="caption" color="textMuted">
-				{getText("editor.pausedNote")}
-			</AppText>
-		);
+	if (!savedHobby) {
+		return <PreviewNote icon="pause-circle-outline" message={getText("editor.pausedNote")} />;
 	}
 
-	const editedHobby = { ...hobby, name: name.trim() || getText("editor.newTitle"), color, icon };
+	const editedHobby = { ...savedHobby, name: getText("editor.thisHobby"), color, icon };
+	const hobbies = [editedHobby, ...activeHobbies.filter(({ id }) => id !== hobbyId)];
+	const overflowMessage = formatOverflow(editedHobby, unavailableWeekdays);
 
 	return (
 		<View style={styles.preview}>
@@ -64,28 +44,38 @@ export default function WeekPreview({ hobbyId }: Props): ReactNode {
 					<PreviewDay
 						key={weekday}
 						weekday={weekday}
-						hobbies={[editedHobby, ...otherHobbies].filter(({ weekdays }) =>
-							weekdays.includes(weekday),
-						)}
+						hobbies={hobbies.filter(({ weekdays }) => weekdays.includes(weekday))}
 						editedHobbyId={hobbyId}
+						isUnavailable={unavailableWeekdays.includes(weekday)}
 					/>
 				))}
 			</View>
-			{moves !== null && (
-				<View style={styles.notice}>
-					<Icon name="swap-horizontal" size={18} color="primary" />
-					<AppText variant="caption" color="textMuted" style={styles.noticeText}>
-						{moves}
-					</AppText>
-				</View>
+			<CurrentWeekPreview hobby={editedHobby} previewState={previewState} />
+			{overflowMessage !== null && (
+				<PreviewNote icon="information-circle-outline" message={overflowMessage} />
 			)}
+			{movesMessage !== null && <PreviewNote icon="swap-horizontal" message={movesMessage} />}
 		</View>
 	);
 }
 
+/** Names the unavailable weekdays that a count hobby needs to reach its count, if any. */
+function formatOverflow(
+	{ perWeek, weekdays }: Hobby,
+	unavailableWeekdays: readonly Weekday[],
+): string | null {
+	const overflowWeekdays = intersection(weekdays, unavailableWeekdays);
+	if (perWeek === null || overflowWeekdays.length === 0) {
+		return null;
+	}
+	return getText("editor.overflow", {
+		count: WEEKDAYS.length - unavailableWeekdays.length,
+		perWeek,
+		weekdays: formatWeekdays(overflowWeekdays),
+	});
+}
+
 const styles = StyleSheet.create({
 	preview: { gap: SPACING.sm },
-	days: { flexDirection: "row", alignItems: "flex-end" },
-	notice: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-	noticeText: { flex: 1 },
+	days: { flexDirection: "row" },
 });
