@@ -8,8 +8,10 @@ import { createGeneratedSession, createUnscheduledSession } from "@/domain/plann
 import type { HobbyTemplate } from "./hobbyTemplates";
 import { composeNote } from "./notes";
 
-/** No session is missed or skipped in this many last days, so the history ends on a streak. */
+/** Every session is done and timed in this many last days, so the history ends on a streak. */
 const FINAL_STREAK_DAYS = 21;
+/** Every hobby is missed on one day in this many, as during an illness. */
+const ABSENCE_INTERVAL_DAYS = 47;
 const UNTIMED_PROBABILITY = 0.06;
 const NOTE_PROBABILITY = 0.4;
 
@@ -17,6 +19,12 @@ const NOTE_PROBABILITY = 0.4;
 const RANDOM_OFFSETS = { outcome: 24, time: 26, timing: 28, length: 30, note: 32 };
 
 type Outcome = "done" | "missed" | "skipped" | "replaced";
+
+const OUTCOME_THRESHOLDS: { outcome: Outcome; maxRandom: number }[] = [
+	{ outcome: "missed", maxRandom: 0.04 },
+	{ outcome: "skipped", maxRandom: 0.09 },
+	{ outcome: "replaced", maxRandom: 0.14 },
+];
 
 type Input = {
 	hobbyId: string;
@@ -34,7 +42,8 @@ export function buildSessions({ hobbyId, template, plannedDates, today }: Input)
 	function completeSession(session: Session, practiceDate: CalendarDate, index: number): Session {
 		const earliestTime = combineDateAndTime(practiceDate, "17:30");
 		const completedAt = addMinutes(earliestTime, getRandom(session, "time") * 240).toISOString();
-		const isTimed = getRandom(session, "timing") >= UNTIMED_PROBABILITY;
+		const isTimed =
+			isInFinalStreak(practiceDate, today) || getRandom(session, "timing") >= UNTIMED_PROBABILITY;
 		const lengthFactor =
 			getGrowthFactor(practiceDate, today) * (0.8 + 0.4 * getRandom(session, "length"));
 		const hasNote = getRandom(session, "note") < NOTE_PROBABILITY;
@@ -84,15 +93,19 @@ function getRandom({ id }: Session, purpose: keyof typeof RANDOM_OFFSETS): numbe
 	return parseInt(id.slice(offset, offset + 2), 16) / 256;
 }
 
+function isInFinalStreak(date: CalendarDate, today: CalendarDate): boolean {
+	return countDaysBetween(date, today) <= FINAL_STREAK_DAYS;
+}
+
 function chooseOutcome(session: Session, date: CalendarDate, today: CalendarDate): Outcome {
-	const random = getRandom(session, "outcome");
-	if (random >= 0.14 || countDaysBetween(date, today) <= FINAL_STREAK_DAYS) {
+	if (isInFinalStreak(date, today)) {
 		return "done";
 	}
-	if (random >= 0.1) {
-		return "replaced";
+	if (countDaysBetween(date, today) % ABSENCE_INTERVAL_DAYS === 0) {
+		return "missed";
 	}
-	return random >= 0.05 ? "skipped" : "missed";
+	const random = getRandom(session, "outcome");
+	return OUTCOME_THRESHOLDS.find(({ maxRandom }) => random < maxRandom)?.outcome ?? "done";
 }
 
 /** Returns the day before `date`, or for a Monday the day after, which is in the same week. */

@@ -20,7 +20,7 @@ export default function DurationPill({ text, hobbyId, date }: Props): ReactNode 
 
 const useStyles = createThemedStyles((colors) => ({
 	pill: {
-		minWidth: 58,
+		minWidth: 52,
 		padding: SPACING.sm,
 		borderRadius: RADIUS.field,
 		backgroundColor: colors.fill,

@@ -28,7 +28,7 @@ function HobbyProgressRow({ hobby, streakDays, weeksOnGoal, durationSec }: Props
 					<View
 						accessible
 						aria-label={getText("progress.streakValue", { count: streakDays })}
-						style={[styles.row, styles.streak]}
+						style={styles.streak}
 					>
 						<Icon
 							name={streakDays > 0 ? "flame" : "flame-outline"}
@@ -49,6 +49,6 @@ function HobbyProgressRow({ hobby, streakDays, weeksOnGoal, durationSec }: Props
 export default memo(HobbyProgressRow);
 
 const styles = StyleSheet.create({
-	row: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
-	streak: { minWidth: 46 },
+	row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+	streak: { flexDirection: "row", alignItems: "center", gap: 2, minWidth: 40 },
 });
