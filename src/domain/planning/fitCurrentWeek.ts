@@ -99,7 +99,14 @@ function chooseNewDates(
 	const extraDates = listDates(extraSessions, "practiceDate").filter((date) =>
 		unusedDates.includes(date),
 	);
-	return union(chosenDates, extraDates, remainingDates).slice(0, dateCount);
+	// A session that was moved from a coming date left that one vacant, so its own can originate another.
+	const movedDates = listDates(
+		retainedSessions.filter(({ originalDate }) =>
+			isInRange(originalDate, { ...week, startDate: today }),
+		),
+		"plannedDate",
+	).filter((date) => remainingDates.includes(date));
+	return union(chosenDates, extraDates, movedDates, vacantDates).slice(0, dateCount);
 }
 
 function isPast(session: Session, today: CalendarDate): boolean {

@@ -84,19 +84,24 @@ function listExpectedDates(
 ): CalendarDate[] {
 	const scheduledDates = listScheduledDates(hobby, week.dates);
 	const retainedDates = retainedSessions.flatMap(({ originalDate }) => originalDate ?? []);
-	const dates = scheduledDates.filter(
+	const movedSessions = sessions.filter(
+		(session) => session.plannedDate !== session.originalDate && isNotDeleted(session),
+	);
+	const findOccupant = (date: CalendarDate): Session | undefined =>
+		movedSessions.find(({ plannedDate }) => plannedDate === date);
+	const isVacant = (date: CalendarDate): boolean => findOccupant(date) === undefined;
+	const unfilledDates = scheduledDates.filter(
 		(date) => !retainedDates.includes(date) && !isExcusedDate(hobby, week.timeOff, date),
 	);
-	const isVacant = (date: CalendarDate): boolean =>
-		!sessions.some(
-			(session) =>
-				session.plannedDate === date && session.originalDate !== date && isNotDeleted(session),
-		);
 
 	const entry = findScheduleEntry(hobby, week.endDate);
 	if (!entry?.perWeek) {
-		return dates.filter(isVacant);
+		return unfilledDates.filter(isVacant);
 	}
+	// A move within the week leaves a vacant date, to which resolveCollisions moves the new session.
+	const dates = unfilledDates.filter(
+		(date) => isVacant(date) || isInRange(findOccupant(date)?.originalDate ?? null, week),
+	);
 	const surplusCount = retainedSessions.length + dates.length - entry.perWeek;
 	if (surplusCount <= 0) {
 		return dates;

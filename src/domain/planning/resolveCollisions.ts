@@ -1,6 +1,5 @@
 import type { CalendarDate, Weekday } from "@whittle/contract/primitives";
 import type { Session } from "@whittle/contract/records";
-import minBy from "lodash/minBy";
 import sortBy from "lodash/sortBy";
 import { buildIndex } from "@/utils/recordIndex";
 import { countDaysBetween, getWeekday } from "../calendar/calendarDate";
@@ -42,15 +41,18 @@ function resolveHobbyCollisions({
 		!unavailableWeekdays.includes(getWeekday(date)) && !isTimeOffDate(timeOff, date);
 
 	function findNewDate(originalDate: CalendarDate, date: CalendarDate): CalendarDate {
-		const nearestDate = minBy([...vacantDates].filter(isAvailable), (vacantDate) =>
-			Math.abs(countDaysBetween(date, vacantDate)),
+		const [vacantDate] = sortBy(
+			[...vacantDates],
+			(other) => other !== originalDate,
+			(other) => !isAvailable(other),
+			(other) => Math.abs(countDaysBetween(date, other)),
 		);
-		return vacantDates.has(originalDate) ? originalDate : (nearestDate ?? originalDate);
+		return vacantDate ?? originalDate;
 	}
 
 	const movedSessions: Session[] = [];
 	for (const date of dates) {
-		for (const session of listDisplacedSessions(sessions, date)) {
+		for (const session of listDisplacedSessions(sessions, date, vacantDates.size > 0)) {
 			const plannedDate = findNewDate(session.originalDate ?? date, date);
 			if (plannedDate !== date) {
 				vacantDates.delete(plannedDate);
@@ -61,7 +63,11 @@ function resolveHobbyCollisions({
 	return movedSessions;
 }
 
-function listDisplacedSessions(sessions: readonly Session[], date: CalendarDate): Session[] {
+function listDisplacedSessions(
+	sessions: readonly Session[],
+	date: CalendarDate,
+	hasVacantDate: boolean,
+): Session[] {
 	const daySessions = sessions.filter(({ plannedDate }) => plannedDate === date);
 	if (daySessions.length < 2) {
 		return [];
@@ -71,6 +77,8 @@ function listDisplacedSessions(sessions: readonly Session[], date: CalendarDate)
 		daySessions,
 		isPlanned,
 		(session) => !hasContent(session),
+		// In a full week, only a session that came from another date has somewhere to go.
+		({ originalDate }) => !hasVacantDate && originalDate !== date,
 		"originalDate",
 	);
 	return otherSessions.filter(isPlanned);
