@@ -11,6 +11,7 @@ import {
 } from "@dev/testing/builders";
 import { PASSWORD } from "@dev/testing/logins";
 import { openTab, pressButton, renderApp, typeText } from "@dev/testing/renderApp";
+import { buildChangesPage } from "@dev/testing/syncResponses";
 
 const session = buildDoneSession("2027-02-24", { note: "Slow blues" });
 const records = { hobbies: [buildHobby()], sessions: [session], media: [] };
@@ -28,12 +29,7 @@ test("a link opens its session on a cold start, with Home beneath it", async () 
 test("a link that arrives while signed out opens after the sign-in and its download", async () => {
 	const { services } = await renderApp({ isSignedIn: false, launchUrl });
 	services.api.signIn.mockResolvedValue({ token: "new-token", user: TEST_USER });
-	services.api.getChanges.mockResolvedValue({
-		...records,
-		user: TEST_USER,
-		cursor: 2,
-		hasMore: false,
-	});
+	services.api.getChanges.mockResolvedValue(buildChangesPage(records));
 
 	await pressButton("I already have an account");
 	await typeText("E-mail", TEST_USER.email);

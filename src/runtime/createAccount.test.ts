@@ -66,7 +66,7 @@ describe("a launch with a stored account", () => {
 			expect(takeReportedErrors()).not.toEqual([]);
 		});
 
-		test("repairs the signed-in user's entry", async () => {
+		test("as its user repairs that entry", async () => {
 			services.storage.values.set(USER_KEY, corruptValue);
 
 			await launchApp();

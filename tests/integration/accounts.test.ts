@@ -23,7 +23,9 @@ function readStoredToken(phone) {
 }
 
 async function listServerHobbyNames(phone, token) {
-	return (await phone.services.api.getChanges(token, 0)).hobbies.map(({ name }) => name);
+	return (await phone.services.api.getChanges(token, { cursor: 0, seenRevision: 0 })).hobbies.map(
+		({ name }) => name,
+	);
 }
 
 test("the queue is sent on reconnect", async () => {

@@ -5,6 +5,7 @@ import { buildApiError } from "@dev/testing/createOfflineApi";
 import { PASSWORD } from "@dev/testing/logins";
 import { openTab, pressButton, renderApp, typeText } from "@dev/testing/renderApp";
 import { takeReportedErrors } from "@dev/testing/reportedErrors";
+import { buildChangesPage } from "@dev/testing/syncResponses";
 
 const AUTH_RESPONSE = { token: "new-token", user: TEST_USER };
 const EMPTY_HOME_TEXT = "What would you like to keep up?";
@@ -89,14 +90,12 @@ describe("Sign in", () => {
 
 	test("shows the progress of the first download in place of Home", async () => {
 		const { services } = await openSignIn();
-		const firstPage = {
-			user: TEST_USER,
+		const firstPage = buildChangesPage({
 			hobbies: [buildHobby()],
 			sessions: [buildSession("2027-02-01")],
-			media: [],
 			cursor: 2,
 			hasMore: true,
-		};
+		});
 		services.api.signIn.mockResolvedValue(AUTH_RESPONSE);
 		services.api.getChanges.mockResolvedValueOnce(firstPage).mockReturnValue(new Promise(() => {}));
 
@@ -123,6 +122,17 @@ describe("Sign up", () => {
 		await submitCredentials("Create account");
 
 		expect(screen.getByText(EMPTY_HOME_TEXT)).toBeOnTheScreen();
+	});
+
+	test("leads to Sign in when the address has an account", async () => {
+		const { services } = await openSignUp();
+		services.api.signUp.mockRejectedValue(buildApiError("email_taken"));
+		await submitCredentials("Create account");
+		expect(screen.getByRole("alert")).toHaveTextContent(/Sign in instead/);
+
+		await pressButton("I already have an account");
+
+		expect(screen.getByRole("button", { name: "Sign in" })).toBeOnTheScreen();
 	});
 
 	test("links to the privacy statement", async () => {

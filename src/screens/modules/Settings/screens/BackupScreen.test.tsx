@@ -1,10 +1,12 @@
 import { screen } from "@testing-library/react-native";
 import { ApiError, IncompatibleResponseError } from "@/services/api/ApiError";
+import { InjectedError } from "@dev/fakes/InjectedError";
 import { buildDoneSession, buildHobby, buildMedia, TEST_USER } from "@dev/testing/builders";
 import { buildApiError } from "@dev/testing/createOfflineApi";
 import { createTestServices, type TestServices } from "@dev/testing/createTestServices";
 import { advanceTime, openTab, pressButton, renderApp } from "@dev/testing/renderApp";
 import { takeReportedErrors } from "@dev/testing/reportedErrors";
+import { acceptSyncRequests } from "@dev/testing/syncResponses";
 
 const SESSION = buildDoneSession("2027-02-24");
 const RECORDS = { hobbies: [buildHobby()], sessions: [SESSION], media: [buildMedia(SESSION.id)] };
@@ -17,18 +19,9 @@ const BACKUP_DURATION_MS = 5000;
 
 let services: TestServices;
 
-// The server accepts every record, unless a test makes it fail.
 beforeEach(() => {
 	services = createTestServices();
-	services.api.getChanges.mockResolvedValue({
-		user: TEST_USER,
-		hobbies: [],
-		sessions: [],
-		media: [],
-		cursor: 0,
-		hasMore: false,
-	});
-	services.api.pushRecord.mockImplementation(async (_token, _collection, record) => record);
+	acceptSyncRequests(services.api);
 });
 
 async function openBackup(status: string) {
@@ -53,14 +46,8 @@ test.each([
 		/^The server is having trouble/,
 	],
 	[
-		"an unparsable response",
-		new IncompatibleResponseError("/changes", {}),
-		"Update Whittle to back up",
-		/^Update Whittle/,
-	],
-	[
-		"a TypeError",
-		new TypeError("user is undefined"),
+		"an exception in the app",
+		new InjectedError("user is undefined"),
 		"Backup needs attention",
 		/^Something went wrong on this phone/,
 	],
@@ -70,7 +57,16 @@ test.each([
 	await openBackup(status);
 
 	expect(screen.getByRole("alert")).toHaveTextContent(message);
-	takeReportedErrors();
+});
+
+test("a response that the app cannot parse says to update Whittle", async () => {
+	const error = new IncompatibleResponseError("/changes", {});
+	services.api.getChanges.mockRejectedValue(error);
+
+	await openBackup("Update Whittle to back up");
+
+	expect(screen.getByRole("alert")).toHaveTextContent(/^Update Whittle/);
+	expect(takeReportedErrors()).toContain(error);
 });
 
 test.each([
@@ -110,9 +106,8 @@ test("Back up now clears the failure once the server has recovered", async () =>
 });
 
 test("a rejected record is listed with the server's reason", async () => {
-	services.api.pushRecord.mockRejectedValueOnce(
-		buildApiError("invalid_request", "icon is unknown"),
-	);
+	const error = { code: "invalid_request", message: "icon is unknown" };
+	services.api.pushRecords.mockResolvedValueOnce({ results: [{ error }], revision: 0 });
 
 	await openBackup("Backup needs attention");
 
