@@ -142,6 +142,8 @@ test("an upload at the minimum rate can take an hour", async () => {
 	const upload = startUpload(appUrl, token, PHOTO);
 	const [{ socket }] = await once(app.server, "request");
 	await upload.writeChunk(await readBytes(PHOTO_FILE));
+	// Advancing the clock any earlier would time out the query that authenticates the request.
+	await waitUntil(async () => (await resources.listFileKeys()).length > 0);
 
 	for (let elapsedMs = 0; elapsedMs < 60 * 60_000; elapsedMs += BODY_INTERVAL_MS) {
 		const expectedByteCount = socket.bytesRead + MIN_BYTES_PER_INTERVAL;

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { ApiError, IncompatibleResponseError } from "@/services/api/ApiError";
 import { InjectedError } from "@dev/fakes/InjectedError";
-import { buildDoneSession, buildHobby, buildMedia, TEST_USER } from "@dev/testing/builders";
+import { buildDoneSession, buildHobby, buildMedia } from "@dev/testing/builders";
 import { buildApiError } from "@dev/testing/createOfflineApi";
 import { createTestServices, type TestServices } from "@dev/testing/createTestServices";
 import { advanceTime, openTab, pressButton, renderApp } from "@dev/testing/renderApp";

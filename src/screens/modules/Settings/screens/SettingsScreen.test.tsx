@@ -65,10 +65,10 @@ test("the privacy statement opens in the browser", async () => {
 });
 
 describe("the daily reminder", () => {
-	const toggleReminder = async (isOn: boolean) => {
-		fireEvent(screen.getByRole("switch", { name: "Daily reminder" }), "valueChange", isOn);
+	async function toggleReminder(isOn: boolean) {
+		fireEvent(screen.getByLabelText("Daily reminder"), "valueChange", isOn);
 		await advanceTime(0);
-	};
+	}
 
 	async function applyToAllHobbies(hobbies) {
 		const app = await openSettings({ hobbies });
