@@ -21,6 +21,6 @@ export default function FieldError({ message }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	row: { flexDirection: "row", gap: SPACING.xs },
+	row: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
 	message: { flex: 1 },
 });

@@ -61,5 +61,5 @@ const useStyles = createThemedStyles((colors) => ({
 		paddingHorizontal: SPACING.xs,
 		borderRadius: RADIUS.field - INSET,
 	},
-	selectedThumb: { backgroundColor: colors.surface, boxShadow: CARD_SHADOW },
+	selectedThumb: { backgroundColor: colors.thumb, boxShadow: CARD_SHADOW },
 }));

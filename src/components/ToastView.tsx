@@ -8,6 +8,7 @@ import { FLOATING_SHADOW, RADIUS, ROW_GAP, SPACING } from "@/theme/metrics";
 import { ThemeContext, THEMES, useTheme } from "@/theme/ThemeContext";
 import AppText from "./AppText";
 import Button from "./Button";
+import Touchable from "./Touchable";
 
 export default function ToastView(): ReactNode {
 	const { toasts } = useRuntime();
@@ -31,9 +32,14 @@ export default function ToastView(): ReactNode {
 				entering={FadeInDown.duration(180)}
 				style={[styles.toast, { backgroundColor: inverseTheme.colors.surface }]}
 			>
-				<AppText variant="detail" style={styles.message}>
-					{toast.message}
-				</AppText>
+				<Touchable
+					role="status"
+					accessibilityHint={getText("common.dismissHint")}
+					onPress={() => toasts.dismissToast()}
+					style={styles.message}
+				>
+					<AppText variant="detail">{toast.message}</AppText>
+				</Touchable>
 				{toast.action && (
 					<Button
 						variant="plain"

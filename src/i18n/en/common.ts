@@ -5,6 +5,7 @@ export const common = {
 		cancel: "Cancel",
 		close: "Close",
 		delete: "Delete",
+		dismissHint: "Dismisses this message",
 		list: "%{rest} and %{last}",
 		ok: "OK",
 		openSettings: "Open settings",

@@ -4,6 +4,7 @@ import { describeVariants, test } from "./harness";
 describeVariants(() => {
 	test("focus", async ({ page, saveScreenshot }) => {
 		await signUpWithHobby(page);
+		await page.getByRole("status").click();
 		await clickControl(page, "Focus", "tab");
 		await saveScreenshot("focus");
 

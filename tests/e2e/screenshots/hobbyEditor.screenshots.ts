@@ -21,7 +21,7 @@ describeVariants(() => {
 
 		await clickControl(page, "6 a week", "radio");
 		await clickControl(page, /^Days I'm not free/);
-		await clickControl(page, "Not free on Thursday", "checkbox");
+		await clickControl(page, "Not free on Saturday", "checkbox");
 		await clickControl(page, "Not free on Sunday", "checkbox");
 		await saveScreenshot("editor-unavailable");
 

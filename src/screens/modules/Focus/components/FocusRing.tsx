@@ -16,7 +16,7 @@ import { useTheme } from "@/theme/ThemeContext";
 const SIZE = 256;
 const MIN_SIZE = 160;
 /** The height of the rest of the screen. The ring shrinks to keep all of that in view. */
-const RESERVED_HEIGHT = 455;
+const RESERVED_HEIGHT = 460;
 const STROKE_WIDTH = 12;
 const CIRCLE = {
 	cx: SIZE / 2,

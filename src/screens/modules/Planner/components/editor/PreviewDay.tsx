@@ -1,7 +1,7 @@
 import type { Weekday } from "@whittle/contract/primitives";
 import type { Hobby } from "@whittle/contract/records";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import AppText from "@/components/AppText";
 import HatchPattern from "@/components/HatchPattern";
 import HobbyIcon from "@/components/HobbyIcon";
@@ -71,7 +71,7 @@ export default function PreviewDay({
 const useStyles = createThemedStyles((colors) => ({
 	column: { flex: 1, gap: SPACING.xs, paddingHorizontal: 3 },
 	blocks: { flexGrow: 1, justifyContent: "flex-end", gap: SPACING.xs, minHeight: BLOCK_HEIGHT },
-	hatch: { ...StyleSheet.absoluteFill, borderRadius: SPACING.sm },
+	hatch: { flexGrow: 1, minHeight: BLOCK_HEIGHT / 2, borderRadius: SPACING.sm },
 	block: {
 		alignItems: "center",
 		justifyContent: "center",

@@ -15,7 +15,7 @@ import { ROW_GAP } from "@/theme/metrics";
 import type { HobbyFormValues } from "../../hooks/useHobbyForm";
 import AvailabilityField from "./AvailabilityField";
 import RoundOption from "./RoundOption";
-import WeekPreview from "./WeekPreview";
+import SchedulePreview from "./SchedulePreview";
 
 const PER_WEEK_OPTIONS = [1, 2, 3, 4, 5, 6, 7];
 
@@ -67,7 +67,7 @@ export default function ScheduleFields({ hobbyId }: Props): ReactNode {
 					<FieldError message={getText("editor.weekdaysMissing")} />
 				)}
 				<Separator />
-				<WeekPreview hobbyId={hobbyId} />
+				<SchedulePreview hobbyId={hobbyId} />
 				<AvailabilityField />
 			</Card>
 		</>

@@ -1,3 +1,4 @@
+import { MAX_UNAVAILABLE_WEEKDAY_COUNT } from "@whittle/contract/limits";
 import type { Weekday } from "@whittle/contract/primitives";
 import sortBy from "lodash/sortBy";
 import xor from "lodash/xor";
@@ -17,7 +18,7 @@ type Props = { value: readonly Weekday[]; onChange: (weekdays: Weekday[]) => voi
 /** Seven toggles, of which one always stays available. */
 export default function UnavailableWeekdayPicker({ value, onChange }: Props): ReactNode {
 	const styles = useStyles();
-	const isAtLimit = value.length === WEEKDAYS.length - 1;
+	const isAtLimit = value.length === MAX_UNAVAILABLE_WEEKDAY_COUNT;
 	return (
 		<View style={styles.picker}>
 			<View style={styles.row}>

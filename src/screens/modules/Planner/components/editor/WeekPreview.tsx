@@ -1,38 +1,25 @@
-import type { Weekday } from "@whittle/contract/primitives";
 import type { Hobby } from "@whittle/contract/records";
-import intersection from "lodash/intersection";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/components/AppText";
 import { WEEKDAYS } from "@/domain/calendar/calendarDate";
-import { formatWeekdays } from "@/i18n/formatHobby";
 import { getText } from "@/i18n/getText";
 import { selectActiveHobbies } from "@/store/selectors/hobbySelectors";
+import type { UserState } from "@/store/userStore";
 import { SPACING } from "@/theme/metrics";
 import type { HobbyFormValues } from "../../hooks/useHobbyForm";
-import { useSchedulePreview } from "../../hooks/useSchedulePreview";
 import CurrentWeekPreview from "./CurrentWeekPreview";
 import PreviewDay from "./PreviewDay";
-import PreviewNote from "./PreviewNote";
 
-type Props = { hobbyId: string };
+type Props = { hobby: Hobby; previewState: UserState };
 
 /** Shows the week that saving the form would produce. */
-export default function WeekPreview({ hobbyId }: Props): ReactNode {
-	const { previewState, movesMessage } = useSchedulePreview(hobbyId);
+export default function WeekPreview({ hobby, previewState }: Props): ReactNode {
 	const [color, icon] = useWatch<HobbyFormValues, ["color", "icon"]>({ name: ["color", "icon"] });
-	const { unavailableWeekdays } = previewState.user;
-	const activeHobbies = selectActiveHobbies(previewState);
-	const savedHobby = activeHobbies.find(({ id }) => id === hobbyId);
-
-	if (!savedHobby) {
-		return <PreviewNote icon="pause-circle-outline" message={getText("editor.pausedNote")} />;
-	}
-
-	const editedHobby = { ...savedHobby, name: getText("editor.thisHobby"), color, icon };
-	const hobbies = [editedHobby, ...activeHobbies.filter(({ id }) => id !== hobbyId)];
-	const overflowMessage = formatOverflow(editedHobby, unavailableWeekdays);
+	const editedHobby = { ...hobby, name: getText("editor.thisHobby"), color, icon };
+	const otherHobbies = selectActiveHobbies(previewState).filter(({ id }) => id !== hobby.id);
+	const hobbies = [editedHobby, ...otherHobbies];
 
 	return (
 		<View style={styles.preview}>
@@ -45,34 +32,14 @@ export default function WeekPreview({ hobbyId }: Props): ReactNode {
 						key={weekday}
 						weekday={weekday}
 						hobbies={hobbies.filter(({ weekdays }) => weekdays.includes(weekday))}
-						editedHobbyId={hobbyId}
-						isUnavailable={unavailableWeekdays.includes(weekday)}
+						editedHobbyId={hobby.id}
+						isUnavailable={previewState.user.unavailableWeekdays.includes(weekday)}
 					/>
 				))}
 			</View>
 			<CurrentWeekPreview hobby={editedHobby} previewState={previewState} />
-			{overflowMessage !== null && (
-				<PreviewNote icon="information-circle-outline" message={overflowMessage} />
-			)}
-			{movesMessage !== null && <PreviewNote icon="swap-horizontal" message={movesMessage} />}
 		</View>
 	);
-}
-
-/** Names the unavailable weekdays that a count hobby needs to reach its count, if any. */
-function formatOverflow(
-	{ perWeek, weekdays }: Hobby,
-	unavailableWeekdays: readonly Weekday[],
-): string | null {
-	const overflowWeekdays = intersection(weekdays, unavailableWeekdays);
-	if (perWeek === null || overflowWeekdays.length === 0) {
-		return null;
-	}
-	return getText("editor.overflow", {
-		count: WEEKDAYS.length - unavailableWeekdays.length,
-		perWeek,
-		weekdays: formatWeekdays(overflowWeekdays),
-	});
 }
 
 const styles = StyleSheet.create({
