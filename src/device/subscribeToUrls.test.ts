@@ -27,6 +27,19 @@ test("the launch URL is reported once", () => {
 	expect(listener.mock.calls).toEqual([["whittle://camera"]]);
 });
 
+test("a link that arrives as an event is not reported again on foreground", () => {
+	const listener = jest.fn();
+	setNativeUrl(null);
+	subscribeToUrls(listener);
+	const [, emitUrlEvent] = Linking.addEventListener.mock.lastCall;
+
+	setNativeUrl("whittle://camera");
+	emitUrlEvent({ url: "whittle://camera" });
+	enterForeground();
+
+	expect(listener.mock.calls).toEqual([["whittle://camera"]]);
+});
+
 test("a link that opens the app after a headless start is reported", () => {
 	const listener = jest.fn();
 	setNativeUrl(null);

@@ -10,7 +10,7 @@ export async function clearSignedInState(services: Services): Promise<void> {
 	const steps = [
 		removeAccount(services),
 		services.notifications.clearNotifications(),
-		clearWidget(services.widget),
+		clearWidget(services),
 	];
 	await Promise.all(steps.map((step) => step.catch(services.reportError)));
 }

@@ -1,7 +1,8 @@
-import { buildHobby, buildSession, TEST_USER } from "@dev/testing/builders";
+import { buildHobby, buildSession } from "@dev/testing/builders";
 import { createTestServices } from "@dev/testing/createTestServices";
 import { setTimeZone } from "@dev/testing/setTimeZone";
 import { storeAccount } from "@dev/testing/storeAccount";
+import { acceptSyncRequests } from "@dev/testing/syncResponses";
 import { createRuntime } from "./createRuntime";
 import { runDailyTask } from "./runDailyTask";
 
@@ -16,7 +17,7 @@ async function createServicesAfterThreeWeeks() {
 	return services;
 }
 
-test("offline and with no screen, it plans the week for the reminders and the widget", async () => {
+test("offline after three weeks, it schedules the current week's reminders", async () => {
 	const services = await createServicesAfterThreeWeeks();
 
 	await runDailyTask(createRuntime(services));
@@ -24,6 +25,13 @@ test("offline and with no screen, it plans the week for the reminders and the wi
 	expect(services.notifications.listScheduled()).toMatchObject([
 		{ fireAt: new Date("2027-03-22T18:00") },
 	]);
+});
+
+test("offline after three weeks, it publishes the current week to the widget", async () => {
+	const services = await createServicesAfterThreeWeeks();
+
+	await runDailyTask(createRuntime(services));
+
 	expect(services.widget.getPages().medium.rows[0].sessionId).toBe(buildSession("2027-03-22").id);
 });
 
@@ -54,21 +62,14 @@ test("in a process that started before travel, it reloads the app", async () => 
 test("it sends a completion from the widget to the server", async () => {
 	const services = await createServicesAfterThreeWeeks();
 	services.widget.recordCompletion(session.id, new Date("2027-03-01T19:00"));
-	services.api.getChanges.mockResolvedValue({
-		user: TEST_USER,
-		hobbies: [],
-		sessions: [],
-		media: [],
-		cursor: 0,
-		hasMore: false,
-	});
-	services.api.pushRecord.mockImplementation(async (_token, _collection, record) => record);
+	acceptSyncRequests(services.api);
 
 	await runDailyTask(createRuntime(services));
 
-	expect(services.api.pushRecord).toHaveBeenCalledWith(
+	expect(services.api.pushRecords).toHaveBeenCalledWith(
 		"test-token",
+		expect.anything(),
 		"sessions",
-		expect.objectContaining({ id: session.id, status: "done" }),
+		expect.arrayContaining([expect.objectContaining({ id: session.id, status: "done" })]),
 	);
 });

@@ -13,20 +13,29 @@ export type WidgetRow = {
 	color: string;
 	caption: string;
 	link: WidgetLink;
-	/** Only today's sessions have one. */
+	/** Only tonight's and today's sessions have one. */
 	checkbox?: WidgetCheckbox;
 };
 
 type PageHeader = { title: string; homeUrl: string; cameraLink?: WidgetLink };
 
-export type NoticePage = PageHeader & { kind: "notice"; heading: string; message: string };
+/** Each is also the name of an SF Symbol. */
+export type NoticeIcon = "airplane" | "calendar";
+
+export type NoticePage = PageHeader & {
+	kind: "notice";
+	/** Only the large widget has room for one. */
+	icon?: NoticeIcon;
+	heading: string;
+	message: string;
+};
 
 export type PlanPage = PageHeader & {
 	kind: "plan";
-	/** The titles after the widget's first, second, ... completion. Empty if `title` is constant. */
-	nextTitles: string[];
+	/** The title once the widget has recorded 0, 1, ... completions. Empty if `title` is constant. */
+	titlesByCompletionCount: string[];
 	dateLabel: string;
-	/** All of today's sessions, then later ones up to `rowCapacity`. */
+	/** All of tonight's and today's sessions, then later ones up to `rowCapacity`. */
 	rows: WidgetRow[];
 	rowCapacity: number;
 	/** Summarizes the sessions after `rows`. */
@@ -39,7 +48,7 @@ export type WidgetPage = NoticePage | PlanPage;
 export type WidgetPages = { medium: WidgetPage; large: WidgetPage };
 export type WidgetEntry = { startsAt: Date; pages: WidgetPages };
 
-/** The current entry, then one for each coming midnight. */
+/** The current entry, then one for each coming change of day. */
 export type WidgetTimeline = [WidgetEntry, ...WidgetEntry[]];
 
 /** The time of each completion, by session id. */

@@ -21,6 +21,12 @@ describe("the iOS widget", () => {
 		expect(source).toContain(".supportedFamilies([.systemMedium, .systemLarge])");
 	});
 
+	test("merges the props of a press into the later timeline entries", () => {
+		expect(readOutput("node_modules/expo-widgets/ios/Widgets/AppIntent.swift")).toContain(
+			'newTimeline[laterIndex]["props"] = laterProps.merging(newProps)',
+		);
+	});
+
 	test.each(["Whittle", "ExpoWidgetsTarget"])("has the app group in the %s target", (target) => {
 		expect(readOutput(`ios/${target}/${target}.entitlements`)).toContain(APP_GROUP);
 		expect(readOutput(`ios/${target}/Info.plist`)).toContain(APP_GROUP);

@@ -1,9 +1,10 @@
 import { AppRegistry, Image, NativeModules } from "react-native";
+import { WIDGET_SIZES } from "@dev/widget/widgetVariant";
 import { listNodes } from "./listNodes";
 
 const WIDGET_INFOS = {
-	medium: { widgetName: "PlanWidget", widgetId: 1, width: 340, height: 180 },
-	large: { widgetName: "PlanWidget", widgetId: 2, width: 340, height: 380 },
+	medium: { widgetName: "PlanWidget", widgetId: 1, ...WIDGET_SIZES.android.medium },
+	large: { widgetName: "PlanWidget", widgetId: 2, ...WIDGET_SIZES.android.large },
 };
 
 /** The light and dark output of the library's buildWidgetTree, by widget id. */
@@ -43,10 +44,11 @@ export async function displayWidget(options = {}) {
 export function getDrawnWidget({ size = "medium", colorScheme = "light" } = {}) {
 	const root = drawnTrees.get(WIDGET_INFOS[size].widgetId)[colorScheme];
 	const nodeProps = listNodes(root).map(({ props }) => props);
+	const controls = nodeProps.filter(({ clickAction }) => clickAction && clickAction !== "OPEN_URI");
 
 	function pressControl(label) {
-		const { clickAction, clickActionData } = nodeProps.find(
-			(props) => props.accessibilityLabel === label && props.clickAction !== "OPEN_URI",
+		const { clickAction, clickActionData } = controls.find(
+			({ accessibilityLabel }) => accessibilityLabel === label,
 		);
 		return runWidgetTask("WIDGET_CLICK", size, {
 			clickAction,
@@ -65,6 +67,7 @@ export function getDrawnWidget({ size = "medium", colorScheme = "light" } = {}) 
 					clickActionData.uri,
 				]),
 		),
+		controlLabels: controls.map(({ accessibilityLabel }) => accessibilityLabel),
 		backgroundColor: root.props.backgroundColor,
 		pressControl,
 	};

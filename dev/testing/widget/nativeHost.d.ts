@@ -7,6 +7,8 @@ export type DisplayedWidget = {
 	texts: string[];
 	/** By accessibility label. */
 	urls: Record<string, string>;
+	/** The accessibility labels of the controls that are not links. */
+	controlLabels: string[];
 	backgroundColor: string;
 	/** Presses the control with the accessibility label `label`, which must not be a link. */
 	pressControl: (label: string) => Promise<void>;

@@ -8,13 +8,14 @@ const CONTENT_MARGINS = { top: 16, bottom: 16, leading: 16, trailing: 16 };
 const extension = createContext();
 runInContext(readExtensionBundle(), extension);
 
-/** Follows expo-widgets' EntryView.swift and AppIntent.swift, in its real JavaScript runtime. */
+/** Emulates expo-widgets' EntryView.swift and patched AppIntent.swift, on its JavaScript runtime. */
 export async function displayWidget({
 	size = "medium",
 	colorScheme = "light",
 	iosVersion = 17,
 } = {}) {
-	const entry = appGroup.timeline.findLast(({ timestamp }) => timestamp <= Date.now());
+	const { timeline } = appGroup;
+	const entry = timeline.findLast(({ timestamp }) => timestamp <= Date.now());
 	const environment = {
 		widgetFamily: size === "large" ? "systemLarge" : "systemMedium",
 		widgetRenderingMode: "fullColor",
@@ -31,7 +32,9 @@ export async function displayWidget({
 	async function pressControl(label) {
 		const { target } = findNodes("Button").find((node) => getLabel(node) === label).props;
 		const changes = extension.__expoWidgetHandlePress(entry.props, { ...environment, target });
-		Object.assign(entry.props, toPropertyList(changes ?? {}));
+		for (const { props } of timeline.slice(timeline.indexOf(entry))) {
+			Object.assign(props, toPropertyList(changes ?? {}));
+		}
 	}
 
 	return {
@@ -41,6 +44,7 @@ export async function displayWidget({
 		urls: Object.fromEntries(
 			findNodes("LinkView").map((node) => [getLabel(node), node.props.destination]),
 		),
+		controlLabels: findNodes("Button").map(getLabel),
 		backgroundColor: getModifier(root, "containerBackground")?.style.color,
 		pressControl,
 	};

@@ -50,7 +50,7 @@ export function createWidgetApp() {
 	async function signOut() {
 		isSignedIn = false;
 		await killProcess();
-		await clearWidget(services.widget);
+		await clearWidget(services);
 	}
 
 	registerWidgetHandler(getUserRuntime);

@@ -122,7 +122,10 @@ test("Monday's reminder tapped on Tuesday opens Monday's session on a cold start
 	system.lastResponse = {
 		notification: { request: { content: { data: { url: buildSessionUrl(monday.id) } } } },
 	};
-	const { store } = await renderWithAdapter({ now: "2027-03-02T00:10", sessions: [monday] });
+	const { store } = await renderWithAdapter({
+		now: "2027-03-02T00:10",
+		hobbies: [buildHobby({ weekdays: [1, 2] })],
+	});
 
 	await pressButton("Done");
 

@@ -9,7 +9,7 @@ export function createWidgetService(): WidgetService {
 	const widget = createWidget(WIDGET_NAME, renderLayout);
 	return {
 		async readCompletions() {
-			// A press changes only the entry that is displayed, which may be any of them.
+			// A press changes the displayed entry, which may be any of them, and those after it.
 			const entries = await widget.getTimeline();
 			return Object.assign({}, ...entries.map(({ props }) => props.completions));
 		},

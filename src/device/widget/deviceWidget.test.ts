@@ -28,11 +28,16 @@ test("completing a stale row of a session done in 42 timed minutes changes nothi
 	const staleWidget = await displayWidget();
 	const doneSession = buildDoneSession(MONDAY, { durationSec: 42 * 60 });
 	await app.writeWithoutPublishing({ sessions: [doneSession] });
+	jest.setSystemTime(new Date(`${MONDAY}T11:00`));
 
 	await staleWidget.pressControl("Mark Guitar done");
 	const store = await app.openApp(`${MONDAY}T12:00`);
 
-	expect(getSession(store, MONDAY)).toMatchObject(doneSession);
+	expect(getSession(store, MONDAY)).toMatchObject({
+		completedAt: doneSession.completedAt,
+		durationSec: 42 * 60,
+		durationSource: "timed",
+	});
 });
 
 describe("when Monday's row is completed and the app stays closed", () => {
@@ -46,8 +51,28 @@ describe("when Monday's row is completed and the app stays closed", () => {
 		await app.killProcess();
 	});
 
-	test("the widget starts on Tuesday after midnight", async () => {
-		jest.setSystemTime(new Date("2027-03-02T00:00"));
+	test("the row is not offered for completion again after midnight", async () => {
+		jest.setSystemTime(new Date("2027-03-02T00:30"));
+
+		const { controlLabels } = await displayWidget({ size: "large" });
+
+		expect(controlLabels).toEqual(["Mark Sketching done", "Mark Pottery done"]);
+	});
+
+	test("Monday's other session, completed at 00:30, is done on Monday", async () => {
+		jest.setSystemTime(new Date("2027-03-02T00:30"));
+		await (await displayWidget()).pressControl("Mark Sketching done");
+
+		const store = await app.openApp("2027-03-03T08:00");
+
+		expect(getSession(store, MONDAY, "Sketching")).toMatchObject({
+			status: "done",
+			practiceDate: MONDAY,
+		});
+	});
+
+	test("the widget shows Tuesday from 04:00", async () => {
+		jest.setSystemTime(new Date("2027-03-02T04:00"));
 
 		const { texts, urls } = await displayWidget();
 

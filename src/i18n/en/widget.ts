@@ -2,6 +2,12 @@ export const widget = {
 	widget: {
 		upcomingTitle: "Next few days",
 		progress: "%{doneCount} of %{totalCount}",
+		restDay: "Rest day",
+		tonight: "Tonight",
+		awayToday: "Away today",
+		awayUntil: "Away until %{date}",
+		timeOffMessage: "Your plan will be here when you're back.",
+		more: "+%{count} more",
 		moreToday: "+%{count} more today",
 		daySummary: {
 			one: "%{weekday} %{name}",

@@ -1,26 +1,34 @@
 import { HOME_URL } from "@/domain/links";
 import type { en } from "@/i18n/en";
 import { getText } from "@/i18n/getText";
-import type { NoticePage, WidgetPages } from "@/services/widget";
+import type { NoticeIcon, NoticePage, WidgetPages } from "@/services/widget";
 import { buildCameraLink } from "./widgetLinks";
 
-type NoticeName = keyof typeof en.widget.notices;
+type Notice = { icon: NoticeIcon; heading: string; message: string };
+
+export function getNotice(name: keyof typeof en.widget.notices): Notice {
+	return {
+		icon: "calendar",
+		heading: getText(`widget.notices.${name}.heading`),
+		message: getText(`widget.notices.${name}.message`),
+	};
+}
 
 export function buildNoticePages(
-	name: NoticeName,
+	{ icon, heading, message }: Notice,
 	{ hasCamera }: { hasCamera: boolean },
 ): WidgetPages {
 	const page: NoticePage = {
 		kind: "notice",
 		title: getText("common.appName"),
 		homeUrl: HOME_URL,
-		heading: getText(`widget.notices.${name}.heading`),
-		message: getText(`widget.notices.${name}.message`),
+		heading,
+		message,
 		...(hasCamera && { cameraLink: buildCameraLink() }),
 	};
-	return { medium: page, large: page };
+	return { medium: page, large: { ...page, icon } };
 }
 
 export function buildSignedOutPages(): WidgetPages {
-	return buildNoticePages("signedOut", { hasCamera: false });
+	return buildNoticePages(getNotice("signedOut"), { hasCamera: false });
 }

@@ -1,88 +1,113 @@
-import type { CalendarDate } from "@whittle/contract/primitives";
-import partition from "lodash/partition";
-import uniqBy from "lodash/uniqBy";
+import range from "lodash/range";
 import { HOME_URL } from "@/domain/links";
 import { formatDate } from "@/i18n/formatDate";
-import { joinCaption } from "@/i18n/formatList";
 import { getText } from "@/i18n/getText";
 import type { PlanPage, WidgetPages, WidgetRow } from "@/services/widget";
-import { buildLaterRow, buildTodayRow } from "./buildRows";
+import { buildCheckableRow, buildLaterRow } from "./buildRows";
+import { formatDaySummaries, formatRemainingCount } from "./formatFooter";
+import { formatProgress, formatTimeOff } from "./formatTitle";
+import type { WidgetDay } from "./getWidgetDay";
 import type { WidgetSession } from "./selectWidgetPlan";
 import { buildCameraLink } from "./widgetLinks";
 
 const MEDIUM_ROW_CAPACITY = 2;
 const LARGE_ROW_CAPACITY = 6;
-const FOOTER_DAY_COUNT = 3;
 
-type PageOptions = Pick<PlanPage, "title" | "nextTitles" | "rowCapacity"> & {
-	todayRows: WidgetRow[];
-};
+type Titles = Pick<PlanPage, "title" | "titlesByCompletionCount">;
+type PageContent = Titles & Pick<PlanPage, "rows" | "rowCapacity" | "footer" | "overflowFooter">;
+type RowList = { rows: WidgetRow[]; remainingSessions: WidgetSession[] };
 
-/** `sessions` are those of `today` and the following days, in order of date. */
-export function buildPlanPages(sessions: WidgetSession[], today: CalendarDate): WidgetPages {
-	const [todaySessions, laterSessions] = partition(sessions, ({ date }) => date === today);
-	const [doneSessions, plannedSessions] = partition(todaySessions, ({ isDone }) => isDone);
+export function buildPlanPages(day: WidgetDay): WidgetPages {
+	const header = {
+		kind: "plan",
+		dateLabel: formatDate(day.today, "shortDate"),
+		homeUrl: HOME_URL,
+		cameraLink: buildCameraLink(),
+	} as const;
 	return {
-		medium: buildPage(laterSessions, today, {
-			title: formatProgress(doneSessions.length, todaySessions.length),
-			nextTitles: plannedSessions.map((_, index) =>
-				formatProgress(doneSessions.length + index + 1, todaySessions.length),
-			),
-			todayRows: todaySessions.map((session) => buildTodayRow(session, session.durationLabel)),
-			rowCapacity: MEDIUM_ROW_CAPACITY,
-		}),
-		large: buildPage(laterSessions, today, {
-			title: getText("widget.upcomingTitle"),
-			nextTitles: [],
-			todayRows: todaySessions.map((session) => buildTodayRow(session, getText("calendar.today"))),
-			rowCapacity: LARGE_ROW_CAPACITY,
-		}),
+		medium: { ...header, ...buildMediumContent(day) },
+		large: { ...header, ...buildLargeContent(day) },
 	};
 }
 
-function buildPage(
-	laterSessions: WidgetSession[],
-	today: CalendarDate,
-	{ title, nextTitles, todayRows, rowCapacity }: PageOptions,
-): PlanPage {
-	const laterRows = laterSessions
-		.slice(0, Math.max(rowCapacity - todayRows.length, 0))
-		.map((session) => buildLaterRow(session, today));
-	const footer = formatFooter(laterSessions.slice(laterRows.length));
-	const overflowCount = todayRows.length - rowCapacity;
+function buildMediumContent(day: WidgetDay): PageContent {
+	// Under a title that says "Today", a row's caption is free for its duration.
+	const showsDurations = day.tonightSessions.length === 0;
+	const { rows, remainingSessions } = buildRowList(day, MEDIUM_ROW_CAPACITY, { showsDurations });
+	const overflowCount = rows.length - MEDIUM_ROW_CAPACITY;
+	const footer = formatDaySummaries(remainingSessions);
 	return {
-		kind: "plan",
-		title,
-		nextTitles,
-		dateLabel: formatDate(today, "shortDate"),
-		homeUrl: HOME_URL,
-		cameraLink: buildCameraLink(),
-		rows: [...todayRows, ...laterRows],
-		rowCapacity,
+		...formatMediumTitles(day),
+		rows,
+		rowCapacity: MEDIUM_ROW_CAPACITY,
 		footer,
-		overflowFooter: joinCaption(
-			overflowCount > 0 && getText("widget.moreToday", { count: overflowCount }),
-			footer,
+		overflowFooter:
+			overflowCount > 0
+				? formatDaySummaries(
+						remainingSessions,
+						getText("widget.moreToday", { count: overflowCount }),
+					)
+				: footer,
+	};
+}
+
+function buildLargeContent(day: WidgetDay): PageContent {
+	const { today, timeOffEndDate } = day;
+	const { rows, remainingSessions } = buildRowList(day, LARGE_ROW_CAPACITY, {
+		showsDurations: false,
+	});
+	return {
+		title: timeOffEndDate ? formatTimeOff(timeOffEndDate, today) : getText("widget.upcomingTitle"),
+		titlesByCompletionCount: [],
+		rows,
+		rowCapacity: LARGE_ROW_CAPACITY,
+		footer: formatRemainingCount(remainingSessions.length),
+		overflowFooter: formatRemainingCount(
+			rows.length + remainingSessions.length - LARGE_ROW_CAPACITY,
 		),
 	};
 }
 
-/** Returns "Today · 1 of 2" or "Today · Rest day". */
-function formatProgress(doneCount: number, totalCount: number): string {
-	return joinCaption(
-		getText("calendar.today"),
-		getText(totalCount === 0 ? "home.restDay" : "widget.progress", { doneCount, totalCount }),
-	);
+function formatMediumTitles({
+	today,
+	timeOffEndDate,
+	tonightSessions,
+	todaySessions,
+}: WidgetDay): Titles {
+	if (tonightSessions.length > 0) {
+		return { title: getText("widget.tonight"), titlesByCompletionCount: [] };
+	}
+	if (timeOffEndDate !== null && todaySessions.length === 0) {
+		return { title: formatTimeOff(timeOffEndDate, today), titlesByCompletionCount: [] };
+	}
+	const totalCount = todaySessions.length;
+	const doneCount = todaySessions.filter(({ state }) => state === "done").length;
+	return {
+		title: formatProgress(doneCount, totalCount),
+		titlesByCompletionCount: range(doneCount, totalCount + 1).map((count) =>
+			formatProgress(count, totalCount),
+		),
+	};
 }
 
-/** Returns a summary such as "Sat Pottery · Sun Guitar · Mon Guitar +1". */
-function formatFooter(sessions: WidgetSession[]): string {
-	const summaries = uniqBy(sessions, "date")
-		.slice(0, FOOTER_DAY_COUNT)
-		.map(({ date, name }) => {
-			const count = sessions.filter((session) => session.date === date).length;
-			const weekday = formatDate(date, "shortWeekday");
-			return getText("widget.daySummary", { weekday, name, count, otherCount: count - 1 });
-		});
-	return joinCaption(...summaries);
+function buildRowList(
+	{ today, tonightSessions, todaySessions, laterSessions }: WidgetDay,
+	rowCapacity: number,
+	{ showsDurations }: { showsDurations: boolean },
+): RowList {
+	const tonightRows = tonightSessions.map((session) =>
+		buildCheckableRow(session, getText("widget.tonight")),
+	);
+	const todayRows = todaySessions.map((session) => {
+		const row = buildCheckableRow(session, getText("calendar.today"));
+		return showsDurations ? { ...row, caption: session.durationLabel } : row;
+	});
+	const laterRowCount = Math.max(rowCapacity - tonightRows.length - todayRows.length, 0);
+	const laterRows = laterSessions
+		.slice(0, laterRowCount)
+		.map((session) => buildLaterRow(session, today));
+	return {
+		rows: [...tonightRows, ...todayRows, ...laterRows],
+		remainingSessions: laterSessions.slice(laterRowCount),
+	};
 }

@@ -6,13 +6,12 @@ import type { WidgetRow } from "@/services/widget";
 import type { WidgetSession } from "./selectWidgetPlan";
 import { buildSessionLink } from "./widgetLinks";
 
-export function buildTodayRow(session: WidgetSession, caption: string): WidgetRow {
-	const { name, isDone } = session;
+export function buildCheckableRow(session: WidgetSession, day: string): WidgetRow {
+	const { name, state } = session;
 	return {
-		...buildRow(session, getText("calendar.today")),
-		caption,
+		...buildRow(session, day),
 		checkbox: {
-			isChecked: isDone,
+			isChecked: state === "done",
 			uncheckedLabel: getText("widget.markDone", { name }),
 			checkedLabel: getText("session.completed", { name }),
 		},

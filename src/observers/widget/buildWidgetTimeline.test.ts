@@ -1,4 +1,9 @@
-import { buildDoneSession, buildSession } from "@dev/testing/builders";
+import { addHours } from "date-fns";
+import fc from "fast-check";
+import { listDates } from "@/domain/calendar/calendarDate";
+import { skipSessions } from "@/store/actions/sessionActions";
+import { selectUpcomingSessions } from "@/store/selectors/planSelectors";
+import { buildExtraSession, buildHobby, buildTimeOff } from "@dev/testing/builders";
 import { openTestStore } from "@dev/testing/openTestStore";
 import { buildHobbies } from "@dev/testing/widget/buildHobbies";
 import { buildWidgetTimeline } from "./buildWidgetTimeline";
@@ -12,14 +17,30 @@ async function buildTimeline(today, records) {
 	return buildWidgetTimeline(selectWidgetPlan(store.getState()));
 }
 
-test("entries start at local midnight across a daylight saving change", async () => {
-	const timeline = await buildTimeline("2027-03-27", { hobbies });
+function getPagesAt(timeline, time) {
+	return timeline.findLast(({ startsAt }) => startsAt <= new Date(time)).pages;
+}
 
-	expect(timeline.slice(0, 3).map(({ startsAt }) => startsAt.toISOString())).toEqual([
-		"2027-03-26T23:00:00.000Z",
-		"2027-03-27T23:00:00.000Z",
-		"2027-03-28T22:00:00.000Z",
+test("entries start at local midnight and 04:00 across a daylight saving change", async () => {
+	const timeline = await buildTimeline("2027-03-27", { hobbies: buildHobbies({ Guitar: [6] }) });
+
+	expect(timeline.slice(0, 4).map(({ startsAt }) => startsAt)).toEqual([
+		new Date("2027-03-27T00:00+01:00"),
+		new Date("2027-03-28T00:00+01:00"),
+		new Date("2027-03-28T04:00+02:00"),
+		new Date("2027-03-29T00:00+02:00"),
 	]);
+});
+
+test.each([
+	["2027-03-03T23:59", "Today · 0 of 1"],
+	["2027-03-04T00:00", "Tonight"],
+	["2027-03-04T03:59", "Tonight"],
+	["2027-03-04T04:00", "Today · Rest day"],
+])("with a session on Wednesday, the entry at %s has the title %p", async (time, expectedTitle) => {
+	const timeline = await buildTimeline(MONDAY, { hobbies });
+
+	expect(getPagesAt(timeline, time).medium.title).toBe(expectedTitle);
 });
 
 test("the entry after the stored plan asks the user to open the app", async () => {
@@ -31,41 +52,53 @@ test("the entry after the stored plan asks the user to open the app", async () =
 	});
 });
 
-test("a rest day lists the next sessions", async () => {
-	const [{ pages }] = await buildTimeline("2027-03-02", { hobbies });
+test.each([
+	["2027-03-31T23:59", "Away until Wed 31 Mar"],
+	["2027-04-01T00:00", "Ready for more?"],
+])(
+	"with time off beyond the stored plan, the entry at %s reads %p",
+	async (time, expectedHeading) => {
+		const timeOff = [buildTimeOff("2027-03-06", "2027-03-31")];
 
-	expect(pages.medium).toMatchObject({
-		title: "Today · Rest day",
-		rows: [{ caption: "Tomorrow" }, { caption: "Friday" }],
-		footer: "Mon Guitar",
-	});
-});
+		const timeline = await buildTimeline(MONDAY, { hobbies, timeOff });
 
-test("only today's rows have a checkbox", async () => {
-	const [{ pages }] = await buildTimeline(MONDAY, { hobbies });
+		expect(getPagesAt(timeline, time).medium.heading).toBe(expectedHeading);
+	},
+);
 
-	expect(pages.large.rows.map((row) => "checkbox" in row)).toEqual([true, false, false]);
-});
-
-test("a skipped session is not listed", async () => {
-	const sessions = [buildSession(MONDAY, { status: "skipped", isUserEdited: true })];
-
-	const [{ pages }] = await buildTimeline(MONDAY, { hobbies, sessions });
-
-	expect(pages.large.rows.map(({ caption }) => caption)).toEqual(["Wednesday", "Friday"]);
-});
-
-test("an untimed done session shows no duration", async () => {
-	const [{ pages }] = await buildTimeline(MONDAY, {
-		hobbies,
-		sessions: [buildDoneSession(MONDAY)],
+test("a later entry lists the unskipped sessions that Home lists at that time", async () => {
+	const publishedAt = "2027-03-03T10:00";
+	const dates = listDates(MONDAY, "2027-03-10");
+	const weekArbitrary = fc.record({
+		perWeek: fc.constantFrom(null, 3),
+		extraDates: fc.subarray(dates.slice(0, 3)),
+		skippedDates: fc.subarray(dates, { maxLength: 3 }),
+		datesOff: fc.subarray(dates, { maxLength: 3 }),
+		elapsedHours: fc.integer({ min: 0, max: 5 * 24 }),
 	});
 
-	expect(pages.medium.rows[0]).toMatchObject({ caption: "", checkbox: { isChecked: true } });
-});
+	await fc.assert(
+		fc.asyncProperty(weekArbitrary, async (week) => {
+			const store = await openTestStore(publishedAt, {
+				hobbies: [buildHobby({ perWeek: week.perWeek, weekdays: [1, 3, 5] })],
+				sessions: week.extraDates.map((date) => buildExtraSession(date)),
+				timeOff: week.datesOff.map((date) => buildTimeOff(date, date)),
+			});
+			const sessions = selectUpcomingSessions(store.getState());
+			skipSessions(
+				store,
+				sessions.filter(({ plannedDate }) => week.skippedDates.includes(plannedDate)),
+			);
+			const timeline = buildWidgetTimeline(selectWidgetPlan(store.getState()));
+			const displayedAt = addHours(publishedAt, week.elapsedHours);
 
-test("there is no camera link without a hobby to attach a capture to", async () => {
-	const [{ pages }] = await buildTimeline(MONDAY, {});
+			store.setNow(displayedAt.getTime());
 
-	expect(pages.medium).not.toHaveProperty("cameraLink");
+			const expectedIds = selectUpcomingSessions(store.getState())
+				.filter(({ status }) => status !== "skipped")
+				.map(({ id }) => id);
+			const { rows = [] } = getPagesAt(timeline, displayedAt).large;
+			expect(rows.map(({ sessionId }) => sessionId)).toEqual(expectedIds);
+		}),
+	);
 });

@@ -1,33 +1,38 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import { parseISO } from "date-fns/parseISO";
-import { addDays, listDates } from "@/domain/calendar/calendarDate";
-import { getStoredRange, getUpcomingRange, isInRange } from "@/domain/planning/planWindow";
-import type { WidgetEntry, WidgetPages, WidgetTimeline } from "@/services/widget";
-import { buildNoticePages } from "./buildNoticePages";
-import { buildPlanPages } from "./buildPlanPages";
+import { setHours } from "date-fns/setHours";
+import { addDays, DAY_END_HOUR, listDates } from "@/domain/calendar/calendarDate";
+import { findTimeOffEndDate } from "@/domain/planning/findTimeOffEndDate";
+import type { WidgetTimeline } from "@/services/widget";
+import { buildWidgetPages } from "./buildWidgetPages";
+import { listTonightSessions } from "./getWidgetDay";
 import type { WidgetPlan } from "./selectWidgetPlan";
 
-/** The last entry starts the day after the stored plan ends, so no past day stays as "Today". */
 export function buildWidgetTimeline(plan: WidgetPlan): WidgetTimeline {
-	const { endDate } = getStoredRange(plan.today);
-	const laterDates = listDates(addDays(plan.today, 1), addDays(endDate, 1));
-	return [buildEntry(plan, plan.today), ...laterDates.map((date) => buildEntry(plan, date))];
+	const laterEntries = listLaterDates(plan).flatMap((date) =>
+		buildDayEntries({ ...plan, today: date, openDate: addDays(date, -1) }),
+	);
+	return [...buildDayEntries(plan), ...laterEntries];
 }
 
-/** Returns what the widget shows on `date`. */
-export function buildWidgetPages(plan: WidgetPlan, date: CalendarDate): WidgetPages {
-	const range = getUpcomingRange(date);
-	const sessions = plan.sessions.filter((session) => isInRange(session.date, range));
-	if (sessions.length > 0) {
-		return buildPlanPages(sessions, date);
+/** The last date is after the plan and after any time off, because its entry never expires. */
+function listLaterDates({ today, endDate, timeOff }: WidgetPlan): CalendarDate[] {
+	const dateAfterPlan = addDays(endDate, 1);
+	const dates = listDates(addDays(today, 1), dateAfterPlan);
+	const timeOffEndDate = findTimeOffEndDate(timeOff, dateAfterPlan);
+	return timeOffEndDate === null ? dates : [...dates, addDays(timeOffEndDate, 1)];
+}
+
+/** Returns an entry for midnight and, if that lists yesterday's sessions, one for when they end. */
+function buildDayEntries(plan: WidgetPlan): WidgetTimeline {
+	const midnight = parseISO(plan.today);
+	const midnightEntry = { startsAt: midnight, pages: buildWidgetPages(plan) };
+	if (listTonightSessions(plan).length === 0) {
+		return [midnightEntry];
 	}
-	// After the stored range, an active hobby has sessions that are not generated yet.
-	const isOutdated = plan.hasActiveHobbies && range.endDate > getStoredRange(plan.today).endDate;
-	return buildNoticePages(isOutdated ? "outdated" : "nothingPlanned", {
-		hasCamera: plan.hasActiveHobbies,
-	});
-}
-
-function buildEntry(plan: WidgetPlan, date: CalendarDate): WidgetEntry {
-	return { startsAt: parseISO(date), pages: buildWidgetPages(plan, date) };
+	const morningEntry = {
+		startsAt: setHours(midnight, DAY_END_HOUR),
+		pages: buildWidgetPages({ ...plan, openDate: plan.today }),
+	};
+	return [midnightEntry, morningEntry];
 }

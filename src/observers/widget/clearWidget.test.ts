@@ -1,21 +1,34 @@
-import { createFakeWidget } from "@dev/fakes/createFakeWidget";
+import { InjectedError } from "@dev/fakes/InjectedError";
 import { buildId } from "@dev/testing/builders";
+import { createTestServices } from "@dev/testing/createTestServices";
+import { takeReportedErrors } from "@dev/testing/reportedErrors";
 import { clearWidget } from "./clearWidget";
 
+const error = new InjectedError("native error");
+
 test("keeps the completions that are not imported yet", async () => {
-	const widget = createFakeWidget();
-	widget.recordCompletion(buildId("session"));
+	const services = createTestServices();
+	services.widget.recordCompletion(buildId("session"));
 
-	await clearWidget(widget);
+	await clearWidget(services);
 
-	expect(await widget.readCompletions()).toHaveProperty([buildId("session")]);
+	expect(await services.widget.readCompletions()).toHaveProperty([buildId("session")]);
 });
 
 test("publishes the signed-out state even if the completions cannot be read", async () => {
-	const widget = createFakeWidget();
-	jest.spyOn(widget, "readCompletions").mockRejectedValue(new Error("native error"));
+	const services = createTestServices();
+	jest.spyOn(services.widget, "readCompletions").mockRejectedValue(error);
 
-	await clearWidget(widget);
+	await clearWidget(services);
 
-	expect(widget.getPages().medium.heading).toBe("You're signed out");
+	expect(services.widget.getPages().medium.heading).toBe("You're signed out");
+});
+
+test.each(["readCompletions", "publishTimeline"])("reports a failure of %s", async (method) => {
+	const services = createTestServices();
+	jest.spyOn(services.widget, method).mockRejectedValue(error);
+
+	await clearWidget(services);
+
+	expect(takeReportedErrors()).toEqual([error]);
 });

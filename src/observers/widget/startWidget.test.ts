@@ -1,10 +1,13 @@
 import { completeSession, reopenSession } from "@/store/actions/completionActions";
 import { commitChanges } from "@/store/actions/recordChanges";
 import { setSessionNote } from "@/store/actions/sessionActions";
+import { startStopwatch } from "@/store/actions/timerActions";
 import { createFakeLifecycle } from "@dev/fakes/createFakeLifecycle";
 import { createFakeWidget } from "@dev/fakes/createFakeWidget";
+import { InjectedError } from "@dev/fakes/InjectedError";
 import { buildHobby, buildId, buildSession } from "@dev/testing/builders";
 import { getSession, openTestStore } from "@dev/testing/openTestStore";
+import { reportError, takeReportedErrors } from "@dev/testing/reportedErrors";
 import { startWidget } from "./startWidget";
 
 const MONDAY = "2027-03-01";
@@ -22,7 +25,7 @@ beforeEach(async () => {
 	store = await openTestStore(`${MONDAY}T10:00`, { hobbies: [buildHobby()] });
 	widget = createFakeWidget();
 	lifecycle = createFakeLifecycle();
-	controller = startWidget(store, { widget, lifecycle });
+	controller = startWidget(store, { widget, lifecycle, reportError });
 	await flushPromises();
 });
 
@@ -48,18 +51,14 @@ describe("publishing", () => {
 	});
 
 	test("publishes nothing for a running timer", async () => {
-		const startedAt = new Date().toISOString();
-		const timer = { sessionId: SESSION_ID, startedAt, accumulatedSec: 0, running: true };
-
-		commitChanges(store, { timers: { [SESSION_ID]: { ...timer, source: "timed" } } });
+		startStopwatch(store, SESSION_ID);
 		await flushPromises();
 
 		expect(widget.publishCount).toBe(1);
 	});
 
 	test("publishes again on the next refresh after a failed publish", async () => {
-		jest.spyOn(console, "warn").mockImplementation();
-		jest.spyOn(widget, "publishTimeline").mockRejectedValueOnce(new Error("native error"));
+		jest.spyOn(widget, "publishTimeline").mockRejectedValueOnce(new InjectedError("native error"));
 		completeSession(store, SESSION_ID);
 		await flushPromises();
 
@@ -68,14 +67,26 @@ describe("publishing", () => {
 		expect(widget.getPages().medium.title).toBe("Today · 1 of 1");
 	});
 
-	test("refreshWidget logs a native error and resolves", async () => {
-		const error = new Error("native error");
-		const warn = jest.spyOn(console, "warn").mockImplementation();
+	test("publishes an Undo that is made during the publish of its change", async () => {
+		const { publishTimeline } = widget;
+		jest.spyOn(widget, "publishTimeline").mockImplementationOnce((timeline, completions) => {
+			reopenSession(store, SESSION_ID);
+			return publishTimeline(timeline, completions);
+		});
+
+		completeSession(store, SESSION_ID);
+		await flushPromises();
+
+		expect(widget.getPages().medium.title).toBe("Today · 0 of 1");
+	});
+
+	test("refreshWidget reports a native error and resolves", async () => {
+		const error = new InjectedError("native error");
 		jest.spyOn(widget, "readCompletions").mockRejectedValue(error);
 
 		await controller.refreshWidget();
 
-		expect(warn).toHaveBeenCalledWith("refreshWidget failed", error);
+		expect(takeReportedErrors()).toEqual([error]);
 	});
 });
 
@@ -136,14 +147,14 @@ describe("importing", () => {
 		expect(await widget.readCompletions()).toEqual({});
 	});
 
-	test("Undo holds after a restart even if the completion is still in the widget", async () => {
+	test("does not import an undone completion again after a restart", async () => {
 		await controller.refreshWidget();
 		reopenSession(store, SESSION_ID);
 		await Promise.all([controller.stop(), store.flushWrites()]);
 		widget.recordCompletion(SESSION_ID, COMPLETED_AT);
 
 		const restartedStore = await store.restartStore();
-		await startWidget(restartedStore, { widget, lifecycle }).refreshWidget();
+		await startWidget(restartedStore, { widget, lifecycle, reportError }).refreshWidget();
 
 		expect(getSession(restartedStore, MONDAY).status).toBe("planned");
 	});

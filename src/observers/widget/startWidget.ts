@@ -1,8 +1,8 @@
 import isEqual from "lodash/isEqual";
-import type { Lifecycle } from "@/services/system";
-import type { WidgetService } from "@/services/widget";
+import type { Services } from "@/services/services";
 import type { UserStore } from "@/store/userStore";
 import { createSerialTask } from "@/utils/createSerialTask";
+import { subscribeToPlan } from "../subscribeToPlan";
 import { buildWidgetTimeline } from "./buildWidgetTimeline";
 import { importCompletions } from "./importCompletions";
 import { selectWidgetPlan, type WidgetPlan } from "./selectWidgetPlan";
@@ -17,7 +17,7 @@ export type WidgetController = {
 /** Refreshes the widget now, when its plan changes and on each return to the foreground. */
 export function startWidget(
 	store: UserStore,
-	{ widget, lifecycle }: { widget: WidgetService; lifecycle: Lifecycle },
+	{ widget, lifecycle, reportError }: Pick<Services, "widget" | "lifecycle" | "reportError">,
 ): WidgetController {
 	let publishedPlan: WidgetPlan | undefined;
 	let lastRefresh = Promise.resolve();
@@ -31,6 +31,8 @@ export function startWidget(
 		}
 		const plan = selectWidgetPlan(store.getState());
 		if (importResult === "written" || !isEqual(plan, publishedPlan)) {
+			// A change that is undone during the call must not equal the plan that is being replaced.
+			publishedPlan = undefined;
 			await widget.publishTimeline(buildWidgetTimeline(plan), {});
 			publishedPlan = plan;
 		}
@@ -40,15 +42,13 @@ export function startWidget(
 
 	function refreshWidget(): Promise<void> {
 		if (!isStopped) {
-			lastRefresh = runRefresh().catch((error: unknown) =>
-				console.warn("refreshWidget failed", error),
-			);
+			lastRefresh = runRefresh().catch(reportError);
 		}
 		return lastRefresh;
 	}
 
-	const unsubscribeFromStore = store.subscribe((state) => {
-		if (!isEqual(selectWidgetPlan(state), publishedPlan)) {
+	const unsubscribeFromStore = subscribeToPlan(store, () => {
+		if (!isEqual(selectWidgetPlan(store.getState()), publishedPlan)) {
 			void refreshWidget();
 		}
 	});

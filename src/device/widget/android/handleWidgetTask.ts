@@ -1,6 +1,6 @@
 import type { WidgetTaskHandlerProps } from "react-native-android-widget";
 import { buildSignedOutPages } from "@/observers/widget/buildNoticePages";
-import { buildWidgetPages } from "@/observers/widget/buildWidgetTimeline";
+import { buildWidgetPages } from "@/observers/widget/buildWidgetPages";
 import { selectWidgetPlan } from "@/observers/widget/selectWidgetPlan";
 import type { WidgetController } from "@/observers/widget/startWidget";
 import { completeSession } from "@/store/actions/completionActions";
@@ -36,5 +36,5 @@ export async function handleWidgetTask(
 
 	// refreshWidget publishes only a changed plan, but an added or resized widget is not drawn yet.
 	const plan = selectWidgetPlan(store.getState());
-	renderWidget(renderPages(buildWidgetPages(plan, plan.today), widgetInfo.height));
+	renderWidget(renderPages(buildWidgetPages(plan), widgetInfo.height));
 }

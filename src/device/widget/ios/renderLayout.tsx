@@ -23,11 +23,11 @@ import type { WidgetEnvironment } from "expo-widgets";
 import type { ReactElement } from "react";
 import { PlatformColor } from "react-native";
 import type {
+	NoticeIcon,
 	NoticePage,
 	PlanPage,
 	WidgetCheckbox,
 	WidgetCompletions,
-	WidgetLink,
 	WidgetPages,
 	WidgetRow,
 } from "@/services/widget";
@@ -40,10 +40,13 @@ type Props = {
 	completions?: WidgetCompletions;
 };
 
+type CircledIconProps = { name: NoticeIcon | "camera.fill"; diameter: number; frameSize: number };
+
 /**
  * The "widget" directive turns this function into source text that the widget extension evaluates.
- * It can use its parameters and the imports above under their own names, and nothing else: no
- * module constant, and no syntax that Babel compiles to a helper, such as array spread.
+ * It can use its parameters and the imports above under their own names, and nothing else, so its
+ * components are nested in it, from the outermost to the innermost. None can use a hook, or syntax
+ * that Babel compiles to a helper, such as spread.
  *
  * The extension applies the modifiers of a Text twice, so padding belongs on a stack.
  */
@@ -53,12 +56,13 @@ export function renderLayout(props: Props, environment: WidgetEnvironment): Reac
 	const GAP = 8;
 	const TARGET_SIZE = 44;
 	const MAX_ROW_HEIGHT = 50;
-	const fillWidth = frame({ maxWidth: Infinity, alignment: "leading" });
-	const fillSpace = frame({ maxWidth: Infinity, maxHeight: Infinity });
+	const fullWidthFrame = frame({ maxWidth: Infinity, alignment: "leading" });
+	const fullSizeFrame = frame({ maxWidth: Infinity, maxHeight: Infinity });
+	const rectangularTarget = contentShape(shapes.rectangle());
 
 	const { pages, theme, completions = {} } = props;
 	if (!pages || !theme) {
-		return renderPlaceholder();
+		return <Placeholder />;
 	}
 	const { logoUri } = theme;
 	const page = environment.widgetFamily === "systemLarge" ? pages.large : pages.medium;
@@ -66,14 +70,57 @@ export function renderLayout(props: Props, environment: WidgetEnvironment): Reac
 	// iOS 16 has no content margins, and neither interactive widgets nor container backgrounds.
 	const isIos16 = !environment.widgetContentMargins;
 
-	function renderPlaceholder(): ReactElement {
+	return (
+		<VStack
+			modifiers={[
+				padding({ top: 6, bottom: 10 }),
+				fullSizeFrame,
+				foregroundStyle(colors.text),
+				dynamicTypeSize({ max: "xLarge" }),
+				isIos16 ? background(colors.surface) : containerBackground(colors.surface, "widget"),
+				widgetURL(page.homeUrl),
+			]}
+		>
+			{page.kind === "plan" ? <Plan plan={page} /> : <Notice notice={page} />}
+		</VStack>
+	);
+
+	function Plan({ plan }: { plan: PlanPage }): ReactElement {
+		const completionCount = plan.rows.filter((row) => row.sessionId in completions).length;
+		return (
+			<VStack spacing={0} modifiers={[lineLimit(1)]}>
+				<Header title={plan.titlesByCompletionCount[completionCount] ?? plan.title} />
+				<VStack spacing={0} modifiers={[frame({ maxHeight: Infinity, alignment: "top" })]}>
+					{listVisibleRows(plan).map((row) => (
+						<SessionRow key={row.sessionId} row={row} />
+					))}
+				</VStack>
+				<HStack modifiers={[fullWidthFrame, padding({ horizontal: MARGIN })]}>
+					<Caption text={plan.overflowFooter} />
+				</HStack>
+			</VStack>
+		);
+	}
+
+	function Notice({ notice }: { notice: NoticePage }): ReactElement {
+		const insets = padding({ horizontal: MARGIN, bottom: GAP });
+		return (
+			<VStack spacing={0}>
+				<Header title={notice.title} />
+				<VStack spacing={4} modifiers={[multilineTextAlignment("center"), insets, fullSizeFrame]}>
+					{notice.icon && <CircledIcon name={notice.icon} diameter={64} frameSize={80} />}
+					<Text modifiers={[font({ textStyle: "headline" })]}>{notice.heading}</Text>
+					<Caption text={notice.message} />
+				</VStack>
+			</VStack>
+		);
+	}
+
+	function Placeholder(): ReactElement {
+		const surface = containerBackground(PlatformColor("systemBackground"), "widget");
 		const barStyle = foregroundStyle({ type: "hierarchical", style: "quaternary" });
 		return (
-			<VStack
-				alignment="leading"
-				spacing={MARGIN}
-				modifiers={[fillSpace, containerBackground(PlatformColor("systemBackground"), "widget")]}
-			>
+			<VStack alignment="leading" spacing={MARGIN} modifiers={[fullSizeFrame, surface]}>
 				{[140, 240, 200].map((width) => (
 					<Capsule key={width} modifiers={[barStyle, frame({ width, height: MARGIN })]} />
 				))}
@@ -81,12 +128,11 @@ export function renderLayout(props: Props, environment: WidgetEnvironment): Reac
 		);
 	}
 
-	function renderHeader(title: string): ReactElement {
+	function Header({ title }: { title: string }): ReactElement {
+		const { cameraLink } = page;
+		const insets = padding({ leading: MARGIN, trailing: GAP });
 		return (
-			<HStack
-				spacing={GAP}
-				modifiers={[frame({ height: TARGET_SIZE }), padding({ leading: MARGIN, trailing: GAP })]}
-			>
+			<HStack spacing={GAP} modifiers={[frame({ height: TARGET_SIZE }), insets]}>
 				<Image
 					uiImage={logoUri}
 					modifiers={[
@@ -96,48 +142,57 @@ export function renderLayout(props: Props, environment: WidgetEnvironment): Reac
 						accessibilityHidden(),
 					]}
 				/>
-				<Text modifiers={[font({ textStyle: "headline" }), fillWidth]}>{title}</Text>
-				{page.cameraLink && renderCameraLink(page.cameraLink)}
+				<Text modifiers={[font({ textStyle: "headline" }), fullWidthFrame]}>{title}</Text>
+				{cameraLink && (
+					<Link destination={cameraLink.url} modifiers={[accessibilityLabel(cameraLink.label)]}>
+						<CircledIcon name="camera.fill" diameter={34} frameSize={TARGET_SIZE} />
+					</Link>
+				)}
 			</HStack>
 		);
 	}
 
-	function renderCameraLink(link: WidgetLink): ReactElement {
+	function CircledIcon({ name, diameter, frameSize }: CircledIconProps): ReactElement {
 		// A tinted home screen draws all opaque colors alike, so a fill would hide the icon.
-		const fill =
-			environment.widgetRenderingMode === "fullColor" ? colors.primaryContainer : "clear";
+		const isTinted = environment.widgetRenderingMode !== "fullColor";
 		return (
-			<Link destination={link.url} modifiers={[accessibilityLabel(link.label)]}>
-				<Image
-					systemName="camera.fill"
-					size={14}
-					color={colors.primary}
-					modifiers={[
-						frame({ width: 34, height: 34 }),
-						background(fill, shapes.circle()),
-						frame({ width: TARGET_SIZE, height: TARGET_SIZE }),
-						contentShape(shapes.rectangle()),
-					]}
-				/>
-			</Link>
+			<Image
+				systemName={name}
+				size={diameter * 0.4}
+				color={colors.primary}
+				modifiers={[
+					frame({ width: diameter, height: diameter }),
+					background(isTinted ? "clear" : colors.primaryContainer, shapes.circle()),
+					frame({ width: frameSize, height: frameSize }),
+					rectangularTarget,
+				]}
+			/>
 		);
 	}
 
-	function isChecked(row: WidgetRow): boolean {
-		return row.checkbox?.isChecked || row.sessionId in completions;
-	}
-
-	/** The extension merges the returned props into the displayed timeline entry. */
-	function recordCompletion(sessionId: string): Props {
-		const nextCompletions = Object.assign({}, completions);
-		nextCompletions[sessionId] = new Date().toISOString();
-		return { completions: nextCompletions };
-	}
-
-	function renderCheckbox(row: WidgetRow, checkbox: WidgetCheckbox): ReactElement {
-		const label = accessibilityLabel(
-			isChecked(row) ? checkbox.checkedLabel : checkbox.uncheckedLabel,
+	function SessionRow({ row }: { row: WidgetRow }): ReactElement {
+		const nameFont = font({ textStyle: "subheadline", weight: "semibold" });
+		const nameColor = foregroundStyle(isChecked(row) ? colors.textMuted : colors.text);
+		const linkInsets = padding({ leading: MARGIN, trailing: row.checkbox ? 0 : GAP });
+		const rowFrame = frame({ maxHeight: MAX_ROW_HEIGHT });
+		return (
+			<HStack spacing={0} modifiers={[rowFrame, padding({ trailing: GAP })]}>
+				<Link destination={row.link.url} modifiers={[accessibilityLabel(row.link.label)]}>
+					<HStack spacing={GAP} modifiers={[linkInsets, fullSizeFrame, rectangularTarget]}>
+						<Capsule modifiers={[foregroundStyle(row.color), frame({ width: 4, height: 24 })]} />
+						<Text modifiers={[nameFont, nameColor, fullWidthFrame]}>{row.name}</Text>
+						<HStack modifiers={[fixedSize()]}>
+							<Caption text={row.caption} />
+						</HStack>
+					</HStack>
+				</Link>
+				{row.checkbox && <Checkbox row={row} checkbox={row.checkbox} />}
+			</HStack>
 		);
+	}
+
+	function Checkbox({ row, checkbox }: { row: WidgetRow; checkbox: WidgetCheckbox }): ReactElement {
+		const label = isChecked(row) ? checkbox.checkedLabel : checkbox.uncheckedLabel;
 		const icon = (
 			<Image
 				systemName={isChecked(row) ? "checkmark.circle.fill" : "circle"}
@@ -145,112 +200,47 @@ export function renderLayout(props: Props, environment: WidgetEnvironment): Reac
 				modifiers={[
 					font({ size: 28, weight: "light" }),
 					frame({ minWidth: TARGET_SIZE, minHeight: 0, maxHeight: Infinity }),
-					contentShape(shapes.rectangle()),
+					rectangularTarget,
 				]}
 			/>
 		);
 		return isChecked(row) || isIos16 ? (
-			<Link destination={row.link.url} modifiers={[label]}>
+			<Link destination={row.link.url} modifiers={[accessibilityLabel(label)]}>
 				{icon}
 			</Link>
 		) : (
 			<Button
 				target={row.sessionId}
 				onPress={() => recordCompletion(row.sessionId)}
-				modifiers={[buttonStyle("plain"), label]}
+				modifiers={[buttonStyle("plain"), accessibilityLabel(label)]}
 			>
 				{icon}
 			</Button>
 		);
 	}
 
-	function renderRow(row: WidgetRow): ReactElement {
-		const nameFont = font({ textStyle: "subheadline", weight: "semibold" });
-		const nameStyle = foregroundStyle(isChecked(row) ? colors.textMuted : colors.text);
-		return (
-			<HStack
-				key={row.sessionId}
-				spacing={0}
-				modifiers={[frame({ maxHeight: MAX_ROW_HEIGHT }), padding({ trailing: GAP })]}
-			>
-				<Link destination={row.link.url} modifiers={[accessibilityLabel(row.link.label)]}>
-					<HStack
-						spacing={GAP}
-						modifiers={[
-							padding({ leading: MARGIN, trailing: row.checkbox ? 0 : GAP }),
-							fillSpace,
-							contentShape(shapes.rectangle()),
-						]}
-					>
-						<Capsule modifiers={[foregroundStyle(row.color), frame({ width: 4, height: 24 })]} />
-						<Text modifiers={[nameFont, nameStyle, fillWidth]}>{row.name}</Text>
-						<HStack modifiers={[fixedSize()]}>{renderCaption(row.caption)}</HStack>
-					</HStack>
-				</Link>
-				{row.checkbox && renderCheckbox(row, row.checkbox)}
-			</HStack>
-		);
+	function Caption({ text }: { text: string }): ReactElement {
+		const captionFont = font({ textStyle: "footnote" });
+		return <Text modifiers={[captionFont, foregroundStyle(colors.textMuted)]}>{text}</Text>;
 	}
 
-	function renderCaption(text: string): ReactElement {
-		return (
-			<Text modifiers={[font({ textStyle: "footnote" }), foregroundStyle(colors.textMuted)]}>
-				{text}
-			</Text>
-		);
+	function isChecked(row: WidgetRow): boolean {
+		return row.checkbox?.isChecked || row.sessionId in completions;
 	}
 
-	function renderPlan(plan: PlanPage): ReactElement {
-		const completionCount = plan.rows.filter((row) => row.sessionId in completions).length;
-		// When today's rows overflow, the checked ones go last so that each can be reached.
-		const rows =
-			plan.rows.length > plan.rowCapacity
-				? plan.rows.filter((row) => !isChecked(row)).concat(plan.rows.filter(isChecked))
-				: plan.rows;
-		return (
-			<VStack spacing={0} modifiers={[lineLimit(1)]}>
-				{renderHeader(plan.nextTitles[completionCount - 1] ?? plan.title)}
-				<VStack spacing={0} modifiers={[frame({ maxHeight: Infinity, alignment: "top" })]}>
-					{rows.slice(0, plan.rowCapacity).map(renderRow)}
-				</VStack>
-				<HStack modifiers={[fillWidth, padding({ horizontal: MARGIN })]}>
-					{renderCaption(plan.overflowFooter)}
-				</HStack>
-			</VStack>
-		);
+	/** When the rows overflow, the checked ones go last so that each can be reached. */
+	function listVisibleRows({ rows, rowCapacity }: PlanPage): WidgetRow[] {
+		if (rows.length <= rowCapacity) {
+			return rows;
+		}
+		const uncheckedRows = rows.filter((row) => !isChecked(row));
+		return uncheckedRows.concat(rows.filter(isChecked)).slice(0, rowCapacity);
 	}
 
-	function renderNotice(notice: NoticePage): ReactElement {
-		return (
-			<VStack spacing={0}>
-				{renderHeader(notice.title)}
-				<VStack
-					spacing={4}
-					modifiers={[
-						multilineTextAlignment("center"),
-						padding({ horizontal: MARGIN, bottom: GAP }),
-						fillSpace,
-					]}
-				>
-					<Text modifiers={[font({ textStyle: "headline" })]}>{notice.heading}</Text>
-					{renderCaption(notice.message)}
-				</VStack>
-			</VStack>
-		);
+	/** The extension merges the returned props into the timeline's entries. */
+	function recordCompletion(sessionId: string): Props {
+		const nextCompletions = Object.assign({}, completions);
+		nextCompletions[sessionId] = new Date().toISOString();
+		return { completions: nextCompletions };
 	}
-
-	return (
-		<VStack
-			modifiers={[
-				padding({ top: 6, bottom: 10 }),
-				fillSpace,
-				foregroundStyle(colors.text),
-				dynamicTypeSize({ max: "xLarge" }),
-				isIos16 ? background(colors.surface) : containerBackground(colors.surface, "widget"),
-				widgetURL(page.homeUrl),
-			]}
-		>
-			{page.kind === "plan" ? renderPlan(page) : renderNotice(page)}
-		</VStack>
-	);
 }
