@@ -14,7 +14,10 @@ async function exitIfPortIsBusy(port: number): Promise<void> {
 	try {
 		await once(server, "listening");
 		server.close();
-	} catch {
+	} catch (error) {
+		if ((error as NodeJS.ErrnoException).code !== "EADDRINUSE") {
+			throw error;
+		}
 		console.error(`Port ${port} is in use. Stop the program that uses it, then run this again.`);
 		process.exit(1);
 	}
