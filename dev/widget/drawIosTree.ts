@@ -75,7 +75,7 @@ function drawStack(children: View[], style: Style): View {
 		hasFlexibleWidth: children.some(({ hasFlexibleWidth }) => hasFlexibleWidth),
 		hasFlexibleHeight: children.some(({ hasFlexibleHeight }) => hasFlexibleHeight),
 	};
-	return wrapView(content, style);
+	return wrapView(content, { ...style, justifyContent: "start" });
 }
 
 function drawSymbol(name: keyof typeof SYMBOLS): View {

@@ -2,7 +2,7 @@ import { HOBBY_COLORS } from "@/theme/colors";
 import { buildDoneSession, buildTimeOff } from "../builders";
 import { buildHobbies } from "./buildHobbies";
 
-const FRIDAY = "2027-01-08";
+const FRIDAY = "2027-03-05";
 const FRIDAY_MORNING = `${FRIDAY}T09:41`;
 const { orange, blue, green, purple } = HOBBY_COLORS;
 const COLORS = [orange, blue, green, purple];
@@ -12,7 +12,6 @@ function buildRecords(weekdaysByName, durationMin = 35) {
 	const hobbies = buildHobbies(weekdaysByName).map((hobby, index) => ({
 		...hobby,
 		color: COLORS[index],
-		scheduleStartDate: "2027-01-04",
 	}));
 	const session = buildDoneSession(FRIDAY, {
 		hobbyId: hobbies[1].id,
@@ -37,17 +36,17 @@ export const SCENARIOS = [
 			Writing: [2, 5],
 		}),
 	},
-	{ name: "rest-day", now: "2027-01-07T09:41", records: { hobbies } },
-	{ name: "tonight", now: "2027-01-09T00:30", records: usualRecords },
+	{ name: "rest-day", now: "2027-03-04T09:41", records: { hobbies } },
+	{ name: "tonight", now: "2027-03-06T00:30", records: usualRecords },
 	{
 		name: "short-time-off",
 		now: FRIDAY_MORNING,
-		records: { hobbies, timeOff: [buildTimeOff(FRIDAY, "2027-01-10")] },
+		records: { hobbies, timeOff: [buildTimeOff(FRIDAY, "2027-03-07")] },
 	},
 	{
 		name: "long-time-off",
 		now: FRIDAY_MORNING,
-		records: { hobbies, timeOff: [buildTimeOff(FRIDAY, "2027-01-20")] },
+		records: { hobbies, timeOff: [buildTimeOff(FRIDAY, "2027-03-17")] },
 	},
 	{
 		name: "long-names",
