@@ -1,11 +1,11 @@
 import { MAX_DURATION_SEC } from "@whittle/contract/limits";
+import { eraseDeletedHobby, HOBBY_GROUPS } from "@whittle/contract/merge/mergeHobby";
+import { eraseDeletedSession, SESSION_GROUPS } from "@whittle/contract/merge/mergeSession";
 import { removeUnstorableCharacters } from "@whittle/contract/primitives";
 import { hobbySchema, mediaSchema, sessionSchema } from "@whittle/contract/records";
 import fc from "fast-check";
 import type { z } from "zod";
 import { buildId } from "../builders";
-import { eraseDeletedHobby, HOBBY_GROUPS } from "@whittle/contract/merge/mergeHobby";
-import { eraseDeletedSession, SESSION_GROUPS } from "@whittle/contract/merge/mergeSession";
 
 const instant = fc
 	.oneof(

@@ -13,8 +13,8 @@ import {
 	uuid,
 } from "drizzle-orm/pg-core";
 import { instant } from "../database/columns";
-import { sessions } from "../sessions/tables";
 import { syncedColumns } from "../records/syncedColumns";
+import { sessions } from "../sessions/tables";
 
 export const mediaKind = pgEnum("media_kind", ["photo", "video", "audio"]);
 

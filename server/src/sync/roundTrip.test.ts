@@ -1,13 +1,13 @@
 import { MAX_HOBBY_NAME_LENGTH, MAX_NOTE_LENGTH } from "@whittle/contract/limits";
+import { mergeHobby } from "@whittle/contract/merge/mergeHobby";
+import { mergeMedia } from "@whittle/contract/merge/mergeMedia";
+import { mergeSession } from "@whittle/contract/merge/mergeSession";
 import fc from "fast-check";
 import { buildId } from "@dev/testing/builders";
 import type { UserClient } from "@dev/testing/server/apiClient";
 import { hobbyArbitrary, mediaArbitrary, sessionArbitrary } from "@dev/testing/server/arbitraries";
 import { HOBBY, PHOTO, PHOTO_FILE, SESSION, signUpWithSession } from "@dev/testing/server/fixtures";
 import { setUpTestApp } from "@dev/testing/server/setUpTestApp";
-import { mergeHobby } from "@whittle/contract/merge/mergeHobby";
-import { mergeMedia } from "@whittle/contract/merge/mergeMedia";
-import { mergeSession } from "@whittle/contract/merge/mergeSession";
 
 // The results must not depend on how the database server is configured.
 process.env.PGOPTIONS = "-c TimeZone=Asia/Kathmandu -c DateStyle=German";

@@ -1,5 +1,5 @@
-import type { User } from "@whittle/contract/records";
 import { UNEDITED_AT } from "@whittle/contract/merge/versionVector";
+import type { User } from "@whittle/contract/records";
 import { eq, getTableColumns } from "drizzle-orm";
 import type { Database } from "../database/connection";
 import { requireAccount } from "./requireAccount";

@@ -16,6 +16,10 @@ export function isInRange(date: CalendarDate | null, { startDate, endDate }: Dat
 	return date !== null && date >= startDate && date <= endDate;
 }
 
+export function overlapsRange(left: DateRange, right: DateRange): boolean {
+	return left.startDate <= right.endDate && left.endDate >= right.startDate;
+}
+
 export function getWeekRange(date: CalendarDate): DateRange {
 	return { startDate: getWeekStartDate(date), endDate: getWeekEndDate(date) };
 }

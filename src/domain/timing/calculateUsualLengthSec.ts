@@ -17,9 +17,18 @@ export function getMeasuredHobbyId(session: Session): string | null {
 
 /** Returns the median duration of the latest 20 measured `sessions`, or null if there are none. */
 export function calculateUsualLengthSec(sessions: readonly Session[]): number | null {
-	const sample = sortBy(sessions.filter(isMeasuredSession), "practiceDate", "completedAt").slice(
-		-SAMPLE_SIZE,
+	const measuredSessions = sessions.filter(isMeasuredSession);
+	// Sorting plain dates is much cheaper than sorting a long history's records.
+	const latestDates = new Set(
+		measuredSessions
+			.map(({ practiceDate }) => practiceDate)
+			.sort()
+			.slice(-SAMPLE_SIZE),
 	);
+	const latestSessions = measuredSessions.filter(({ practiceDate }) =>
+		latestDates.has(practiceDate),
+	);
+	const sample = sortBy(latestSessions, "practiceDate", "completedAt").slice(-SAMPLE_SIZE);
 	if (sample.length === 0) {
 		return null;
 	}

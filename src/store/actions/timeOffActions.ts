@@ -2,7 +2,12 @@ import { MAX_TIME_OFF_DAY_COUNT } from "@whittle/contract/limits";
 import type { Session, TimeOff } from "@whittle/contract/records";
 import { addDays, countDaysBetween } from "@/domain/calendar/calendarDate";
 import { isTimeOffDate } from "@/domain/planning/pauses";
-import { type DateRange, isInRange, listWeekStartDates } from "@/domain/planning/planWindow";
+import {
+	type DateRange,
+	isInRange,
+	listWeekStartDates,
+	overlapsRange,
+} from "@/domain/planning/planWindow";
 import { isRegenerableMove } from "@/domain/planning/spreadHobbies";
 import { createTombstone } from "@/domain/records";
 import { getGroup } from "@/utils/recordIndex";
@@ -42,7 +47,7 @@ export function removeTimeOff(store: UserStore, range: DateRange): void {
 	reconcilePlan(store);
 	const state = store.getState();
 	const timeOff = selectTimeOff(state)
-		.filter(({ startDate, endDate }) => startDate <= range.endDate && endDate >= range.startDate)
+		.filter((record) => overlapsRange(record, range))
 		.flatMap((record) => {
 			const [firstPart, secondPart] = subtractRange(record, range);
 			return [

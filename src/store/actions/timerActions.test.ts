@@ -3,9 +3,9 @@ import { sum } from "lodash";
 import { getElapsedSec } from "@/domain/timing/getElapsedSec";
 import { buildDoneSession, buildHobby, buildSession } from "@dev/testing/builders";
 import { getSession, openTestStore, saveNamedHobby } from "@dev/testing/openTestStore";
+import { applyServerRecords } from "./applyServerRecords";
 import { completeSession, reopenSession } from "./completionActions";
 import { skipSessions } from "./sessionActions";
-import { applyServerRecords } from "./applyServerRecords";
 import {
 	adjustStopwatch,
 	pauseStopwatch,

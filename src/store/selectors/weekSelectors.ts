@@ -1,8 +1,8 @@
 import type { CalendarDate, Weekday } from "@whittle/contract/primitives";
 import type { Hobby, Session, TimeOff } from "@whittle/contract/records";
-import unionBy from "lodash/unionBy";
 import { weakMapMemoize } from "reselect";
-import { getWeekStartDate, listWeekDates } from "@/domain/calendar/calendarDate";
+import { getWeekStartDate } from "@/domain/calendar/calendarDate";
+import { applyWeekPlan, type PlannedWeek } from "@/domain/planning/applyWeekPlan";
 import {
 	type ClassifyInput,
 	classifySessions,
@@ -11,9 +11,6 @@ import {
 	type SessionState,
 	type WeekProgress,
 } from "@/domain/planning/classifySessions";
-import { planWeek } from "@/domain/planning/planWeek";
-import { getWeekRange, isInRange } from "@/domain/planning/planWindow";
-import { resolveCollisions } from "@/domain/planning/resolveCollisions";
 import { getGoalDate, isNotDeleted } from "@/domain/records";
 import { getGroup } from "@/utils/recordIndex";
 import type { UserState } from "../userStore";
@@ -22,15 +19,14 @@ import { selectRunningTimer } from "./sessionSelectors";
 // A week is always read with the planner's changes applied, whether or not they are stored. Each
 // result is memoized by its inputs, so a change to one session recalculates one week.
 
-export type PlannedWeek = {
-	/** The sessions that count for the week, without tombstones. */
-	sessions: Session[];
-	/** The sessions that the planner generated or moved, and that are not stored that way. */
-	changedSessions: Session[];
-	deletedSessionIds: string[];
-};
-
 const filterTimeOff = weakMapMemoize((timeOff: readonly TimeOff[]) => timeOff.filter(isNotDeleted));
+
+const filterHobbies = weakMapMemoize((hobbies: readonly Hobby[], hobbyId?: string) =>
+	hobbies.filter((hobby) => isNotDeleted(hobby) && (hobbyId === undefined || hobby.id === hobbyId)),
+);
+const filterSessions = weakMapMemoize((sessions: readonly Session[], hobbyId?: string) =>
+	hobbyId === undefined ? sessions : sessions.filter((session) => session.hobbyId === hobbyId),
+);
 
 const buildPlannedWeek = weakMapMemoize(
 	(
@@ -41,54 +37,24 @@ const buildPlannedWeek = weakMapMemoize(
 		unavailableWeekdays: readonly Weekday[],
 		weekStartDate: CalendarDate,
 		today: CalendarDate,
-	): PlannedWeek => {
-		const { createdSessions, deletedSessionIds } = planWeek({
-			hobbies,
+	): PlannedWeek =>
+		applyWeekPlan({
 			sessions: [...storedSessions, ...movedSessions],
-			weekStartDate,
+			hobbies,
 			timeOff,
-		});
-		const hobbyIds = new Set(hobbies.filter(isNotDeleted).map(({ id }) => id));
-		const sessions = [...storedSessions, ...createdSessions].filter(
-			(session) =>
-				isNotDeleted(session) &&
-				hobbyIds.has(session.hobbyId) &&
-				!deletedSessionIds.includes(session.id),
-		);
-		if (weekStartDate < getWeekStartDate(today)) {
-			return { sessions, changedSessions: createdSessions, deletedSessionIds };
-		}
-		const dates = listWeekDates(weekStartDate).filter((date) => date >= today);
-		const displacedSessions = resolveCollisions({ sessions, dates, timeOff, unavailableWeekdays });
-		const week = getWeekRange(weekStartDate);
-		return {
-			sessions: unionBy(displacedSessions, sessions, "id").filter((session) =>
-				isInRange(getGoalDate(session), week),
-			),
-			changedSessions: unionBy(displacedSessions, createdSessions, "id"),
-			deletedSessionIds,
-		};
-	},
+			unavailableWeekdays,
+			weekStartDate,
+			today,
+		}),
 );
 
 const buildClassifyInput = weakMapMemoize(
 	(
-		sessions: readonly Session[],
-		hobbies: readonly Hobby[],
-		timeOff: readonly TimeOff[],
+		{ sessions, hobbies, timeOff }: PlannedWeek,
 		today: CalendarDate,
 		openDate: CalendarDate,
 		runningSessionId: string | undefined,
-		hobbyId: string | undefined,
-	): ClassifyInput => ({
-		sessions:
-			hobbyId === undefined ? sessions : sessions.filter((session) => session.hobbyId === hobbyId),
-		hobbies,
-		timeOff,
-		today,
-		openDate,
-		runningSessionId,
-	}),
+	): ClassifyInput => ({ sessions, hobbies, timeOff, today, openDate, runningSessionId }),
 );
 
 const classifyWeek = weakMapMemoize(classifySessions);
@@ -98,11 +64,15 @@ export function selectTimeOff(state: UserState): TimeOff[] {
 	return filterTimeOff(state.timeOff);
 }
 
-export function selectPlannedWeek(state: UserState, weekStartDate: CalendarDate): PlannedWeek {
+export function selectPlannedWeek(
+	state: UserState,
+	weekStartDate: CalendarDate,
+	hobbyId?: string,
+): PlannedWeek {
 	return buildPlannedWeek(
-		getGroup(state.sessions.byWeek, weekStartDate),
+		filterSessions(getGroup(state.sessions.byWeek, weekStartDate), hobbyId),
 		getGroup(state.sessions.movedByWeek, weekStartDate),
-		state.hobbies,
+		filterHobbies(state.hobbies, hobbyId),
 		selectTimeOff(state),
 		state.user.unavailableWeekdays,
 		weekStartDate,
@@ -115,19 +85,10 @@ export function selectClassifyInput(
 	weekStartDate: CalendarDate,
 	hobbyId?: string,
 ): ClassifyInput {
-	const { sessions } = selectPlannedWeek(state, weekStartDate);
+	const week = selectPlannedWeek(state, weekStartDate, hobbyId);
 	const timer = selectRunningTimer(state);
-	const runningSession = timer && sessions.find(({ id }) => id === timer.sessionId);
-	const { hobbies, today, openDate } = state;
-	return buildClassifyInput(
-		sessions,
-		hobbies,
-		selectTimeOff(state),
-		today,
-		openDate,
-		runningSession?.id,
-		hobbyId,
-	);
+	const runningSession = timer && week.sessions.find(({ id }) => id === timer.sessionId);
+	return buildClassifyInput(week, state.today, state.openDate, runningSession?.id);
 }
 
 /** Returns every session that counts for a week, with its state, for one hobby or for all. */
