@@ -1,38 +1,50 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Hobby, Session } from "@whittle/contract/records";
+import { formatDate } from "@/i18n/formatDate";
 import { getText } from "@/i18n/getText";
-import { completeSession, reopenSession } from "@/store/actions/completionActions";
-import { skipSessions } from "@/store/actions/sessionActions";
+import { completeSession } from "@/store/actions/completionActions";
+import { runWithUndo } from "@/store/actions/runWithUndo";
+import { storeComputedSession } from "@/store/actions/sessionActions";
+import { selectReplacedSession, selectSessionProgress } from "@/store/selectors/entrySelectors";
 import { selectExceedsMaxDuration } from "@/store/selectors/sessionSelectors";
-import { useRuntime } from "./useRuntime";
+import type { UserState } from "@/store/userStore";
+import { useServices } from "./useRuntime";
+import { useUndoToast } from "./useUndoToast";
 import { useUserStore } from "./useUserStore";
 
 /**
- * Returns a function that completes a session, with a haptic and a toast that offers Undo. If the
- * stopwatch is past the duration limit, it opens the Record sheet to ask for the real length.
+ * Returns a function that completes a session, stored or not, with a haptic and a toast that offers
+ * Undo. If the stopwatch is past the duration limit, it opens the Record sheet to ask for the length.
  */
 export function useCompleteSession(): (session: Session, hobby: Hobby) => void {
-	const { services, toasts } = useRuntime();
+	const services = useServices();
 	const navigation = useNavigation();
 	const store = useUserStore();
+	const showUndoToast = useUndoToast();
 
-	function undoCompletion(previousSession: Session): void {
-		reopenSession(store, previousSession.id);
-		if (previousSession.status === "skipped") {
-			skipSessions(store, [previousSession]);
-		}
-	}
-
-	return (session, { name }) => {
+	return (session, hobby) => {
 		const sessionId = session.id;
 		if (selectExceedsMaxDuration(store.getState(), sessionId, store.getNow())) {
-			return navigation.navigate("Record", { sessionId, shouldPromptForDuration: true });
+			navigation.navigate("Record", { sessionId, shouldPromptForDuration: true });
+			return;
 		}
-		completeSession(store, sessionId);
-		services.playHaptic();
-		toasts.showToast({
-			message: getText("session.completed", { name }),
-			action: { label: getText("common.undo"), onPress: () => undoCompletion(session) },
+		const undo = runWithUndo(store, () => {
+			storeComputedSession(store, session);
+			completeSession(store, sessionId);
 		});
+		services.playHaptic();
+		showUndoToast(formatCompletionMessage(store.getState(), session, hobby), undo);
 	};
+}
+
+/** `state` is the state after the completion of `session`. */
+function formatCompletionMessage(state: UserState, session: Session, { name }: Hobby): string {
+	const { doneCount, goalCount } = selectSessionProgress(state, session);
+	if (doneCount === goalCount) {
+		return getText("goal.metMessage", { name });
+	}
+	const replacedDate = selectReplacedSession(state, session)?.plannedDate;
+	return replacedDate && replacedDate !== session.practiceDate
+		? getText("goal.replacedMessage", { name, weekday: formatDate(replacedDate, "weekday") })
+		: getText("session.completed", { name });
 }

@@ -2,7 +2,6 @@ import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Session } from "@whittle/contract/records";
 import { toCalendarDate } from "@/domain/calendar/calendarDate";
 import type { SessionState } from "@/domain/planning/classifySessions";
-import { isMissedSession } from "@/domain/records";
 import { formatRelativeDate, formatTime } from "./formatDate";
 import { formatDuration } from "./formatDuration";
 import { joinCaption } from "./formatList";
@@ -16,10 +15,6 @@ export function formatSessionDuration({ durationSec, durationSource }: Session):
 
 export function formatSessionState(state: SessionState): string {
 	return getText(`session.status.${state}`);
-}
-
-export function formatSessionStatus(session: Session, today: CalendarDate): string {
-	return getText(`session.status.${isMissedSession(session, today) ? "missed" : session.status}`);
 }
 
 /** Returns the time of completion, or null if `session` was marked done on another day. */

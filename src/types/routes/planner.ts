@@ -5,5 +5,11 @@ export type PlannerParams = {
 	HobbyEditor: { hobbyId?: string; starter?: Pick<Hobby, "name" | "icon" | "color"> } | undefined;
 	PlanDay: { hobbyId: string; date: CalendarDate };
 	MoveSession: { sessionId: string; date: CalendarDate };
-	ExtraSession: { initialDate: CalendarDate };
+	/** `initialDate` defaults to the store's openDate. */
+	ExtraSession: { initialDate: CalendarDate } | undefined;
+	Review: undefined;
+	BusyDay: { date: CalendarDate };
+	/** Shows the month of `date`, which starts the selection if `isDateSelected` is set. */
+	TimeOff: { date: CalendarDate; isDateSelected: boolean };
+	UnavailableDays: undefined;
 };

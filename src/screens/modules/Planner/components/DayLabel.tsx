@@ -1,17 +1,14 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import AppText from "@/components/AppText";
 import { formatDate } from "@/i18n/formatDate";
-import { createThemedStyles } from "@/theme/createThemedStyles";
-import { RADIUS, SPACING } from "@/theme/metrics";
 
 type Props = { date: CalendarDate; isHighlighted: boolean };
 
 export default function DayLabel({ date, isHighlighted }: Props): ReactNode {
-	const styles = useStyles();
 	return (
-		<View style={[styles.label, isHighlighted && styles.highlighted]}>
+		<View style={styles.label}>
 			<AppText variant="caption" color={isHighlighted ? "primary" : "textMuted"} isCompact>
 				{formatDate(date, "weekdayInitial")}
 			</AppText>
@@ -22,13 +19,6 @@ export default function DayLabel({ date, isHighlighted }: Props): ReactNode {
 	);
 }
 
-const useStyles = createThemedStyles((colors) => ({
-	label: {
-		flex: 1,
-		alignItems: "center",
-		justifyContent: "center",
-		paddingVertical: SPACING.xs,
-		borderRadius: RADIUS.field,
-	},
-	highlighted: { backgroundColor: colors.primaryContainer },
-}));
+const styles = StyleSheet.create({
+	label: { alignItems: "center" },
+});

@@ -1,102 +1,64 @@
 import { useNavigation } from "@react-navigation/native";
-import type { Hobby, Session } from "@whittle/contract/records";
-import type { ButtonProps } from "@/components/Button";
-import { isMissedSession } from "@/domain/records";
 import { useCompleteSession } from "@/hooks/useCompleteSession";
-import { useRuntime } from "@/hooks/useRuntime";
-import { useToday, useUserStore } from "@/hooks/useUserStore";
-import { getText } from "@/i18n/getText";
+import { useUndoToast } from "@/hooks/useUndoToast";
+import { useUserStore } from "@/hooks/useUserStore";
+import { getText, type TextKey } from "@/i18n/getText";
 import { reopenSession } from "@/store/actions/completionActions";
+import { runWithUndo } from "@/store/actions/runWithUndo";
 import {
-	moveSession,
+	deleteSession,
 	skipSessions,
 	storeComputedSession,
 	unskipSessions,
 } from "@/store/actions/sessionActions";
-import { startStopwatch } from "@/store/actions/timerActions";
+import { pauseStopwatch, startStopwatch } from "@/store/actions/timerActions";
+import type { HobbyEntry } from "@/store/selectors/entrySelectors";
 
-type ActionName =
-	"open" | "start" | "photo" | "complete" | "reopen" | "move" | "moveToToday" | "skip" | "unskip";
-export type SessionActions = Record<ActionName, ButtonProps>;
+export type SessionActionName =
+	| "open"
+	| "start"
+	| "pause"
+	| "takePhoto"
+	| "complete"
+	| "reopen"
+	| "move"
+	| "skip"
+	| "unskip"
+	| "remove";
 
-/** Returns a function that builds the buttons which Home and the Plan tab offer for a session. */
-export function useSessionActions(): (session: Session, hobby: Hobby) => SessionActions {
+/** Returns what Home, Plan and Review can do with a session. Each change to the plan has Undo. */
+export function useSessionActions(entry: HobbyEntry): Record<SessionActionName, () => void> {
 	const navigation = useNavigation();
-	const { toasts } = useRuntime();
 	const store = useUserStore();
-	const today = useToday();
+	const showUndoToast = useUndoToast();
 	const completeSession = useCompleteSession();
+	const { session, hobby } = entry;
+	const sessionId = session.id;
 
-	return (session, hobby) => ({
-		open: {
-			icon: "create-outline",
-			label: getText("sessionActions.open"),
-			onPress: () => {
-				storeComputedSession(store, session);
-				navigation.navigate("Record", { sessionId: session.id });
-			},
+	function changePlan(messageKey: TextKey, action: () => void): void {
+		const undo = runWithUndo(store, action);
+		showUndoToast(getText(messageKey, { name: hobby.name }), undo);
+	}
+
+	return {
+		open: () => {
+			storeComputedSession(store, session);
+			navigation.navigate("Record", { sessionId });
 		},
-		start: {
-			icon: "play",
-			variant: "primary",
-			label: getText("timer.start"),
-			onPress: () => {
-				startStopwatch(store, session.id);
-				navigation.navigate("Record", { sessionId: session.id });
-			},
+		start: () => {
+			startStopwatch(store, sessionId);
+			navigation.navigate("Record", { sessionId });
 		},
-		photo: {
-			icon: "camera-outline",
-			label: getText("media.kinds.photo"),
-			onPress: () => navigation.navigate("Camera", { sessionId: session.id }),
+		pause: () => pauseStopwatch(store, sessionId),
+		takePhoto: () => navigation.navigate("Camera", { sessionId }),
+		complete: () => completeSession(session, hobby),
+		reopen: () => changePlan("sessionActions.reopened", () => reopenSession(store, sessionId)),
+		move: () => {
+			const date = session.plannedDate ?? store.getState().today;
+			navigation.navigate("MoveSession", { sessionId, date });
 		},
-		complete: {
-			icon: "checkmark",
-			label: getText(
-				isMissedSession(session, today) ? "sessionActions.didIt" : "sessionActions.markDone",
-			),
-			onPress: () => {
-				storeComputedSession(store, session);
-				completeSession(session, hobby);
-			},
-		},
-		reopen: {
-			icon: "arrow-undo-outline",
-			label: getText("sessionActions.reopen"),
-			onPress: () => reopenSession(store, session.id),
-		},
-		move: {
-			icon: "arrow-redo-outline",
-			label: getText("sessionActions.move"),
-			onPress: () =>
-				navigation.navigate("MoveSession", {
-					sessionId: session.id,
-					date: session.plannedDate ?? today,
-				}),
-		},
-		moveToToday: {
-			icon: "today-outline",
-			label: getText("sessionActions.doToday"),
-			onPress: () => moveSession(store, session, today),
-		},
-		skip: {
-			icon: "remove-circle-outline",
-			label: getText("sessionActions.skip"),
-			onPress: () => {
-				skipSessions(store, [session]);
-				toasts.showToast({
-					message: getText("sessionActions.skipped", { name: hobby.name }),
-					action: {
-						label: getText("common.undo"),
-						onPress: () => unskipSessions(store, [session]),
-					},
-				});
-			},
-		},
-		unskip: {
-			icon: "arrow-undo-outline",
-			label: getText("sessionActions.unskip"),
-			onPress: () => unskipSessions(store, [session]),
-		},
-	});
+		skip: () => changePlan("sessionActions.skipped", () => skipSessions(store, [session])),
+		unskip: () => changePlan("sessionActions.unskipped", () => unskipSessions(store, [session])),
+		remove: () => changePlan("sessionActions.removed", () => deleteSession(store, sessionId)),
+	};
 }

@@ -1,78 +1,63 @@
+import type { Hobby } from "@whittle/contract/records";
 import { type ReactNode, useState } from "react";
 import Button from "@/components/Button";
 import HobbyChips from "@/components/HobbyChips";
 import ListCard from "@/components/ListCard";
-import ListRow from "@/components/ListRow";
 import PastDateRow from "@/components/PastDateRow";
 import Sheet from "@/components/sheet/Sheet";
-import { useRuntime } from "@/hooks/useRuntime";
-import { useToday, useUserState, useUserStore } from "@/hooks/useUserStore";
+import { useFocusedUserState } from "@/hooks/useFocusedUserState";
 import { getText } from "@/i18n/getText";
-import { completeSession } from "@/store/actions/completionActions";
-import { addUnscheduledSession, deleteSession } from "@/store/actions/sessionActions";
-import { startStopwatch } from "@/store/actions/timerActions";
-import { selectHobbies } from "@/store/selectors/hobbySelectors";
+import { selectActiveHobbies, selectHobbies } from "@/store/selectors/hobbySelectors";
+import { selectTodaySessions } from "@/store/selectors/planSelectors";
+import type { UserState } from "@/store/userStore";
 import type { ScreenProps } from "@/types/navigation";
+import { useExtraSessionActions } from "../hooks/useExtraSessionActions";
 
-export default function ExtraSessionScreen({
-	navigation,
-	route,
-}: ScreenProps<"ExtraSession">): ReactNode {
-	const { services, toasts } = useRuntime();
-	const store = useUserStore();
-	const today = useToday();
-	const hobbies = useUserState(selectHobbies);
-	const [hobbyId, setHobbyId] = useState<string>();
-	const [date, setDate] = useState(route.params.initialDate);
+export default function ExtraSessionScreen({ route }: ScreenProps<"ExtraSession">): ReactNode {
+	const state = useFocusedUserState();
+	const { logSession, startSession } = useExtraSessionActions();
+	const [hobbyId, setHobbyId] = useState(() => selectUnplannedHobby(state)?.id);
+	const [date, setDate] = useState(route.params?.initialDate ?? state.openDate);
+	const hobbies = selectHobbies(state);
 	const hobby = hobbies.find(({ id }) => id === hobbyId) ?? hobbies[0];
 	if (!hobby) {
 		return <Sheet title={getText("plan.extraSession")} caption={getText("home.emptyMessage")} />;
 	}
 
-	// Each handler closes this sheet, so the focus check keeps a double tap from adding two sessions.
-	const handleStartPress = (): void => {
-		if (!navigation.isFocused()) {
-			return;
-		}
-		const sessionId = addUnscheduledSession(store, hobby.id, date);
-		startStopwatch(store, sessionId);
-		navigation.replace("Record", { sessionId });
-	};
-
-	const handleLogPress = (): void => {
-		if (!navigation.isFocused()) {
-			return;
-		}
-		navigation.goBack();
-		const sessionId = addUnscheduledSession(store, hobby.id, date);
-		completeSession(store, sessionId);
-		services.playHaptic();
-		toasts.showToast({
-			message: getText("extraSession.logged", { name: hobby.name }),
-			action: { label: getText("common.undo"), onPress: () => deleteSession(store, sessionId) },
-		});
-	};
-
+	const canStart = date >= state.openDate;
+	const footer = (
+		<>
+			{canStart && (
+				<Button
+					icon="play"
+					label={getText("extraSession.startTiming")}
+					onPress={() => startSession(hobby, date)}
+				/>
+			)}
+			<Button
+				variant={canStart ? "surface" : "primary"}
+				icon="checkmark"
+				label={getText("extraSession.log")}
+				onPress={() => logSession(hobby, date)}
+			/>
+		</>
+	);
 	return (
 		<Sheet
 			title={getText("plan.extraSession")}
 			caption={getText("extraSession.subtitle")}
-			footer={
-				<Button icon="checkmark" label={getText("extraSession.log")} onPress={handleLogPress} />
-			}
+			footer={footer}
 		>
 			<HobbyChips hobbies={hobbies} selectedHobbyId={hobby.id} onSelect={setHobbyId} />
 			<ListCard>
 				<PastDateRow label={getText("extraSession.day")} date={date} onChange={setDate} />
-				{date === today && (
-					<ListRow
-						icon="stopwatch-outline"
-						title={getText("extraSession.startTiming")}
-						hasChevron
-						onPress={handleStartPress}
-					/>
-				)}
 			</ListCard>
 		</Sheet>
 	);
+}
+
+/** Returns the first active hobby that has no session today. */
+function selectUnplannedHobby(state: UserState): Hobby | undefined {
+	const plannedHobbyIds = selectTodaySessions(state).map(({ hobbyId }) => hobbyId);
+	return selectActiveHobbies(state).find(({ id }) => !plannedHobbyIds.includes(id));
 }

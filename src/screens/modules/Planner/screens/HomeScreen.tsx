@@ -1,47 +1,42 @@
-import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import IconButton from "@/components/IconButton";
-import NoHobbiesState from "@/components/NoHobbiesState";
+import { type ReactNode, useState } from "react";
 import Screen from "@/components/Screen";
 import ScreenTitle from "@/components/ScreenTitle";
-import { useToday, useUserState } from "@/hooks/useUserStore";
+import { useFocusedUserState } from "@/hooks/useFocusedUserState";
 import { formatDate } from "@/i18n/formatDate";
 import { getText } from "@/i18n/getText";
 import { selectHobbies } from "@/store/selectors/hobbySelectors";
-import { FLOATING_SHADOW } from "@/theme/metrics";
-import RunningStopwatch from "../components/home/RunningStopwatch";
+import { selectCurrentStreakDays } from "@/store/selectors/streakSelectors";
+import AddHobbyButton, { ADD_BUTTON_CLEARANCE } from "../components/home/AddHobbyButton";
+import HomeContent from "../components/home/HomeContent";
 import StreakButton from "../components/home/StreakButton";
-import UpcomingSessionList from "../components/home/UpcomingSessionList";
+import StarterHobbies from "../components/starters/StarterHobbies";
 
 export default function HomeScreen(): ReactNode {
-	const navigation = useNavigation();
-	const today = useToday();
-	const hasHobbies = useUserState((state) => selectHobbies(state).length > 0);
+	const state = useFocusedUserState();
+	const [viewportHeight, setViewportHeight] = useState<number>();
+	const [cardsHeight, setCardsHeight] = useState(0);
+	const hasHobbies = selectHobbies(state).length > 0;
+	const streakDays = selectCurrentStreakDays(state);
+	const isButtonOverCards =
+		viewportHeight !== undefined && cardsHeight > viewportHeight - ADD_BUTTON_CLEARANCE;
 
-	const addButton = (
-		<IconButton
-			icon="add"
-			variant="primary"
-			size={58}
-			label={getText("hobby.add")}
-			onPress={() => navigation.navigate("HobbyEditor")}
-			style={styles.addButton}
-		/>
-	);
 	return (
-		<Screen floatingButton={hasHobbies && addButton}>
+		<Screen floatingButton={hasHobbies && <AddHobbyButton isInset={isButtonOverCards} />}>
 			<ScreenTitle
-				overline={formatDate(today, "longDate")}
+				overline={formatDate(state.today, "longDate")}
 				title={getText("calendar.today")}
-				trailing={hasHobbies && <StreakButton />}
+				trailing={streakDays > 0 && <StreakButton streakDays={streakDays} />}
 			/>
-			<RunningStopwatch />
-			{hasHobbies ? <UpcomingSessionList /> : <NoHobbiesState />}
+			{hasHobbies ? (
+				<HomeContent
+					state={state}
+					streakDays={streakDays}
+					onViewportLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+					onCardsLayout={({ nativeEvent }) => setCardsHeight(nativeEvent.layout.height)}
+				/>
+			) : (
+				<StarterHobbies />
+			)}
 		</Screen>
 	);
 }
-
-const styles = StyleSheet.create({
-	addButton: { alignSelf: "flex-end", boxShadow: FLOATING_SHADOW },
-});

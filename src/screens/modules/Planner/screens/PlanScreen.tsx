@@ -1,23 +1,22 @@
 import { type ReactNode, useState } from "react";
 import Button from "@/components/Button";
-import NoHobbiesState from "@/components/NoHobbiesState";
 import Screen from "@/components/Screen";
 import ScreenTitle from "@/components/ScreenTitle";
 import ScrollContent from "@/components/ScrollContent";
 import { addWeeks, getWeekStartDate } from "@/domain/calendar/calendarDate";
-import { useToday, useUserState } from "@/hooks/useUserStore";
+import { useFocusedUserState } from "@/hooks/useFocusedUserState";
 import { getText } from "@/i18n/getText";
 import { selectHobbies } from "@/store/selectors/hobbySelectors";
+import EmptyPlan from "../components/plan/EmptyPlan";
 import PausedHobbies from "../components/plan/PausedHobbies";
 import WeekActions from "../components/plan/WeekActions";
 import WeekGrid from "../components/plan/WeekGrid";
-import { useWeekSessions } from "../hooks/useWeekSessions";
 
 export default function PlanScreen(): ReactNode {
-	const hobbies = useUserState(selectHobbies);
+	const state = useFocusedUserState();
 	const [weekOffset, setWeekOffset] = useState(0);
-	const weekStartDate = addWeeks(getWeekStartDate(useToday()), weekOffset);
-	const sessions = useWeekSessions(weekStartDate);
+	const hobbies = selectHobbies(state);
+	const weekStartDate = addWeeks(getWeekStartDate(state.today), weekOffset);
 
 	return (
 		<Screen>
@@ -35,16 +34,15 @@ export default function PlanScreen(): ReactNode {
 				}
 			/>
 			{hobbies.length === 0 ? (
-				<NoHobbiesState />
+				<EmptyPlan />
 			) : (
 				<ScrollContent>
 					<WeekGrid
+						state={state}
 						weekStartDate={weekStartDate}
-						hobbies={hobbies}
-						sessions={sessions}
 						onPage={(offset) => setWeekOffset(weekOffset + offset)}
 					/>
-					<WeekActions weekStartDate={weekStartDate} sessions={sessions} />
+					<WeekActions state={state} weekStartDate={weekStartDate} />
 					<PausedHobbies hobbies={hobbies.filter((hobby) => hobby.archived)} />
 				</ScrollContent>
 			)}

@@ -7,10 +7,23 @@ import Touchable from "@/components/Touchable";
 import { FIXED_COLORS } from "@/theme/colors";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { RADIUS, SHORT_SPRING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
+import GoalCelebration from "./GoalCelebration";
 
-type Props = { label: string; color: string; status: Session["status"]; onPress: () => void };
+type Props = {
+	label: string;
+	color: string;
+	status: Session["status"];
+	isGoalMet: boolean;
+	onPress: () => void;
+};
 
-export default function DoneCheckbox({ label, color, status, onPress }: Props): ReactNode {
+export default function DoneCheckbox({
+	label,
+	color,
+	status,
+	isGoalMet,
+	onPress,
+}: Props): ReactNode {
 	const styles = useStyles();
 	const isDone = status === "done";
 	const fillStyle = useAnimatedStyle(() => ({
@@ -25,6 +38,7 @@ export default function DoneCheckbox({ label, color, status, onPress }: Props): 
 			onPress={onPress}
 			style={styles.target}
 		>
+			<GoalCelebration isActive={isDone && isGoalMet} color={color} />
 			<View
 				style={[
 					styles.circle,
@@ -50,8 +64,8 @@ const useStyles = createThemedStyles((colors) => ({
 		position: "absolute",
 		alignItems: "center",
 		justifyContent: "center",
-		width: 30,
-		height: 30,
+		width: 32,
+		height: 32,
 		borderRadius: RADIUS.full,
 	},
 	ring: { borderWidth: 2 },

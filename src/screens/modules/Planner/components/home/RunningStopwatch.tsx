@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import AppText from "@/components/AppText";
@@ -6,29 +5,23 @@ import Icon from "@/components/Icon";
 import IconButton from "@/components/IconButton";
 import ElapsedClock from "@/components/timer/ElapsedClock";
 import Touchable from "@/components/Touchable";
-import { useUserState, useUserStore } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
-import { pauseStopwatch } from "@/store/actions/timerActions";
-import { selectRunningTimer, selectSessionHobby } from "@/store/selectors/sessionSelectors";
+import type { AgendaEntry } from "@/store/selectors/homeSelectors";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { RADIUS, ROW_GAP, SPACING } from "@/theme/metrics";
+import { useSessionActions } from "../../hooks/useSessionActions";
 
-export default function RunningStopwatch(): ReactNode {
+type Props = { entry: AgendaEntry };
+
+export default function RunningStopwatch({ entry }: Props): ReactNode {
 	const styles = useStyles();
-	const navigation = useNavigation();
-	const store = useUserStore();
-	const timer = useUserState(selectRunningTimer);
-	const hobby = useUserState((state) => timer && selectSessionHobby(state, timer.sessionId));
-	if (!timer || !hobby) {
-		return null;
-	}
-
-	const { sessionId } = timer;
+	const actions = useSessionActions(entry);
+	const { hobby, timer } = entry;
 	return (
 		<View style={styles.banner}>
 			<Touchable
 				aria-label={getText("record.runningStopwatch", { name: hobby.name })}
-				onPress={() => navigation.navigate("Record", { sessionId })}
+				onPress={actions.open}
 				style={styles.summary}
 			>
 				<Icon name="stopwatch" color="primary" />
@@ -41,7 +34,7 @@ export default function RunningStopwatch(): ReactNode {
 				variant="primary"
 				icon="pause"
 				label={getText("timer.pause")}
-				onPress={() => pauseStopwatch(store, sessionId)}
+				onPress={actions.pause}
 			/>
 		</View>
 	);

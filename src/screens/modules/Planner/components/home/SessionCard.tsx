@@ -1,101 +1,96 @@
-import type { Session } from "@whittle/contract/records";
+import isEqual from "lodash/isEqual";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { FadeInUp } from "react-native-reanimated";
-import AppText from "@/components/AppText";
-import ButtonRow from "@/components/ButtonRow";
+import Animated, { FadeIn } from "react-native-reanimated";
+import Button from "@/components/Button";
 import Card from "@/components/Card";
-import HobbyBadge from "@/components/HobbyBadge";
-import IconButton from "@/components/IconButton";
-import SessionCaption from "@/components/SessionCaption";
-import Touchable from "@/components/Touchable";
-import { getDisplayDate } from "@/domain/records";
-import { useToday, useUserState } from "@/hooks/useUserStore";
-import { formatDate } from "@/i18n/formatDate";
-import { formatSessionStatus } from "@/i18n/formatSession";
+import LastTimeNote from "@/components/LastTimeNote";
+import { getTimerStatus } from "@/domain/timing/timer";
 import { getText } from "@/i18n/getText";
-import { selectHobby } from "@/store/selectors/hobbySelectors";
+import type { AgendaEntry } from "@/store/selectors/homeSelectors";
 import { ROW_GAP, SPACING } from "@/theme/metrics";
 import { useSessionActions } from "../../hooks/useSessionActions";
-import { formatCardStatus } from "../../utils/formatCardStatus";
+import { formatEntryName } from "../../utils/formatEntry";
+import { isGoalMet } from "../../utils/formatProgress";
+import { listPlanActions } from "../../utils/listPlanActions";
+import SessionButtons from "../SessionButtons";
+import CardSummary from "./CardSummary";
 import DoneCheckbox from "./DoneCheckbox";
+import ExpandButton from "./ExpandButton";
 
-type Props = { session: Session; isExpanded: boolean; onToggle: (sessionId: string) => void };
+type Props = {
+	entry: AgendaEntry;
+	/** Set if no heading above the card gives its date. */
+	hasDate: boolean;
+	/** Set for the card whose stopwatch button is the screen's main action. */
+	isPrimary: boolean;
+	isExpanded: boolean;
+	onToggle: (sessionId: string) => void;
+};
 
-function SessionCard({ session, isExpanded, onToggle }: Props): ReactNode {
-	const today = useToday();
-	const hobby = useUserState((state) => selectHobby(state, session.hobbyId));
-	const getActions = useSessionActions();
-	if (!hobby) {
-		return null;
-	}
-
-	const actions = getActions(session, hobby);
-	const isDone = session.status === "done";
-	const label = `${hobby.name}, ${formatDate(getDisplayDate(session) ?? today, "longDate")}`;
-	const planButtons = session.plannedDate === null ? [] : [actions.move, actions.skip];
-	const buttonsByStatus = {
-		planned: [actions.start, actions.photo, ...planButtons],
-		skipped: [actions.open, actions.unskip],
-		done: [actions.open, actions.photo, actions.reopen],
-	};
+function SessionCard({ entry, hasDate, isPrimary, isExpanded, onToggle }: Props): ReactNode {
+	const actions = useSessionActions(entry);
+	const { session, hobby, timer, progress } = entry;
+	const stopwatchLabel = getText(`home.stopwatchButton.${getTimerStatus(timer)}`);
 
 	return (
 		<Card style={styles.card}>
-			<View style={styles.row}>
-				<Touchable
-					aria-label={`${label}, ${formatSessionStatus(session, today)}`}
-					onPress={actions.open.onPress}
-					style={styles.summary}
-				>
-					<HobbyBadge hobby={hobby} />
-					<View style={styles.text}>
-						<AppText
-							variant="bodyStrong"
-							color={session.status === "skipped" ? "textMuted" : "text"}
-							numberOfLines={2}
-						>
-							{hobby.name}
-						</AppText>
-						<SessionCaption session={session} text={formatCardStatus(session)} />
-					</View>
-				</Touchable>
-				<IconButton
-					icon={isExpanded ? "chevron-up" : "chevron-down"}
-					variant="muted"
-					label={getText("home.actions", { session: label })}
-					aria-expanded={isExpanded}
-					onPress={() => onToggle(session.id)}
-				/>
+			<View style={styles.header}>
+				<CardSummary entry={entry} hasDate={hasDate} onPress={actions.open} />
+				{session.status === "skipped" && (
+					<ExpandButton entry={entry} variant="muted" isExpanded={isExpanded} onToggle={onToggle} />
+				)}
 				<DoneCheckbox
-					label={getText("home.doneCheckbox", { session: label })}
+					label={getText("home.doneCheckbox", { session: formatEntryName(entry) })}
 					color={hobby.color}
 					status={session.status}
-					onPress={isDone ? actions.reopen.onPress : actions.complete.onPress}
+					isGoalMet={isGoalMet(progress)}
+					onPress={session.status === "done" ? actions.reopen : actions.complete}
 				/>
 			</View>
-			{isExpanded && (
-				<Animated.View entering={FadeInUp.duration(160)} style={styles.actions}>
-					<ButtonRow buttons={buttonsByStatus[session.status]} />
+			{session.status === "planned" && (
+				<View style={styles.body}>
+					<LastTimeNote hobby={hobby} sessionId={session.id} isOnCard />
+					<View style={styles.buttons}>
+						<Button
+							variant={isPrimary ? "primary" : "accent"}
+							isCompact
+							icon={timer.running ? "pause" : "play"}
+							label={stopwatchLabel}
+							aria-label={`${stopwatchLabel} ${hobby.name}`}
+							onPress={timer.running ? actions.pause : actions.start}
+							style={styles.stopwatchButton}
+						/>
+						<ExpandButton
+							entry={entry}
+							variant="tonal"
+							isExpanded={isExpanded}
+							onToggle={onToggle}
+						/>
+					</View>
+				</View>
+			)}
+			{isExpanded && session.status !== "done" && (
+				<Animated.View entering={FadeIn.duration(160)} style={[styles.body, styles.actions]}>
+					<SessionButtons
+						entry={entry}
+						actionNames={["takePhoto", ...listPlanActions(entry)]}
+						onBeforeAction={() => onToggle(session.id)}
+					/>
 				</Animated.View>
 			)}
 		</Card>
 	);
 }
 
-export default memo(SessionCard);
+// Each change of the store builds new entries, most of them equal to the previous ones.
+export default memo(SessionCard, isEqual);
 
 const styles = StyleSheet.create({
-	card: { marginBottom: SPACING.sm, padding: 0 },
-	row: { flexDirection: "row", alignItems: "center", paddingRight: SPACING.sm },
-	summary: {
-		flex: 1,
-		flexDirection: "row",
-		alignItems: "center",
-		gap: ROW_GAP,
-		paddingVertical: ROW_GAP,
-		paddingLeft: ROW_GAP,
-	},
-	text: { flex: 1 },
-	actions: { paddingHorizontal: ROW_GAP, paddingBottom: ROW_GAP },
+	card: { padding: 0 },
+	header: { flexDirection: "row", alignItems: "center", paddingRight: 10 },
+	body: { gap: ROW_GAP, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+	buttons: { flexDirection: "row", gap: SPACING.sm },
+	stopwatchButton: { flex: 1 },
+	actions: { marginTop: -SPACING.sm },
 });

@@ -1,20 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import Button from "@/components/Button";
-import { useUserState } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
-import { selectCurrentStreakDays } from "@/store/selectors/streakSelectors";
 
-export default function StreakButton(): ReactNode {
+type Props = { streakDays: number };
+
+export default function StreakButton({ streakDays }: Props): ReactNode {
 	const navigation = useNavigation();
-	const count = useUserState(selectCurrentStreakDays);
 	return (
 		<Button
-			variant={count > 0 ? "accent" : "tonal"}
+			variant="accent"
 			isCompact
-			icon={count > 0 ? "flame" : "flame-outline"}
-			label={String(count)}
-			aria-label={getText("progress.streakValue", { count })}
+			icon="flame"
+			label={String(streakDays)}
+			aria-label={getText("progress.streakValue", { count: streakDays })}
 			onPress={() => navigation.navigate("Tabs", { screen: "Progress" })}
 		/>
 	);

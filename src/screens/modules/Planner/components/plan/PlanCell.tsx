@@ -1,45 +1,43 @@
 import { useNavigation } from "@react-navigation/native";
-import type { CalendarDate } from "@whittle/contract/primitives";
-import type { Hobby, Session } from "@whittle/contract/records";
+import type { Hobby } from "@whittle/contract/records";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import AppText from "@/components/AppText";
+import HatchPattern from "@/components/HatchPattern";
+import SessionMark from "@/components/SessionMark";
 import Touchable from "@/components/Touchable";
-import { useToday } from "@/hooks/useUserStore";
 import { formatDate } from "@/i18n/formatDate";
 import { formatList } from "@/i18n/formatList";
-import { formatSessionStatus } from "@/i18n/formatSession";
+import { formatSessionState } from "@/i18n/formatSession";
+import { getText } from "@/i18n/getText";
+import type { GridCell } from "@/store/selectors/planGridSelectors";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { RADIUS, TOUCH_TARGET_SIZE } from "@/theme/metrics";
-import SessionMarker from "./SessionMarker";
+import { formatAvailability, joinLabel } from "../../utils/formatLabel";
 
-type Props = { hobby: Hobby; date: CalendarDate; sessions: readonly Session[] };
+type Props = { hobby: Hobby; cell: GridCell };
 
-export default function PlanCell({ hobby, date, sessions }: Props): ReactNode {
+export default function PlanCell({ hobby, cell }: Props): ReactNode {
 	const styles = useStyles();
 	const navigation = useNavigation();
-	const today = useToday();
-	const shownSession = sessions.find(({ status }) => status === "done") ?? sessions[0];
-	if (!shownSession) {
-		return (
-			<View style={styles.cell}>
-				<View style={styles.dot} />
-			</View>
-		);
-	}
+	const { date, entries, availability } = cell;
+	const shownEntry = entries.find(({ state }) => state === "done") ?? entries[0];
 
-	const statuses = formatList(sessions.map((session) => formatSessionStatus(session, today)));
 	return (
 		<Touchable
-			aria-label={`${hobby.name}, ${formatDate(date, "longDate")}, ${statuses}`}
+			aria-label={formatCellLabel(hobby, cell)}
 			onPress={() => navigation.navigate("PlanDay", { hobbyId: hobby.id, date })}
 			style={styles.cell}
 		>
-			<SessionMarker hobby={hobby} session={shownSession} today={today} />
-			{sessions.length > 1 && (
+			{shownEntry || availability === "available" ? (
+				<SessionMark hobby={hobby} state={shownEntry?.state} />
+			) : (
+				<HatchPattern style={styles.hatch} />
+			)}
+			{entries.length > 1 && (
 				<View style={styles.count}>
 					<AppText variant="small" color="background" isCentered isCompact>
-						{sessions.length}
+						{entries.length}
 					</AppText>
 				</View>
 			)}
@@ -47,9 +45,19 @@ export default function PlanCell({ hobby, date, sessions }: Props): ReactNode {
 	);
 }
 
+function formatCellLabel({ name }: Hobby, { date, entries, availability }: GridCell): string {
+	const dateText = formatDate(date, "longDate");
+	if (entries.length === 0) {
+		const emptyText = getText("plan.emptyCell", { name, date: dateText });
+		return joinLabel(emptyText, formatAvailability(availability));
+	}
+	const stateTexts = entries.map(({ state }) => formatSessionState(state));
+	return joinLabel(name, dateText, formatList(stateTexts));
+}
+
 const useStyles = createThemedStyles((colors) => ({
 	cell: { flex: 1, alignItems: "center", justifyContent: "center", height: TOUCH_TARGET_SIZE },
-	dot: { width: 5, height: 5, borderRadius: RADIUS.full, backgroundColor: colors.separator },
+	hatch: { width: "88%", height: 36 },
 	count: {
 		position: "absolute",
 		top: 0,

@@ -1,62 +1,67 @@
 import { useNavigation } from "@react-navigation/native";
 import type { CalendarDate } from "@whittle/contract/primitives";
-import type { Session } from "@whittle/contract/records";
 import type { ReactNode } from "react";
-import type { ButtonProps } from "@/components/Button";
 import ButtonRow from "@/components/ButtonRow";
-import { getWeekEndDate } from "@/domain/calendar/calendarDate";
-import { useRuntime } from "@/hooks/useRuntime";
-import { useToday, useUserStore } from "@/hooks/useUserStore";
+import ListCard from "@/components/ListCard";
+import ListRow from "@/components/ListRow";
+import { getWeekRange, isInRange } from "@/domain/planning/planWindow";
+import { formatDateRange } from "@/i18n/formatDate";
+import { formatWeekdays } from "@/i18n/formatHobby";
 import { getText } from "@/i18n/getText";
-import { skipSessions, unskipSessions } from "@/store/actions/sessionActions";
+import { selectRelevantTimeOff } from "@/store/selectors/timeOffSelectors";
+import type { UserState } from "@/store/userStore";
 
-type Props = { weekStartDate: CalendarDate; sessions: readonly Session[] };
+type Props = { state: UserState; weekStartDate: CalendarDate };
 
-export default function WeekActions({ weekStartDate, sessions }: Props): ReactNode {
+export default function WeekActions({ state, weekStartDate }: Props): ReactNode {
 	const navigation = useNavigation();
-	const { toasts } = useRuntime();
-	const store = useUserStore();
-	const today = useToday();
-	const plannedSessions = sessions.filter(({ status }) => status === "planned");
-	const skippedSessions = sessions.filter(({ status }) => status === "skipped");
+	const { today, openDate, user } = state;
+	const week = getWeekRange(weekStartDate);
 
 	function handleExtraSessionPress(): void {
-		const weekEndDate = getWeekEndDate(weekStartDate);
-		navigation.navigate("ExtraSession", { initialDate: weekEndDate < today ? weekEndDate : today });
+		const initialDate = week.endDate < openDate ? week.endDate : openDate;
+		navigation.navigate("ExtraSession", { initialDate });
 	}
 
-	function handleSkipPress(): void {
-		skipSessions(store, plannedSessions);
-		toasts.showToast({
-			message: getText("plan.weekSkipped", { count: plannedSessions.length }),
-			action: {
-				label: getText("common.undo"),
-				onPress: () => unskipSessions(store, plannedSessions),
-			},
-		});
+	function handleTimeOffPress(): void {
+		const date = isInRange(today, week) ? today : weekStartDate;
+		navigation.navigate("TimeOff", { date, isDateSelected: false });
 	}
-
-	const isWeekSkipped = plannedSessions.length === 0 && skippedSessions.length > 0;
-	const skipButton: ButtonProps = isWeekSkipped
-		? {
-				icon: "arrow-undo-outline",
-				label: getText("plan.unskipWeek"),
-				onPress: () => unskipSessions(store, skippedSessions),
-			}
-		: {
-				icon: "airplane-outline",
-				label: getText("plan.skipWeek"),
-				isDisabled: plannedSessions.length === 0,
-				onPress: handleSkipPress,
-			};
 
 	return (
-		<ButtonRow
-			variant="surface"
-			buttons={[
-				{ icon: "add", label: getText("plan.extraSession"), onPress: handleExtraSessionPress },
-				skipButton,
-			]}
-		/>
+		<>
+			<ButtonRow
+				variant="surface"
+				buttons={[
+					{ icon: "add", label: getText("plan.extraSession"), onPress: handleExtraSessionPress },
+					{
+						icon: "airplane-outline",
+						label: getText("timeOff.title"),
+						onPress: handleTimeOffPress,
+					},
+				]}
+			/>
+			<ListCard>
+				<ListRow
+					icon="moon-outline"
+					title={getText("unavailableDays.title")}
+					value={formatWeekdays(user.unavailableWeekdays) || getText("unavailableDays.none")}
+					hasChevron
+					onPress={() => navigation.navigate("UnavailableDays")}
+				/>
+				{selectRelevantTimeOff(state, week).map((range) => (
+					<ListRow
+						key={range.startDate}
+						icon="airplane-outline"
+						title={getText("timeOff.away")}
+						value={formatDateRange(range, today)}
+						hasChevron
+						onPress={() =>
+							navigation.navigate("TimeOff", { date: range.startDate, isDateSelected: true })
+						}
+					/>
+				))}
+			</ListCard>
+		</>
 	);
 }

@@ -1,65 +1,54 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
-import type { Hobby, Session } from "@whittle/contract/records";
-import groupBy from "lodash/groupBy";
+import sumBy from "lodash/sumBy";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/components/AppText";
 import ListCard from "@/components/ListCard";
 import PeriodPager from "@/components/PeriodPager";
-import { getWeekEndDate, listWeekDates } from "@/domain/calendar/calendarDate";
-import { useToday } from "@/hooks/useUserStore";
+import { listWeekDates } from "@/domain/calendar/calendarDate";
+import { isTimeOffDate } from "@/domain/planning/pauses";
 import { formatRelativeWeek, formatWeekRange } from "@/i18n/formatDate";
 import { joinCaption } from "@/i18n/formatList";
 import { getText } from "@/i18n/getText";
+import { type GridRow, selectGridRows } from "@/store/selectors/planGridSelectors";
+import { selectTimeOff } from "@/store/selectors/weekSelectors";
+import type { UserState } from "@/store/userStore";
 import { SPACING } from "@/theme/metrics";
-import DayLabel from "../DayLabel";
+import { isEmptyWeek } from "../../utils/formatProgress";
+import DateButton from "./DateButton";
 import HobbyWeekRow from "./HobbyWeekRow";
 
-type Props = {
-	weekStartDate: CalendarDate;
-	hobbies: readonly Hobby[];
-	sessions: readonly Session[];
-	onPage: (offset: -1 | 1) => void;
-};
+type Props = { state: UserState; weekStartDate: CalendarDate; onPage: (offset: -1 | 1) => void };
 
-export default function WeekGrid({ weekStartDate, hobbies, sessions, onPage }: Props): ReactNode {
-	const today = useToday();
-	const dates = listWeekDates(weekStartDate);
-	const sessionsByHobbyId = groupBy(sessions, "hobbyId");
-	const isPastWeek = getWeekEndDate(weekStartDate) < today;
-	const listedHobbies = hobbies.filter(
-		(hobby) => hobby.id in sessionsByHobbyId || (!isPastWeek && !hobby.archived),
-	);
-	const sessionCount = sessions.filter(({ status }) => status !== "skipped").length;
+export default function WeekGrid({ state, weekStartDate, onPage }: Props): ReactNode {
+	const { today } = state;
+	const rows = selectGridRows(state, weekStartDate);
 
 	return (
 		<ListCard>
 			<View style={styles.header}>
 				<PeriodPager
 					title={formatRelativeWeek(weekStartDate, today)}
-					caption={joinCaption(
-						formatWeekRange(weekStartDate, today),
-						getText("session.count", { count: sessionCount }),
-					)}
+					caption={joinCaption(formatWeekRange(weekStartDate, today), formatTotalProgress(rows))}
 					previousLabel={getText("calendar.previousWeek")}
 					nextLabel={getText("calendar.nextWeek")}
 					onPage={onPage}
 				/>
-				<View aria-hidden style={styles.days}>
-					{dates.map((date) => (
-						<DayLabel key={date} date={date} isHighlighted={date === today} />
+				<View style={styles.dates}>
+					{listWeekDates(weekStartDate).map((date) => (
+						<DateButton
+							key={date}
+							date={date}
+							isToday={date === today}
+							isTimeOff={isTimeOffDate(selectTimeOff(state), date)}
+						/>
 					))}
 				</View>
 			</View>
-			{listedHobbies.map((hobby) => (
-				<HobbyWeekRow
-					key={hobby.id}
-					hobby={hobby}
-					dates={dates}
-					sessions={sessionsByHobbyId[hobby.id] ?? []}
-				/>
+			{rows.map((row) => (
+				<HobbyWeekRow key={row.hobby.id} row={row} />
 			))}
-			{listedHobbies.length === 0 && (
+			{rows.length === 0 && (
 				<AppText variant="detail" color="textMuted" isCentered style={styles.emptyText}>
 					{getText("plan.emptyWeek")}
 				</AppText>
@@ -68,8 +57,20 @@ export default function WeekGrid({ weekStartDate, hobbies, sessions, onPage }: P
 	);
 }
 
+/** Returns "7 of 10 done", or "10 sessions" for a week without a goal or without a done session. */
+function formatTotalProgress(rows: readonly GridRow[]): string | null {
+	const doneCount = sumBy(rows, ({ progress }) => progress.doneCount);
+	const goalCount = sumBy(rows, ({ progress }) => progress.goalCount);
+	if (isEmptyWeek({ doneCount, goalCount })) {
+		return null;
+	}
+	return doneCount > 0 && goalCount > 0
+		? getText("plan.weekProgress", { doneCount, goalCount })
+		: getText("session.count", { count: Math.max(doneCount, goalCount) });
+}
+
 const styles = StyleSheet.create({
 	header: { gap: SPACING.sm, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
-	days: { flexDirection: "row" },
+	dates: { flexDirection: "row" },
 	emptyText: { paddingVertical: SPACING.xl },
 });
