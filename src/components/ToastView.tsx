@@ -4,6 +4,7 @@ import Animated, { FadeInDown } from "react-native-reanimated";
 import { useStore } from "zustand";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useRuntime } from "@/hooks/useRuntime";
+import { getText } from "@/i18n/getText";
 import { FLOATING_SHADOW, RADIUS, ROW_GAP, SPACING } from "@/theme/metrics";
 import { ThemeContext, THEMES, useTheme } from "@/theme/ThemeContext";
 import AppText from "./AppText";
