@@ -22,6 +22,27 @@ const APP_LAYERS = [
 	["device"],
 ];
 
+/** A server directory imports only from itself and from those before it. */
+const SERVER_LAYERS = [
+	"config.ts",
+	"database",
+	"http",
+	"push",
+	"pages",
+	"users",
+	"auth",
+	"records",
+	"hobbies",
+	"timeOff",
+	"sessions",
+	"media",
+	"sync",
+	"account",
+	"password",
+	"privacy",
+	"health",
+].map((name) => [name]);
+
 function listDirectories(parentPath) {
 	return readdirSync(path.join(__dirname, parentPath), { withFileTypes: true })
 		.filter((entry) => entry.isDirectory())
@@ -39,6 +60,7 @@ function createLayerZones(rootPath, layers) {
 
 const IMPORT_ZONES = [
 	...createLayerZones("src", APP_LAYERS),
+	...createLayerZones("server/src", SERVER_LAYERS),
 	// Screen modules have no layers: none imports another.
 	...createLayerZones("src/screens/modules", []),
 	{

@@ -18,7 +18,7 @@ function createSessionGroups(baseNote: string): FieldGroups<Session> {
 		plannedDate: { fields: ["plannedDate"] },
 		status: {
 			fields: ["status", "completedAt"],
-			resolveConflict: preferHigherRank(({ status }) => STATUS_RANKS[status]),
+			resolveConflict: resolveStatusConflict,
 		},
 		practiceDate: { fields: ["practiceDate"], resolveConflict: preferHigherRank(getDateRank) },
 		duration: {
@@ -110,6 +110,14 @@ function hasUnseenContent(session: Session, tombstone: Session): boolean {
 	return Object.entries(hasContentByGroupName).some(
 		([groupName, hasContent]) => hasContent && !includesEdits(tombstone, session, groupName),
 	);
+}
+
+/** An untimed completion yields to an earlier one, so that undoing it cannot undo both. */
+function resolveStatusConflict(latest: Session, earliest: Session): Session {
+	if (latest.status === earliest.status) {
+		return hasMeasuredDuration(latest) ? latest : earliest;
+	}
+	return STATUS_RANKS[latest.status] > STATUS_RANKS[earliest.status] ? latest : earliest;
 }
 
 /** The date of a measurement beats that of a completion, which beats that of a stopwatch start. */

@@ -38,9 +38,3 @@ export function createTombstone<T extends SyncedRecord>(record: T, now: Date): T
 export function applyUserEdit(session: Session, changes: Partial<Session>): Session {
 	return { ...session, ...changes, isUserEdited: true };
 }
-
-export function isMissedSession(session: Session, today: CalendarDate): boolean {
-	return (
-		session.status === "planned" && session.plannedDate !== null && session.plannedDate < today
-	);
-}

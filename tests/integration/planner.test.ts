@@ -13,7 +13,7 @@ import { isCustomized } from "@/domain/planning/planWeek";
 import { getUpcomingRange, isInRange } from "@/domain/planning/planWindow";
 import { getDisplayDate, hasContent, isNotDeleted } from "@/domain/records";
 import { buildReminders } from "@/domain/reminders/buildReminders";
-import { buildWidgetPages } from "@/observers/widget/buildWidgetTimeline";
+import { buildWidgetPages } from "@/observers/widget/buildWidgetPages";
 import { selectWidgetPlan } from "@/observers/widget/selectWidgetPlan";
 import { previewAction } from "@/store/actions/previewAction";
 import { reconcilePlan } from "@/store/actions/reconcilePlan";

@@ -201,6 +201,17 @@ describeSyncOrders((expectOnBothAfterSync) => {
 	});
 });
 
+test("a completion survives an Undo on the other phone that comes after the two were merged", async () => {
+	const [first, second] = await createPhonePair();
+	completeSession(first.store, session.id);
+	const undoCompletion = runWithUndo(second.store, () => completeSession(second.store, session.id));
+	await syncPhones([first, second]);
+
+	undoCompletion();
+
+	expect(readMonday(second.store)).toMatchObject({ status: "done", practiceDate: MONDAY });
+});
+
 test("only the phone whose duration was replaced gets a notice", async () => {
 	const phones = await createPhonePair();
 	recordMinutes(phones[0].store, 30);

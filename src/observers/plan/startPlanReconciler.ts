@@ -6,6 +6,7 @@ import { DAY_END_HOUR } from "@/domain/calendar/calendarDate";
 import type { Lifecycle, Unsubscribe } from "@/services/system";
 import { reconcilePlan } from "@/store/actions/reconcilePlan";
 import type { UserStore } from "@/store/userStore";
+import { subscribeToPlan } from "../subscribeToPlan";
 
 const EDIT_DELAY_MS = 500;
 
@@ -33,11 +34,7 @@ export function startPlanReconciler(store: UserStore, lifecycle: Lifecycle): Uns
 	const reconcileAfterEdits = debounce(() => reconcilePlan(store), EDIT_DELAY_MS);
 	const subscriptions = [
 		lifecycle.subscribeToForeground(reconcileAndSchedule),
-		store.subscribe((state, previous) => {
-			if (state.sessions !== previous.sessions) {
-				reconcileAfterEdits();
-			}
-		}),
+		subscribeToPlan(store, reconcileAfterEdits),
 	];
 	return () => {
 		clearTimeout(timeout);

@@ -2,7 +2,6 @@ import { overrideDeletion } from "@whittle/contract/merge/mergeSession";
 import type { Media, Session, User } from "@whittle/contract/records";
 import { hasMeasuredDuration } from "@whittle/contract/sessionContent";
 import type { Collection, RecordsByCollection } from "@whittle/contract/sync";
-import union from "lodash/union";
 import { getTimerStatus } from "@/domain/timing/timer";
 import { getGroup } from "@/utils/recordIndex";
 import { selectHobby } from "../selectors/hobbySelectors";
@@ -11,7 +10,7 @@ import { selectSession } from "../selectors/sessionSelectors";
 import { markPending, markSynced, type StoredMedia, type StoredSession } from "../storedRecords";
 import type { UserState, UserStore } from "../userStore";
 import { upsertRecords } from "./recordChanges";
-import { updateNotices } from "./userActions";
+import { addReplacedDurationNotice } from "./userActions";
 
 export type ServerRecords = { user?: User } & { [C in Collection]?: RecordsByCollection[C][] };
 
@@ -27,13 +26,8 @@ export function applyServerRecords(store: UserStore, records: ServerRecords): vo
 	});
 
 	const state = store.getState();
-	const replacedIds = sessions
-		.filter((session) => replacesDuration(state, session))
-		.map(({ id }) => id);
-	if (replacedIds.length > 0) {
-		updateNotices(store, {
-			replacedDurationSessionIds: union(state.notices.replacedDurationSessionIds, replacedIds),
-		});
+	for (const { id } of sessions.filter((session) => replacesDuration(state, session))) {
+		addReplacedDurationNotice(store, id);
 	}
 	upsertRecords(store, { sessions: sessions.map((session) => toStoredSession(state, session)) });
 }

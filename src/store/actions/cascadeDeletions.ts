@@ -7,7 +7,7 @@ import { getGroup } from "@/utils/recordIndex";
 import { markSynced, type StoredMedia, type StoredSession } from "../storedRecords";
 import type { UserState, UserStore } from "../userStore";
 import { upsertRecords } from "./recordChanges";
-import { removeObsoleteTimers } from "./timerActions";
+import { removeObsoleteTimers } from "./removeObsoleteTimers";
 
 const filterTombstones = weakMapMemoize((sessions: readonly StoredSession[]) =>
 	sessions.filter(({ deletedAt }) => deletedAt !== null),

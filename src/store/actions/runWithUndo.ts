@@ -16,6 +16,22 @@ import { cascadeDeletions } from "./cascadeDeletions";
 import { reconcilePlan } from "./reconcilePlan";
 import { commitChanges } from "./recordChanges";
 
+/** A completion's fields depend on each other, so Undo restores all of them or none. */
+const SESSION_UNDO_GROUPS: FieldGroups<Session> = {
+	...pick(SESSION_GROUPS, "plannedDate", "note", "media", "deletion"),
+	completion: {
+		fields: [
+			"status",
+			"completedAt",
+			"practiceDate",
+			"durationSec",
+			"durationSource",
+			"replacedDurationSec",
+			"hasStopwatchTime",
+		],
+	},
+};
+
 /** A value before an action, after it, and at the time of Undo. */
 type Versions<T> = { before: T; after: T; current: T };
 
@@ -78,10 +94,10 @@ function revertSession(after: Session, states: Versions<UserState>, now: Date): 
 	const before = selectStoredRecord(states.before, "sessions", after.id);
 	const current = selectStoredRecord(states.current, "sessions", after.id) ?? after;
 	if (before && isNotDeleted(before)) {
-		return revertFields(SESSION_GROUPS, { before, after, current });
+		return revertFields(SESSION_UNDO_GROUPS, { before, after, current });
 	}
 	// The action created the session. If it is a generated one, the planner decides whether it stays.
-	const emptySession = revertFields(SESSION_GROUPS, {
+	const emptySession = revertFields(SESSION_UNDO_GROUPS, {
 		before: getUneditedSession(after),
 		after,
 		current,

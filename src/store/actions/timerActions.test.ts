@@ -5,14 +5,9 @@ import { buildDoneSession, buildHobby, buildSession } from "@dev/testing/builder
 import { getSession, openTestStore, saveNamedHobby } from "@dev/testing/openTestStore";
 import { applyServerRecords } from "./applyServerRecords";
 import { completeSession, reopenSession } from "./completionActions";
+import { removeObsoleteTimers } from "./removeObsoleteTimers";
 import { skipSessions } from "./sessionActions";
-import {
-	adjustStopwatch,
-	pauseStopwatch,
-	removeObsoleteTimers,
-	setTypedDuration,
-	startStopwatch,
-} from "./timerActions";
+import { adjustStopwatch, pauseStopwatch, setTypedDuration, startStopwatch } from "./timerActions";
 
 const SUNDAY = "2027-03-28";
 const SESSION_ID = buildSession(SUNDAY).id;
@@ -148,6 +143,19 @@ test("the stopwatch time becomes the duration of a session that another phone co
 		durationSource: "timed",
 		isPending: true,
 	});
+});
+
+test("a stopwatch time that another phone's measured duration replaces gets a notice", async () => {
+	const store = await openSundayStore("10:00");
+	adjustStopwatch(store, SESSION_ID, 2520);
+	applyServerRecords(store, { sessions: [buildDoneSession(SUNDAY, { durationSec: 1800 })] });
+
+	removeObsoleteTimers(store);
+
+	expect([
+		getSession(store, SUNDAY).replacedDurationSec,
+		store.getState().notices.replacedDurationSessionIds,
+	]).toEqual([2520, [SESSION_ID]]);
 });
 
 test("a stopwatch left running ends when another phone completed its session", async () => {

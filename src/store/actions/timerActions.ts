@@ -1,7 +1,4 @@
-import type { Instant } from "@whittle/contract/primitives";
-import omit from "lodash/omit";
 import { applyUserEdit } from "@/domain/records";
-import { isMeasuredSession } from "@/domain/timing/calculateUsualLengthSec";
 import {
 	getMeasuredDuration,
 	markStopwatchChanged,
@@ -52,35 +49,6 @@ export function setTypedDuration(store: UserStore, sessionId: string, durationSe
 		accumulatedSec: durationSec,
 		source: "typed",
 	}));
-}
-
-/**
- * Removes the timers of done and deleted sessions. If another phone completed a session without
- * timing it, this phone's stopwatch time becomes its duration.
- */
-export function removeObsoleteTimers(store: UserStore): void {
-	const now = store.getNow();
-	for (const timer of Object.values(store.getState().timers)) {
-		const session = selectSession(store.getState(), timer.sessionId);
-		if (!session || session.status === "done") {
-			const duration = getMeasuredDuration(
-				timer,
-				getStopTime(timer, session?.completedAt ?? null, now),
-			);
-			commitChanges(store, {
-				sessions:
-					session && duration && !isMeasuredSession(session)
-						? [applyUserEdit(session, duration)]
-						: [],
-				timers: omit(store.getState().timers, timer.sessionId),
-			});
-		}
-	}
-}
-
-/** A stopwatch that was running when its session was completed ends at that completion. */
-function getStopTime({ startedAt }: TimerState, completedAt: Instant | null, now: Date): Date {
-	return startedAt && completedAt && completedAt > startedAt ? new Date(completedAt) : now;
 }
 
 /** A done session has no timer: the change corrects its duration, and a result of 0 is ignored. */

@@ -1,6 +1,7 @@
 import { MAX_UNAVAILABLE_WEEKDAY_COUNT } from "@whittle/contract/limits";
 import type { TimeOfDay, Weekday } from "@whittle/contract/primitives";
 import isEqual from "lodash/isEqual";
+import union from "lodash/union";
 import { addDays, WEEKDAYS } from "@/domain/calendar/calendarDate";
 import type { Notices, UserStore } from "../userStore";
 import { commitChanges } from "./recordChanges";
@@ -28,13 +29,18 @@ export function acknowledgeCorruptData(store: UserStore): void {
 	store.setState({ hasCorruptData: false });
 }
 
-export function updateNotices(store: UserStore, changes: Partial<Notices>): void {
+function updateNotices(store: UserStore, changes: Partial<Notices>): void {
 	store.setState(({ notices }) => ({ notices: { ...notices, ...changes } }));
 }
 
 /** Answers "Were you away?" with no. */
 export function dismissAbsence(store: UserStore): void {
 	updateNotices(store, { dismissedAbsenceDate: addDays(store.getState().openDate, -1) });
+}
+
+export function addReplacedDurationNotice(store: UserStore, sessionId: string): void {
+	const sessionIds = store.getState().notices.replacedDurationSessionIds;
+	updateNotices(store, { replacedDurationSessionIds: union(sessionIds, [sessionId]) });
 }
 
 export function acknowledgeReplacedDuration(store: UserStore, sessionId: string): void {

@@ -7,6 +7,7 @@ import { reportError } from "@dev/testing/reportedErrors";
 import { createVersion1Storage, VERSION_1_USER } from "@dev/testing/version1/fixtures";
 import { openUserStore } from "../openUserStore";
 import { selectCurrentStreakDays } from "../selectors/streakSelectors";
+import { selectRefusedRecords } from "../selectors/syncSelectors";
 import formatVersion1 from "./formatVersion1.fixture.json";
 
 async function openStore(storage, user = VERSION_1_USER) {
@@ -68,6 +69,14 @@ test("a deleted note and a deleted hobby's name are erased from storage", async 
 	await openStore(storage);
 
 	expect([...storage.values.values()].join()).not.toMatch(/Private|Writing/);
+});
+
+test("a record that version 1 listed as rejected is queued again", async () => {
+	const storage = createVersion1Storage();
+	const user = { ...VERSION_1_USER, syncError: "HTTP status 404" };
+	storage.values.set(`whittle/users/${user.id}/user`, JSON.stringify(user));
+
+	expect(selectRefusedRecords((await openStore(storage)).getState())).toEqual([]);
 });
 
 test("a kill after any write of the migration leads to the same result at the next launch", async () => {

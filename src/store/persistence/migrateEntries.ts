@@ -41,12 +41,15 @@ export function migrateEntries(storedEntries: Entries, createId: () => string, n
 }
 
 function migrateEntry(name: string, value: unknown, context: MigrationContext): unknown {
+	// Version 1 also took a proxy's error for a rejection, so each rejected record is queued again.
 	function migrateEach<T extends object>(
 		records: unknown,
 		migrateRecord: (record: T, context: MigrationContext) => unknown,
 	): unknown[] {
 		return (records as T[]).map((record) =>
-			"fieldVersions" in record ? record : migrateRecord(record, context),
+			"fieldVersions" in record
+				? record
+				: migrateRecord({ ...record, syncError: undefined }, context),
 		);
 	}
 
