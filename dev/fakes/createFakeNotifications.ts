@@ -31,8 +31,12 @@ export function createFakeNotifications(): FakeNotifications {
 				permission.status = "granted";
 			}
 		},
-		scheduleNotification: async (notification) => void scheduled.set(notification.id, notification),
-		cancelNotification: async (id) => void scheduled.delete(id),
+		async scheduleNotification(notification) {
+			scheduled.set(notification.id, notification);
+		},
+		async cancelNotification(id) {
+			scheduled.delete(id);
+		},
 		listScheduledIds: async () => [...scheduled.keys()],
 		listScheduled: () => [...scheduled.values()],
 		clearNotifications: async () => scheduled.clear(),

@@ -4,6 +4,7 @@ import { useRuntime } from "@/hooks/useRuntime";
 import { useUserRuntime, useUserState } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
 import { formatNamedReminder } from "@/observers/reminders/reminderContent";
+import type { NotificationPayload } from "@/services/notifications";
 import { selectHasReminders } from "@/store/selectors/hobbySelectors";
 
 /**
@@ -21,19 +22,21 @@ export function useReminderPrompts(): void {
 		}
 	}, [hasReminders, reminders]);
 
-	useEffect(
-		() =>
-			services.notifications.subscribeToDeliveries(({ kind, url, sessionIds }) => {
-				if (kind === "reminder") {
-					toasts.showToast({
-						message: formatNamedReminder(store.getState(), sessionIds),
-						action: {
-							label: getText("sessionActions.open"),
-							onPress: () => links.setState({ pendingLink: parseLink(url) }),
-						},
-					});
-				}
-			}),
-		[services, store, toasts, links],
-	);
+	useEffect(() => {
+		function showReminderToast({ kind, url, sessionIds }: NotificationPayload): void {
+			if (kind !== "reminder") {
+				return;
+			}
+			toasts.showToast({
+				message: formatNamedReminder(store.getState(), sessionIds),
+				action: {
+					label: getText("sessionActions.open"),
+					onPress: () => links.setState({ pendingLink: parseLink(url) }),
+				},
+			});
+		}
+
+		const unsubscribe = services.notifications.subscribeToDeliveries(showReminderToast);
+		return () => unsubscribe();
+	}, [services, store, toasts, links]);
 }

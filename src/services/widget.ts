@@ -32,8 +32,8 @@ export type NoticePage = PageHeader & {
 
 export type PlanPage = PageHeader & {
 	kind: "plan";
-	/** The title once the widget has recorded 0, 1, ... completions. Empty if `title` is constant. */
-	titlesByCompletionCount: string[];
+	/** The title once the widget has recorded 0, 1, ... completions. Absent if `title` is constant. */
+	titlesByCompletionCount?: string[];
 	dateLabel: string;
 	/** All of tonight's and today's sessions, then later ones up to `rowCapacity`. */
 	rows: WidgetRow[];

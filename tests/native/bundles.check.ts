@@ -14,6 +14,12 @@ describe.each(["ios", "android"])("the %s bundle", (platform) => {
 		expect(readOutput(bundlePath, "latin1").includes(API_URL)).toBe(true);
 	});
 
+	test("has Ionicons as its only icon font", () => {
+		const iconFonts = sources.filter((source) => /vector-icons\/Fonts\//.test(source));
+
+		expect(iconFonts).toEqual([expect.stringMatching(/Ionicons\.ttf$/)]);
+	});
+
 	test("contains the device services and nothing from dev/ or server/", () => {
 		expect(sources).toContain("/src/device/createDeviceServices.ts");
 		expect(sources.filter((source) => /^\/(dev|server)\//.test(source))).toEqual([]);

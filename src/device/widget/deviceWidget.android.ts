@@ -1,5 +1,6 @@
 import { registerWidgetTaskHandler, requestWidgetUpdate } from "react-native-android-widget";
 import type { WidgetService } from "@/services/widget";
+import { reportError } from "../reportError";
 import { type GetUserRuntime, handleWidgetTask } from "./android/handleWidgetTask";
 import { renderPages } from "./android/renderPages";
 import { WIDGET_NAME } from "./widgetName";
@@ -18,5 +19,5 @@ export function createWidgetService(): WidgetService {
 }
 
 export function registerWidgetHandler(getUserRuntime: GetUserRuntime): void {
-	registerWidgetTaskHandler((task) => handleWidgetTask(task, getUserRuntime));
+	registerWidgetTaskHandler((task) => handleWidgetTask(task, getUserRuntime).catch(reportError));
 }

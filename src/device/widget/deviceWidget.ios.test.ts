@@ -29,7 +29,7 @@ describe("with three sessions today and the app closed", () => {
 		app = await createClosedApp(MONDAY_MORNING, { hobbies });
 	});
 
-	test("a completed row makes room for a row that did not fit", async () => {
+	test("a completed row is replaced by a row that did not fit", async () => {
 		await (await displayWidget()).pressControl("Mark Guitar done");
 
 		expect((await displayWidget()).texts).toEqual([

@@ -1,5 +1,5 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
-import { addDays } from "../calendar/calendarDate";
+import { mergeRanges } from "./mergeRanges";
 import { type DateRange, isInRange } from "./planWindow";
 
 /**
@@ -10,9 +10,5 @@ export function findTimeOffEndDate(
 	timeOff: readonly DateRange[],
 	date: CalendarDate,
 ): CalendarDate | null {
-	const range = timeOff.find((candidate) => isInRange(date, candidate));
-	if (!range) {
-		return null;
-	}
-	return findTimeOffEndDate(timeOff, addDays(range.endDate, 1)) ?? range.endDate;
+	return mergeRanges(timeOff).find((range) => isInRange(date, range))?.endDate ?? null;
 }

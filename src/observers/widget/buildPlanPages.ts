@@ -58,7 +58,6 @@ function buildLargeContent(day: WidgetDay): PageContent {
 	});
 	return {
 		title: timeOffEndDate ? formatTimeOff(timeOffEndDate, today) : getText("widget.upcomingTitle"),
-		titlesByCompletionCount: [],
 		rows,
 		rowCapacity: LARGE_ROW_CAPACITY,
 		footer: formatRemainingCount(remainingSessions.length),
@@ -75,10 +74,10 @@ function formatMediumTitles({
 	todaySessions,
 }: WidgetDay): Titles {
 	if (tonightSessions.length > 0) {
-		return { title: getText("widget.tonight"), titlesByCompletionCount: [] };
+		return { title: getText("widget.tonight") };
 	}
 	if (timeOffEndDate !== null && todaySessions.length === 0) {
-		return { title: formatTimeOff(timeOffEndDate, today), titlesByCompletionCount: [] };
+		return { title: formatTimeOff(timeOffEndDate, today) };
 	}
 	const totalCount = todaySessions.length;
 	const doneCount = todaySessions.filter(({ state }) => state === "done").length;

@@ -89,7 +89,7 @@ export function renderLayout(props: Props, environment: WidgetEnvironment): Reac
 		const completionCount = plan.rows.filter((row) => row.sessionId in completions).length;
 		return (
 			<VStack spacing={0} modifiers={[lineLimit(1)]}>
-				<Header title={plan.titlesByCompletionCount[completionCount] ?? plan.title} />
+				<Header title={plan.titlesByCompletionCount?.[completionCount] ?? plan.title} />
 				<VStack spacing={0} modifiers={[frame({ maxHeight: Infinity, alignment: "top" })]}>
 					{listVisibleRows(plan).map((row) => (
 						<SessionRow key={row.sessionId} row={row} />
