@@ -6,11 +6,16 @@ import { getGoalDate } from "../records";
 export type Streak = { currentStreakDays: number; longestStreakDays: number };
 export type DayState = "completed" | "missed" | "neutral";
 
-export const NO_STREAK: Streak = { currentStreakDays: 0, longestStreakDays: 0 };
+const NO_STREAK: Streak = { currentStreakDays: 0, longestStreakDays: 0 };
 
 /** Returns the streak of `input.sessions` taken together, continued from `earlierStreak`. */
 export function calculateStreak(input: ClassifyInput, earlierStreak = NO_STREAK): Streak {
-	return listDayStates(classifySessions(input), input.today).reduce(extendStreak, earlierStreak);
+	return countStreakDays(listDayStates(classifySessions(input), input.today), earlierStreak);
+}
+
+/** `dayStates` are oldest first. */
+export function countStreakDays(dayStates: readonly DayState[], earlierStreak = NO_STREAK): Streak {
+	return dayStates.reduce(extendStreak, earlierStreak);
 }
 
 /** Returns the state of each date of `entries` up to `today`, oldest first. */

@@ -1,5 +1,10 @@
+import fc from "fast-check";
+import { addDays, getWeekday, listDates } from "@/domain/calendar/calendarDate";
+import { calculateStreak } from "@/domain/progress/calculateStreak";
+import { pinnedScheduleArbitrary } from "@dev/testing/arbitraries";
 import {
 	buildDoneSession,
+	buildExtraSession,
 	buildHobby,
 	buildId,
 	buildSession,
@@ -9,6 +14,7 @@ import { getSession, openTestStore } from "@dev/testing/openTestStore";
 import { completeSession } from "../actions/completionActions";
 import { skipSessions } from "../actions/sessionActions";
 import { selectWeekSessions } from "./planSelectors";
+import { selectAllEntries } from "./progressSelectors";
 import { selectCurrentStreakDays, selectStreak, selectWeeksOnGoal } from "./streakSelectors";
 
 const GUITAR_ID = buildId("Guitar");
@@ -60,6 +66,62 @@ test("another hobby's missed day does not end a hobby's streak", async () => {
 	});
 
 	expect(selectCurrentStreakDays(store.getState(), GUITAR_ID)).toBe(1);
+});
+
+describe("a history in which most sessions are done", () => {
+	const DELETED_AT = "2027-03-30T00:00:00.000Z";
+	const dates = listDates("2027-02-22", "2027-03-28");
+	const SESSION_BUILDERS = {
+		done: (date, hobbyId) => [buildDoneSession(date, { hobbyId })],
+		moved: (date, hobbyId) => [buildDoneSession(date, { hobbyId, plannedDate: addDays(date, 1) })],
+		movedAndMissed: (date, hobbyId) => [
+			buildSession(date, { hobbyId, plannedDate: addDays(date, 1) }),
+		],
+		skipped: (date, hobbyId) => [buildSession(date, { hobbyId, status: "skipped" })],
+		deleted: (date, hobbyId) => [buildDoneSession(date, { hobbyId, deletedAt: DELETED_AT })],
+		replaced: (date, hobbyId) => [buildExtraSession(addDays(date, 1), { hobbyId })],
+		unstored: () => [],
+	};
+	const outcomeArbitrary = fc.oneof(
+		{ weight: 4, arbitrary: fc.constant("done") },
+		{ weight: 1, arbitrary: fc.constantFrom(...Object.keys(SESSION_BUILDERS)) },
+	);
+
+	function createHobbyArbitrary(name) {
+		return fc
+			.tuple(pinnedScheduleArbitrary, fc.tuple(...dates.map(() => outcomeArbitrary)))
+			.map(([{ weekdays }, outcomes]) => ({
+				hobby: buildHobby({ name, weekdays }),
+				sessions: dates
+					.filter((date) => weekdays.includes(getWeekday(date)))
+					.flatMap((date, index) => SESSION_BUILDERS[outcomes[index]](date, buildId(name))),
+			}));
+	}
+
+	test.each([
+		["all hobbies", undefined],
+		["one hobby", GUITAR_ID],
+	])("has the same streak for %s as when every week is planned", async (_scope, hobbyId) => {
+		const timeOff = [buildTimeOff("2027-03-10", "2027-03-11")];
+		await fc.assert(
+			fc.asyncProperty(
+				createHobbyArbitrary("Guitar"),
+				createHobbyArbitrary("Pottery"),
+				async (guitar, pottery) => {
+					const hobbies = [guitar.hobby, pottery.hobby];
+					const records = { hobbies, timeOff, sessions: [...guitar.sessions, ...pottery.sessions] };
+					const state = (await openTestStore("2027-03-25T10:00", records)).getState();
+					const sessions = selectAllEntries(state)
+						.map(({ session }) => session)
+						.filter((session) => hobbyId === undefined || session.hobbyId === hobbyId);
+
+					expect(selectStreak(state, hobbyId)).toEqual(
+						calculateStreak({ sessions, hobbies, timeOff, today: state.today }),
+					);
+				},
+			),
+		);
+	});
 });
 
 describe("weeks on goal", () => {

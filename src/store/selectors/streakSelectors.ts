@@ -2,22 +2,13 @@ import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Hobby } from "@whittle/contract/records";
 import min from "lodash/min";
 import takeRightWhile from "lodash/takeRightWhile";
-import { weakMapMemoize } from "reselect";
 import { addWeeks, getWeekStartDate } from "@/domain/calendar/calendarDate";
 import { getHistoryStartDate } from "@/domain/planning/schedule";
-import {
-	calculateStreak,
-	listDayStates,
-	NO_STREAK,
-	type Streak,
-} from "@/domain/progress/calculateStreak";
+import { countStreakDays, type Streak } from "@/domain/progress/calculateStreak";
 import { getGroup } from "@/utils/recordIndex";
 import type { UserState } from "../userStore";
 import { selectHobbies } from "./hobbySelectors";
-import { selectClassifyInput, selectWeekEntries, selectWeekProgress } from "./weekSelectors";
-
-const continueStreak = weakMapMemoize(calculateStreak);
-const listWeekDayStates = weakMapMemoize(listDayStates);
+import { selectDayStates, selectWeekProgress } from "./weekSelectors";
 
 /** Yields the Monday of each week that can hold a session, from the current week backwards. */
 export function* iteratePastWeeks(state: UserState, hobbyId?: string): Generator<CalendarDate> {
@@ -47,10 +38,7 @@ export function* iteratePastWeeks(state: UserState, hobbyId?: string): Generator
 export function selectCurrentStreakDays(state: UserState, hobbyId?: string): number {
 	let streakDays = 0;
 	for (const weekStartDate of iteratePastWeeks(state, hobbyId)) {
-		const dayStates = listWeekDayStates(
-			selectWeekEntries(state, weekStartDate, hobbyId),
-			state.today,
-		);
+		const dayStates = selectDayStates(state, weekStartDate, hobbyId);
 		const statesSinceLastMiss = takeRightWhile(dayStates, (dayState) => dayState !== "missed");
 		streakDays += statesSinceLastMiss.filter((dayState) => dayState === "completed").length;
 		if (dayStates.includes("missed")) {
@@ -62,11 +50,8 @@ export function selectCurrentStreakDays(state: UserState, hobbyId?: string): num
 
 /** Returns the current and the longest streak of one hobby or of all. It reads the whole history. */
 export function selectStreak(state: UserState, hobbyId?: string): Streak {
-	return [...iteratePastWeeks(state, hobbyId)].reduceRight(
-		(streak, weekStartDate) =>
-			continueStreak(selectClassifyInput(state, weekStartDate, hobbyId), streak),
-		NO_STREAK,
-	);
+	const weekStartDates = [...iteratePastWeeks(state, hobbyId)].reverse();
+	return countStreakDays(weekStartDates.flatMap((week) => selectDayStates(state, week, hobbyId)));
 }
 
 /** Counts the consecutive weeks whose goal was met. The unfinished week and a goal of 0 are neutral. */

@@ -11,6 +11,8 @@ import {
 	type SessionState,
 	type WeekProgress,
 } from "@/domain/planning/classifySessions";
+import { type DayState, listDayStates } from "@/domain/progress/calculateStreak";
+import { findFullyCompletedDates } from "@/domain/progress/findFullyCompletedDates";
 import { getGoalDate, isNotDeleted } from "@/domain/records";
 import { getGroup } from "@/utils/recordIndex";
 import type { UserState } from "../userStore";
@@ -58,6 +60,8 @@ const buildClassifyInput = weakMapMemoize(
 );
 
 const classifyWeek = weakMapMemoize(classifySessions);
+const listWeekDayStates = weakMapMemoize(listDayStates);
+const findCompletedWeekDates = weakMapMemoize(findFullyCompletedDates);
 
 /** Returns the ranges of time off, by startDate. They can overlap. */
 export function selectTimeOff(state: UserState): TimeOff[] {
@@ -80,7 +84,7 @@ export function selectPlannedWeek(
 	);
 }
 
-export function selectClassifyInput(
+function selectClassifyInput(
 	state: UserState,
 	weekStartDate: CalendarDate,
 	hobbyId?: string,
@@ -106,6 +110,25 @@ export function selectWeekProgress(
 	weekStartDate: CalendarDate,
 ): WeekProgress {
 	return countWeekProgress(selectWeekEntries(state, weekStartDate, hobbyId));
+}
+
+/** Returns a week's days for the streak. Most past weeks are complete, and need no planning. */
+export function selectDayStates(
+	state: UserState,
+	weekStartDate: CalendarDate,
+	hobbyId?: string,
+): DayState[] {
+	if (weekStartDate < getWeekStartDate(state.today)) {
+		const completedDates = findCompletedWeekDates(
+			filterSessions(getGroup(state.sessions.byWeek, weekStartDate), hobbyId),
+			filterHobbies(state.hobbies, hobbyId),
+			weekStartDate,
+		);
+		if (completedDates) {
+			return completedDates.map(() => "completed");
+		}
+	}
+	return listWeekDayStates(selectWeekEntries(state, weekStartDate, hobbyId), state.today);
 }
 
 /** A stored session that the plan no longer has is "excused". */
