@@ -13,7 +13,6 @@ import { formatWeekday } from "@/i18n/formatDate";
 import { getText } from "@/i18n/getText";
 import { ROW_GAP } from "@/theme/metrics";
 import type { HobbyFormValues } from "../../hooks/useHobbyForm";
-import AvailabilityField from "./AvailabilityField";
 import RoundOption from "./RoundOption";
 import SchedulePreview from "./SchedulePreview";
 
@@ -68,7 +67,6 @@ export default function ScheduleFields({ hobbyId }: Props): ReactNode {
 				)}
 				<Separator />
 				<SchedulePreview hobbyId={hobbyId} />
-				<AvailabilityField />
 			</Card>
 		</>
 	);
