@@ -1,6 +1,10 @@
 import { IOSConfig } from "expo/config-plugins";
-import config from "../../app.config";
-import { listModulesBuiltFromSource, OUTPUT_DIRECTORY, readOutput } from "./nativeOutput";
+import {
+	listModulesBuiltFromSource,
+	OUTPUT_DIRECTORY,
+	readOutput,
+	readVersionCode,
+} from "./nativeOutput";
 
 const infoPlist = readOutput("ios/Whittle/Info.plist");
 const appDelegate = readOutput("ios/Whittle/AppDelegate.swift");
@@ -64,12 +68,12 @@ test("a right-to-left system language does not mirror the layout", () => {
 });
 
 describe.each(["Whittle", "ExpoWidgetsTarget"])("the %s target", (targetName) => {
-	test("has the configured build number", () => {
+	test("has Android's versionCode as its build number", () => {
 		const targetPlist = readOutput(`ios/${targetName}/Info.plist`);
 
 		const [, buildNumber] = /CFBundleVersion<\/key>\s*<string>([^<]*)/.exec(targetPlist);
 
-		expect(buildNumber).toBe(config.ios.buildNumber);
+		expect(buildNumber).toBe(String(readVersionCode()));
 	});
 
 	test("declares its use of the app group's user defaults", () => {

@@ -9,6 +9,11 @@ export function readOutput(relativePath: string, encoding: BufferEncoding = "utf
 	return readFileSync(path.join(OUTPUT_DIRECTORY, relativePath), encoding);
 }
 
+export function readVersionCode(): number {
+	const [, versionCode] = /versionCode (\d+)/.exec(readOutput("android/app/build.gradle"));
+	return Number(versionCode);
+}
+
 /** Returns the path of the exported bundle, relative to OUTPUT_DIRECTORY. */
 export function getBundlePath(platform: string): string {
 	return `export/${JSON.parse(readOutput("export/metadata.json")).fileMetadata[platform].bundle}`;
