@@ -21,7 +21,7 @@ export type FieldGroups<T> = Record<string, FieldGroup<T>>;
 
 /** Returns a resolveConflict under which the higher rank wins, and the latest edit wins a tie. */
 export function preferHigherRank<T>(
-	getRank: (record: T) => number | boolean | string,
+	getRank: (record: T) => number | boolean,
 ): (latest: T, earliest: T) => T {
 	return (latest, earliest) => (getRank(earliest) > getRank(latest) ? earliest : latest);
 }

@@ -1,5 +1,8 @@
+import isEqual from "lodash/isEqual";
+import unionWith from "lodash/unionWith";
+import { MAX_HISTORY_ENTRY_COUNT } from "../limits";
 import type { Hobby } from "../records";
-import { type FieldGroups, mergeFields, preferHigherRank } from "./mergeFields";
+import { type FieldGroups, mergeFields } from "./mergeFields";
 
 export const HOBBY_GROUPS: FieldGroups<Hobby> = {
 	name: { fields: ["name"] },
@@ -16,10 +19,18 @@ export const HOBBY_GROUPS: FieldGroups<Hobby> = {
 			"scheduleUpdatedAt",
 		],
 		// Only the user's edits advance scheduleUpdatedAt, so one beats any automatic spread.
-		resolveConflict: preferHigherRank(({ scheduleUpdatedAt }) => scheduleUpdatedAt),
+		resolveConflict: (latest, earliest) =>
+			latest.scheduleUpdatedAt > earliest.scheduleUpdatedAt ? latest : earliest,
 	},
-	pauses: { fields: ["archived", "pauses"] },
+	pauses: { fields: ["archived", "pauses"], resolveConflict: resolvePauseConflict },
 };
+
+/** The latest edit decides whether the hobby is paused now. A pause that has ended is never dropped. */
+function resolvePauseConflict(latest: Hobby, earliest: Hobby): Hobby {
+	const endedPauses = earliest.pauses.filter(({ endDate }) => endDate !== null);
+	const pauses = unionWith(endedPauses, latest.pauses, isEqual);
+	return { ...latest, pauses: pauses.slice(-MAX_HISTORY_ENTRY_COUNT) };
+}
 
 export function eraseDeletedHobby<T extends Hobby>(hobby: T): T {
 	return hobby.deletedAt === null ? hobby : { ...hobby, name: "", scheduleHistory: [], pauses: [] };

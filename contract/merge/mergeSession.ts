@@ -18,7 +18,7 @@ function createSessionGroups(baseNote: string): FieldGroups<Session> {
 		plannedDate: { fields: ["plannedDate"] },
 		status: {
 			fields: ["status", "completedAt"],
-			resolveConflict: resolveStatusConflict,
+			resolveConflict: preferHigherRank(({ status }) => STATUS_RANKS[status]),
 		},
 		practiceDate: { fields: ["practiceDate"], resolveConflict: preferHigherRank(getDateRank) },
 		duration: {
@@ -98,10 +98,15 @@ function mergeTombstone(session: Session, tombstone: Session): Session {
 	return eraseDeletedSession({ ...tombstone, ...mergeVersions(session, tombstone) });
 }
 
-/** Reports whether `session` holds content that the phone which deleted it had not seen. */
+/**
+ * Reports whether `session` holds content that the phone which deleted it had not seen. The planner
+ * would not have deleted a skipped or moved session either.
+ */
 function hasUnseenContent(session: Session, tombstone: Session): boolean {
+	const isPlannerDeletion = !tombstone.isUserEdited;
 	const hasContentByGroupName = {
-		status: session.status === "done",
+		plannedDate: isPlannerDeletion && session.plannedDate !== session.originalDate,
+		status: session.status === "done" || (isPlannerDeletion && session.status === "skipped"),
 		duration: hasMeasuredDuration(session),
 		stopwatch: session.hasStopwatchTime,
 		note: session.note !== "",
@@ -110,14 +115,6 @@ function hasUnseenContent(session: Session, tombstone: Session): boolean {
 	return Object.entries(hasContentByGroupName).some(
 		([groupName, hasContent]) => hasContent && !includesEdits(tombstone, session, groupName),
 	);
-}
-
-/** An untimed completion yields to an earlier one, so that undoing it cannot undo both. */
-function resolveStatusConflict(latest: Session, earliest: Session): Session {
-	if (latest.status === earliest.status) {
-		return hasMeasuredDuration(latest) ? latest : earliest;
-	}
-	return STATUS_RANKS[latest.status] > STATUS_RANKS[earliest.status] ? latest : earliest;
 }
 
 /** The date of a measurement beats that of a completion, which beats that of a stopwatch start. */

@@ -21,6 +21,7 @@ export async function openUserStore(
 		...fromEntries(migrateEntries(entries, createId, getNow()), user),
 		today: toCalendarDate(getNow()),
 		openDate: toOpenDate(getNow()),
+		openSessionIds: [],
 		downloadedSessionCount: 0,
 		hasWriteError: false,
 		hasCorruptData,

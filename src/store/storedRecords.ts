@@ -26,7 +26,12 @@ export type LocalMedia = Media & {
 export type StoredUser = User & SyncFlags;
 export type StoredHobby = Hobby & SyncFlags;
 export type StoredTimeOff = TimeOff & SyncFlags;
-export type StoredSession = Session & SyncFlags & NoteSyncState;
+export type StoredSession = Session &
+	SyncFlags &
+	NoteSyncState & {
+		/** True until a session that was pending in format version 1 is synced. */
+		hasInferredVersions?: boolean;
+	};
 export type StoredMedia = LocalMedia & SyncFlags;
 
 export type StoredByCollection = {

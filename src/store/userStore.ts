@@ -50,6 +50,8 @@ export type UserState = UserData & {
 	today: CalendarDate;
 	/** The earliest date that is not over: yesterday's until 04:00, and then `today`. */
 	openDate: CalendarDate;
+	/** The sessions that a sheet is showing. The planner postpones deleting them. */
+	openSessionIds: readonly string[];
 	/** The sessions that the first download has received so far. */
 	downloadedSessionCount: number;
 	/** True while changes are only in memory because a write failed. */

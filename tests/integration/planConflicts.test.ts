@@ -151,6 +151,21 @@ describeSyncOrders((expectOnBothAfterSync) => {
 		},
 	);
 
+	test("a pause that has ended survives the other phone's later pause", async () => {
+		const [first, second] = await createPhonePair();
+		pauseHobby(first.store, GUITAR_ID);
+		first.setNow("2027-03-05T10:00");
+		resumeHobby(first.store, GUITAR_ID);
+
+		second.setNow("2027-03-06T10:00");
+		pauseHobby(second.store, GUITAR_ID);
+
+		await expectOnBothAfterSync([first, second], (store) => readGuitar(store).pauses, [
+			{ startDate: MONDAY, endDate: "2027-03-04" },
+			{ startDate: "2027-03-06", endDate: null },
+		]);
+	});
+
 	test("the later daily reminder time wins", async () => {
 		const [first, second] = await createPhonePair();
 

@@ -6,6 +6,7 @@ import {
 	setSessionNote,
 	skipSessions,
 } from "@/store/actions/sessionActions";
+import { addTimeOff } from "@/store/actions/timeOffActions";
 import { setTypedDuration, startStopwatch } from "@/store/actions/timerActions";
 import { selectSessionMedia } from "@/store/selectors/mediaSelectors";
 import { buildSession } from "@dev/testing/builders";
@@ -121,6 +122,34 @@ describeSyncOrders((expectOnBothAfterSync) => {
 		);
 	});
 
+	test.each([
+		["skip", skipMonday, { status: "skipped" }],
+		["move", moveMonday, { plannedDate: "2027-03-02" }],
+	])(
+		"a %s survives the other phone's time off on that day",
+		async (_description, changeSession, expected) => {
+			const [first, second] = await createPhonePair();
+
+			changeSession(first.store);
+			addTimeOff(second.store, { startDate: MONDAY, endDate: MONDAY });
+
+			await expectOnBothAfterSync([first, second], readMonday, expected);
+		},
+	);
+
+	test("of two sessions moved to one day of next week, the later one returns to this week", async () => {
+		const [first, second] = await createPhonePair();
+
+		moveSession(first.store, buildSession("2027-03-03"), "2027-03-09");
+		moveSession(second.store, buildSession("2027-03-05"), "2027-03-09");
+
+		await expectOnBothAfterSync(
+			[first, second],
+			(store) => formatStoredDays(store, MONDAY),
+			"Mon Fri",
+		);
+	});
+
 	test("a deletion removes the photo that it had seen, and not a newer one", async () => {
 		const [first, second] = await createPhonePair();
 		first.attachPhoto(session.id);
@@ -210,6 +239,20 @@ test("a completion survives an Undo on the other phone that comes after the two 
 	undoCompletion();
 
 	expect(readMonday(second.store)).toMatchObject({ status: "done", practiceDate: MONDAY });
+});
+
+test("a correction that a reopened stopwatch never held is recorded as replaced", async () => {
+	const [first, second] = await createPhonePair();
+	recordMinutes(first.store, 10);
+	await syncPhones([first, second]);
+	setTypedDuration(first.store, session.id, 2700);
+	reopenSession(second.store, session.id);
+	setTypedDuration(second.store, session.id, 900);
+	await syncPhones([first, second]);
+
+	completeSession(second.store, session.id);
+
+	expect(readMonday(second.store)).toMatchObject({ durationSec: 900, replacedDurationSec: 2700 });
 });
 
 test("only the phone whose duration was replaced gets a notice", async () => {

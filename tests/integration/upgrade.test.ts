@@ -1,6 +1,9 @@
+import { noop } from "lodash";
 import { createHttpApi } from "@/services/api/createHttpApi";
+import { setSessionNote } from "@/store/actions/sessionActions";
 import { selectHobbies } from "@/store/selectors/hobbySelectors";
 import { selectCurrentStreakDays } from "@/store/selectors/streakSelectors";
+import { buildSession } from "@dev/testing/builders";
 import { PASSWORD } from "@dev/testing/logins";
 import { getSession } from "@dev/testing/openTestStore";
 import {
@@ -12,22 +15,45 @@ import { createManualPhone, syncPhones } from "./manualPhone";
 
 const NOW = "2027-03-01T12:00";
 
+/** Upgrades both sides, and returns the store of a new phone that has synced with them. */
+async function upgradeAndSync({ version1Sql = "", editAfterUpgrade = noop } = {}) {
+	await loadVersion1Database(server.runQuery);
+	await server.runQuery(version1Sql);
+	await server.restart();
+	const auth = await createHttpApi(server.url).signIn({
+		email: VERSION_1_USER.email,
+		password: PASSWORD,
+	});
+	const upgradedPhone = await createManualPhone(auth, NOW, createVersion1Storage());
+	editAfterUpgrade(upgradedPhone.store);
+	const newPhone = await createManualPhone(auth, NOW);
+	await syncPhones([upgradedPhone, newPhone]);
+	return newPhone.store;
+}
+
+test("an unsynced note that is extended before the first sync keeps all its lines", async () => {
+	const store = await upgradeAndSync({
+		editAfterUpgrade: (upgradedStore) =>
+			setSessionNote(upgradedStore, buildSession("2027-03-01").id, "From this phone\nMore"),
+	});
+
+	expect(getSession(store, "2027-03-01").note).toBe("From the other phone\nFrom this phone\nMore");
+});
+
+test("another phone's note from before the last sync, pushed after it, is kept", async () => {
+	const store = await upgradeAndSync({
+		version1Sql:
+			"UPDATE sessions SET note_updated_at = '2027-03-01T07:30Z' WHERE original_date = '2027-03-01'",
+	});
+
+	expect(getSession(store, "2027-03-01").note).toBe("From the other phone\nFrom this phone");
+});
+
 describe("after a version 1 database and a version 1 phone with unsynced changes upgrade, a new phone has", () => {
 	let store;
 
 	beforeAll(async () => {
-		await loadVersion1Database(server.runQuery);
-		await server.restart();
-		const auth = await createHttpApi(server.url).signIn({
-			email: VERSION_1_USER.email,
-			password: PASSWORD,
-		});
-		const phones = [
-			await createManualPhone(auth, NOW, createVersion1Storage()),
-			await createManualPhone(auth, NOW),
-		];
-		await syncPhones(phones);
-		({ store } = phones[1]);
+		store = await upgradeAndSync();
 	});
 
 	test.each([

@@ -51,7 +51,13 @@ export function applyWeekPlan(input: Input): PlannedWeek {
 	}
 
 	const dates = listWeekDates(weekStartDate).filter((date) => date >= today);
-	const displacedSessions = resolveCollisions({ sessions, dates, timeOff, unavailableWeekdays });
+	const displacedSessions = resolveCollisions({
+		sessions,
+		dates,
+		today,
+		timeOff,
+		unavailableWeekdays,
+	});
 	return {
 		...plannedWeek,
 		sessions: unionBy(displacedSessions, sessions, "id").filter(countsForWeek),

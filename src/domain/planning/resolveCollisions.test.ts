@@ -9,9 +9,13 @@ function listMoves({ fridayNote = "", unavailableWeekdays = [] }) {
 		buildSession("2027-03-05", { plannedDate: "2027-03-06", note: fridayNote }),
 	];
 	const dates = listDates("2027-03-02", "2027-03-07");
-	return resolveCollisions({ sessions, dates, timeOff: [], unavailableWeekdays }).map(
-		({ originalDate, plannedDate }) => [originalDate, plannedDate],
-	);
+	return resolveCollisions({
+		sessions,
+		dates,
+		today: dates[0],
+		timeOff: [],
+		unavailableWeekdays,
+	}).map(({ originalDate, plannedDate }) => [originalDate, plannedDate]);
 }
 
 test("the session with the later originalDate returns to its own date", () => {

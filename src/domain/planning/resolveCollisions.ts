@@ -12,6 +12,7 @@ type Input = {
 	sessions: readonly Session[];
 	/** The dates of that week from today on. */
 	dates: CalendarDate[];
+	today: CalendarDate;
 	timeOff: readonly DateRange[];
 	unavailableWeekdays: readonly Weekday[];
 };
@@ -31,6 +32,7 @@ export function resolveCollisions(input: Input): Session[] {
 function resolveHobbyCollisions({
 	sessions,
 	dates,
+	today,
 	timeOff,
 	unavailableWeekdays,
 }: Input): Session[] {
@@ -41,6 +43,10 @@ function resolveHobbyCollisions({
 		!unavailableWeekdays.includes(getWeekday(date)) && !isTimeOffDate(timeOff, date);
 
 	function findNewDate(originalDate: CalendarDate, date: CalendarDate): CalendarDate {
+		// The pass over another week resolves any collision there.
+		if (originalDate >= today && !dates.includes(originalDate)) {
+			return originalDate;
+		}
 		const [vacantDate] = sortBy(
 			[...vacantDates],
 			(other) => other !== originalDate,

@@ -6,12 +6,20 @@ import { addWeeks, getWeekday, getWeekStartDate, listWeekDates } from "../calend
 import { hasContent, isActiveHobby, isNotDeleted } from "../records";
 import { type AssignInput, assignWeekdays } from "./assignWeekdays";
 import { fitCurrentWeek, type WeekContext } from "./fitCurrentWeek";
-import { listScheduledDates, startSchedule } from "./schedule";
+import { getWeekRange, isInRange } from "./planWindow";
+import {
+	getHistoryStartDate,
+	listScheduledDates,
+	listScheduleEntries,
+	startSchedule,
+} from "./schedule";
 
 export type SpreadInput = WeekContext &
 	Pick<AssignInput, "moveCondition"> & {
 		/** The hobby whose schedule the user has just saved. */
 		editedHobbyId?: string;
+		/** True if a weekday has just become available. */
+		hasFreedWeekday?: boolean;
 	};
 
 /** Assigns the weekdays of all active hobbies, and returns those whose schedule that changes. */
@@ -54,10 +62,11 @@ export function isRegenerableMove(session: Session, today: CalendarDate): boolea
 function getScheduleStart(
 	hobby: Hobby,
 	weekdays: Weekday[],
-	{ editedHobbyId, unavailableWeekdays, today }: SpreadInput,
+	{ editedHobbyId, hasFreedWeekday, unavailableWeekdays, today }: SpreadInput,
 ): { date: CalendarDate; shouldFitWeek: boolean } | null {
 	// A new hobby gets only the remaining days of its pattern.
-	const startToday = { date: today, shouldFitWeek: hobby.scheduleUpdatedAt !== hobby.createdAt };
+	const isNew = hobby.scheduleUpdatedAt === hobby.createdAt && getHistoryStartDate(hobby) >= today;
+	const startToday = { date: today, shouldFitWeek: !isNew };
 	if (hobby.id === editedHobbyId) {
 		return startToday;
 	}
@@ -65,7 +74,11 @@ function getScheduleStart(
 		.filter((date) => date >= today)
 		.map(getWeekday)
 		.some((weekday) => unavailableWeekdays.includes(weekday) && !weekdays.includes(weekday));
-	if (usesUnavailableDay) {
+	// A change earlier this week may have had too few days for its count.
+	const wasChangedThisWeek =
+		isInRange(hobby.scheduleStartDate, getWeekRange(today)) &&
+		listScheduleEntries(hobby).length > 1;
+	if (usesUnavailableDay || (hasFreedWeekday && wasChangedThisWeek)) {
 		return { date: today, shouldFitWeek: true };
 	}
 	if (startsTooLate(hobby, today)) {

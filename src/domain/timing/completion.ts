@@ -34,7 +34,16 @@ export function markSessionDone({
 		practiceDate: isDoneEarly ? toOpenDate(completedAt) : date,
 		hasStopwatchTime: false,
 		...(getMeasuredDuration(timer, completedAt) ?? getUsualDuration(usualLengthSec)),
+		replacedDurationSec: getUnseenDurationSec(session, timer),
 	});
+}
+
+/** Returns a duration that arrived from another phone after `timer` had started from an older one. */
+function getUnseenDurationSec(
+	{ durationSec }: Session,
+	{ initialDurationSec = durationSec }: TimerState,
+): number | null {
+	return durationSec === initialDurationSec ? null : durationSec;
 }
 
 /** A measured duration and its practiceDate stay, so that completing again restores them. */

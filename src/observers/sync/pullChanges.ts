@@ -1,4 +1,4 @@
-import type { Media, SyncedRecord, User } from "@whittle/contract/records";
+import type { Media, Session, SyncedRecord, User } from "@whittle/contract/records";
 import type { ChangesResponse, Collection, RecordsByCollection } from "@whittle/contract/sync";
 import isEqual from "lodash/isEqual";
 import keyBy from "lodash/keyBy";
@@ -7,9 +7,15 @@ import sumBy from "lodash/sumBy";
 import { isNotDeleted } from "@/domain/records";
 import { upsertRecords } from "@/store/actions/recordChanges";
 import { updateSyncCheckpoint } from "@/store/actions/syncActions";
+import { correctInferredVersions } from "@/store/persistence/migrateRecords";
 import { selectStoredRecord } from "@/store/selectors/recordSelectors";
 import { needsUpload } from "@/store/selectors/syncSelectors";
-import { markPending, type StoredMedia, type SyncFlags } from "@/store/storedRecords";
+import {
+	markPending,
+	type StoredMedia,
+	type StoredSession,
+	type SyncFlags,
+} from "@/store/storedRecords";
 import type { UserState, UserStore } from "@/store/userStore";
 import { resolveUnconfirmedNotes } from "./noteBases";
 import { receiveRecords } from "./receiveRecords";
@@ -63,11 +69,10 @@ function applyPages(store: UserStore, pages: ChangesResponse[]): void {
 		);
 	}
 
+	const serverSessions = pages.flatMap(({ sessions }) => sessions);
+	upsertRecords(store, { sessions: listCorrectedSessions(state, serverSessions) });
 	upsertRecords(store, {
-		sessions: resolveUnconfirmedNotes(
-			state,
-			pages.flatMap(({ sessions }) => sessions),
-		),
+		sessions: resolveUnconfirmedNotes(store.getState(), serverSessions),
 		media: listAlreadyUploadedMedia(
 			state,
 			pages.flatMap(({ media }) => media),
@@ -92,6 +97,13 @@ function isReplaceable(localRecord: SyncFlags | undefined, record: SyncedRecord 
 		!localRecord ||
 		(!localRecord.isPending && !isEqual(pick(localRecord, Object.keys(record)), record))
 	);
+}
+
+function listCorrectedSessions(state: UserState, serverSessions: Session[]): StoredSession[] {
+	return serverSessions.flatMap((serverSession) => {
+		const session = selectStoredRecord(state, "sessions", serverSession.id);
+		return session?.hasInferredVersions ? correctInferredVersions(session, serverSession) : [];
+	});
 }
 
 /** Returns the media that awaits an upload although the server has its file, marked as uploaded. */

@@ -9,7 +9,14 @@ import { markSynced, type StoredByCollection } from "@/store/storedRecords";
 import { receiveRecords } from "./receiveRecords";
 import { sendAsPhone, type SyncContext } from "./syncContext";
 
-const LOCAL_FIELDS = ["isPending", "syncError", "unconfirmedNote", "localPath", "uploadState"];
+const LOCAL_FIELDS = [
+	"isPending",
+	"syncError",
+	"unconfirmedNote",
+	"hasInferredVersions",
+	"localPath",
+	"uploadState",
+];
 
 type StoredRecord = StoredByCollection[Collection];
 

@@ -271,6 +271,16 @@ describe("pausing a hobby", () => {
 		expect(selectSessionState(store.getState(), getSession(store, "2027-03-05"))).toBe("planned");
 	});
 
+	test("and resuming at 00:30 days later does not plan yesterday", async () => {
+		const store = await openTestStore(MONDAY_MORNING, { hobbies: [buildHobby()] });
+		pauseHobby(store, GUITAR_ID);
+		store.setNow("2027-03-06T00:30");
+
+		resumeHobby(store, GUITAR_ID);
+
+		expect(formatVisibleDays(store, "2027-03-01")).toBe("");
+	});
+
 	test("moves no other hobby", async () => {
 		const store = await openTestStore(MONDAY_MORNING, {
 			hobbies: [buildHobby({ weekdays: [2, 4, 5, 6, 7] })],

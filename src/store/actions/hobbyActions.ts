@@ -2,7 +2,7 @@ import { MAX_ACTIVE_HOBBY_COUNT } from "@whittle/contract/limits";
 import type { Hobby, HobbyDraft, Session } from "@whittle/contract/records";
 import { getWeekStartDate } from "@/domain/calendar/calendarDate";
 import { applyHobbyDraft, changesSchedule, createHobby } from "@/domain/planning/applyHobbyDraft";
-import { endPause, startPause } from "@/domain/planning/pauses";
+import { endPause, listPauses, startPause } from "@/domain/planning/pauses";
 import { startSchedule } from "@/domain/planning/schedule";
 import { isRegenerableMove, startsTooLate } from "@/domain/planning/spreadHobbies";
 import { createTombstone, isActiveHobby } from "@/domain/records";
@@ -81,7 +81,11 @@ export function pauseHobby(store: UserStore, hobbyId: string): HobbyChange {
 export function resumeHobby(store: UserStore, hobbyId: string): HobbyChange {
 	assertHobbyCapacity(store);
 	reconcilePlan(store);
-	const hobby = endPause(getHobby(store, hobbyId), store.getState().openDate);
+	const { today, openDate } = store.getState();
+	const pausedHobby = getHobby(store, hobbyId);
+	// Before 04:00, yesterday is planned again only if the pause began that night.
+	const resumeDate = listPauses(pausedHobby).at(-1)?.startDate === openDate ? openDate : today;
+	const hobby = endPause(pausedHobby, resumeDate);
 	const editedHobbyId = hobby.weekdays.length === 0 ? hobbyId : undefined;
 	return getChange(
 		store,

@@ -1,6 +1,5 @@
 import type { Media } from "@whittle/contract/records";
 import union from "lodash/union";
-import without from "lodash/without";
 import type { MediaIdentity } from "@/domain/media/mediaPaths";
 import { applyUserEdit, createTombstone } from "@/domain/records";
 import { selectMedia } from "../selectors/mediaSelectors";
@@ -42,8 +41,13 @@ export function deleteMedia(store: UserStore, mediaId: string): void {
 		return;
 	}
 	const session = selectSession(store.getState(), media.sessionId);
+	// A merge can have left the id of media that another phone deleted.
+	const isRemaining = (id: string): boolean =>
+		id !== mediaId && !findRecord(store.getState().media.byShard, id)?.deletedAt;
 	commitChanges(store, {
-		sessions: session && [applyUserEdit(session, { mediaIds: without(session.mediaIds, mediaId) })],
+		sessions: session && [
+			applyUserEdit(session, { mediaIds: session.mediaIds.filter(isRemaining) }),
+		],
 		media: [createTombstone(media, store.getNow())],
 	});
 }

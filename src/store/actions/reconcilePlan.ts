@@ -28,6 +28,7 @@ export function reconcilePlan(store: UserStore): void {
 	);
 	const tombstones = union(storedWeeks, laterWeeks)
 		.flatMap((weekStartDate) => selectPlannedWeek(state, weekStartDate).deletedSessionIds)
+		.filter((sessionId) => !state.openSessionIds.includes(sessionId))
 		.flatMap((sessionId) => selectSession(state, sessionId) ?? [])
 		.map((session) => createTombstone({ ...session, isUserEdited: false }, now));
 	commitChanges(store, { sessions: [...changedSessions, ...tombstones] });

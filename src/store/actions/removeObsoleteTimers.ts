@@ -22,18 +22,19 @@ export function removeObsoleteTimers(store: UserStore): void {
 	}
 }
 
-/** The time becomes the duration of an untimed `session`, and otherwise its replacedDurationSec. */
+/** The time becomes the duration of an untimed `session`. Any that does not gets a notice. */
 function saveStopwatchTime(store: UserStore, session: Session, timer: TimerState): void {
-	const duration = getMeasuredDuration(timer, getStopTime(timer, session, store.getNow()));
-	if (!duration) {
-		return;
-	}
-	if (!hasMeasuredDuration(session)) {
-		commitChanges(store, { sessions: [applyUserEdit(session, duration)] });
-	} else if (duration.durationSec !== session.durationSec) {
-		commitChanges(store, {
-			sessions: [applyUserEdit(session, { replacedDurationSec: duration.durationSec })],
-		});
+	const now = store.getNow();
+	const stoppedDuration = getMeasuredDuration(timer, getStopTime(timer, session, now));
+	const savedSession = applyUserEdit(session, {
+		...(hasMeasuredDuration(session) ? null : stoppedDuration),
+		hasStopwatchTime: false,
+	});
+	const elapsedSec = getMeasuredDuration(timer, now)?.durationSec;
+	if (elapsedSec === undefined || elapsedSec === savedSession.durationSec) {
+		commitChanges(store, { sessions: [savedSession] });
+	} else {
+		commitChanges(store, { sessions: [{ ...savedSession, replacedDurationSec: elapsedSec }] });
 		addReplacedDurationNotice(store, session.id);
 	}
 }

@@ -2,6 +2,7 @@ import { TIME_OFF_GROUPS, USER_GROUPS } from "@whittle/contract/merge/fieldGroup
 import type { FieldGroups } from "@whittle/contract/merge/mergeFields";
 import { HOBBY_GROUPS } from "@whittle/contract/merge/mergeHobby";
 import { SESSION_GROUPS } from "@whittle/contract/merge/mergeSession";
+import { includesEdits } from "@whittle/contract/merge/versionVector";
 import type { Session, SyncedRecord } from "@whittle/contract/records";
 import { getUneditedSession } from "@whittle/contract/sessionContent";
 import difference from "lodash/difference";
@@ -93,6 +94,10 @@ function listChangedSessions({ before, after }: Versions<UserState>): Session[] 
 function revertSession(after: Session, states: Versions<UserState>, now: Date): Session {
 	const before = selectStoredRecord(states.before, "sessions", after.id);
 	const current = selectStoredRecord(states.current, "sessions", after.id) ?? after;
+	// A later status edit stays, even another phone's that has the same value.
+	if (!includesEdits(after, current, "status")) {
+		return current;
+	}
 	if (before && isNotDeleted(before)) {
 		return revertFields(SESSION_UNDO_GROUPS, { before, after, current });
 	}

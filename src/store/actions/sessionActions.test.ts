@@ -7,7 +7,13 @@ import {
 } from "@dev/testing/openTestStore";
 import { selectMoveDates } from "../selectors/planSelectors";
 import { completeSession } from "./completionActions";
-import { moveSession, skipSessions, storeComputedSession } from "./sessionActions";
+import {
+	markSessionOpen,
+	moveSession,
+	setSessionNote,
+	skipSessions,
+	storeComputedSession,
+} from "./sessionActions";
 
 function openSaturdayStore() {
 	return openTestStore("2027-03-06T10:00", { hobbies: [buildHobby({ weekdays: [1, 3, 5] })] });
@@ -61,6 +67,19 @@ test("a schedule change deletes a later week's session that was only opened", as
 	saveNamedHobby(store, "Guitar", { weekdays: [2] });
 
 	expect(getSession(store, "2027-06-07")).toBeUndefined();
+});
+
+test("an open session that only its note retained survives erasing that note", async () => {
+	const store = await openSaturdayStore();
+	const { id } = getSession(store, "2027-03-12");
+	setSessionNote(store, id, "Scales");
+	saveNamedHobby(store, "Guitar", { weekdays: [2] });
+	markSessionOpen(store, id);
+
+	setSessionNote(store, id, "");
+	store.setNow("2027-03-06T10:01");
+
+	expect(getSession(store, "2027-03-12")).toBeDefined();
 });
 
 test("skipping a stale copy of a done session leaves it done", async () => {

@@ -1,5 +1,6 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Session } from "@whittle/contract/records";
+import without from "lodash/without";
 import { createUnscheduledSession } from "@/domain/planning/createSession";
 import { applyUserEdit, createTombstone, isNotDeleted } from "@/domain/records";
 import { listRecords } from "@/utils/recordIndex";
@@ -18,6 +19,16 @@ export function storeComputedSession(store: UserStore, session: Session): void {
 	if (!selectSession(store.getState(), session.id)) {
 		commitChanges(store, { sessions: [session] });
 	}
+}
+
+/** Keeps the planner from deleting a session that the user empties, until the result is called. */
+export function markSessionOpen(store: UserStore, sessionId: string): () => void {
+	store.setState(({ openSessionIds }) => ({ openSessionIds: [...openSessionIds, sessionId] }));
+	return () => {
+		store.setState(({ openSessionIds }) => ({
+			openSessionIds: without(openSessionIds, sessionId),
+		}));
+	};
 }
 
 /** A `plannedDate` that is not one of the session's move dates changes nothing. */

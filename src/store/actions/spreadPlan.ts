@@ -8,7 +8,7 @@ import type { UserStore } from "../userStore";
 import { reconcilePlan } from "./reconcilePlan";
 import { commitChanges, type LocalChanges } from "./recordChanges";
 
-type Options = Pick<SpreadInput, "editedHobbyId" | "moveCondition">;
+type Options = Pick<SpreadInput, "editedHobbyId" | "hasFreedWeekday" | "moveCondition">;
 
 /**
  * Commits `changes` together with the schedules that spreading again gives, and returns the hobbies

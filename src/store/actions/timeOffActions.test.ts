@@ -8,7 +8,7 @@ import {
 } from "@dev/testing/openTestStore";
 import { selectRemindableSessions } from "../selectors/planSelectors";
 import { selectSessionState, selectTimeOff, selectWeekProgress } from "../selectors/weekSelectors";
-import { setSessionNote, skipSessions } from "./sessionActions";
+import { moveSession, setSessionNote, skipSessions } from "./sessionActions";
 import { addTimeOff, removeTimeOff } from "./timeOffActions";
 
 const MONDAY = "2027-03-01";
@@ -99,6 +99,20 @@ describe("removing time off", () => {
 		removeTimeOff(store, WEDNESDAY_ONLY);
 
 		expect(formatVisibleDays(store, MONDAY)).toBe("Mon Wed Fri");
+	});
+
+	test.each([
+		["within it", THIS_WEEK],
+		["out of it", WEDNESDAY_ONLY],
+	])("keeps the user's earlier move %s", async (_description, range) => {
+		const store = await openGuitarStore();
+		moveSession(store, getSession(store, WEDNESDAY), "2027-03-04");
+		store.setNow(`${MONDAY}T11:00`);
+		addTimeOff(store, range);
+
+		removeTimeOff(store, range);
+
+		expect(formatVisibleDays(store, MONDAY)).toBe("Mon Thu Fri");
 	});
 
 	test("from its middle splits it", async () => {

@@ -1,7 +1,7 @@
 import { MAX_TIME_OFF_DAY_COUNT } from "@whittle/contract/limits";
+import { getLastEditTime } from "@whittle/contract/merge/versionVector";
 import type { Session, TimeOff } from "@whittle/contract/records";
 import { addDays, countDaysBetween } from "@/domain/calendar/calendarDate";
-import { isTimeOffDate } from "@/domain/planning/pauses";
 import {
 	type DateRange,
 	isInRange,
@@ -79,13 +79,18 @@ function subtractRange(range: DateRange, removedRange: DateRange): DateRange[] {
 	].filter(({ startDate, endDate }) => startDate <= endDate);
 }
 
+/** A session that was moved before the time off was added, or within it, is the user's own move. */
 function selectReturningSessions(state: UserState, range: DateRange): Session[] {
+	const wasMovedOut = (session: Session): boolean =>
+		selectTimeOff(state).some(
+			(timeOff) =>
+				isInRange(session.originalDate, timeOff) &&
+				!isInRange(session.plannedDate, timeOff) &&
+				getLastEditTime(session, "plannedDate") >= timeOff.updatedAt,
+		);
 	return listWeekStartDates(range)
 		.flatMap((weekStartDate) => getGroup(state.sessions.byWeek, weekStartDate))
-		.filter(
-			({ originalDate: date }) =>
-				date && isInRange(date, range) && isTimeOffDate(selectTimeOff(state), date),
-		)
+		.filter((session) => isInRange(session.originalDate, range) && wasMovedOut(session))
 		.filter((session) => isRegenerableMove(session, state.today))
 		.map((session) => ({ ...session, plannedDate: session.originalDate }));
 }

@@ -170,7 +170,10 @@ test("a stopwatch left running ends when another phone completed its session", a
 
 	removeObsoleteTimers(store);
 
-	expect(getSession(store, SUNDAY).durationSec).toBe(2400);
+	expect(getSession(store, SUNDAY)).toMatchObject({
+		durationSec: 2400,
+		replacedDurationSec: 11 * 3600,
+	});
 });
 
 test("any series of runs and pauses adds up to the sum of the runs", () => {

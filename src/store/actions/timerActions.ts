@@ -43,9 +43,9 @@ export function adjustStopwatch(store: UserStore, sessionId: string, deltaSec: n
 }
 
 export function setTypedDuration(store: UserStore, sessionId: string, durationSec: number): void {
-	updateStopwatch(store, sessionId, () => ({
+	updateStopwatch(store, sessionId, (timer) => ({
+		...timer,
 		...ZERO_TIMER,
-		sessionId,
 		accumulatedSec: durationSec,
 		source: "typed",
 	}));

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { buildDoneSession, buildHobby } from "@dev/testing/builders";
 import { formatVisibleDays, openTestStore, saveNamedHobby } from "@dev/testing/openTestStore";
+import { replanWeek } from "./replanActions";
 import { setUnavailableWeekdays } from "./userActions";
 
 const MONDAY = "2027-03-01";
@@ -28,6 +29,40 @@ test("a mid-week change keeps this week's count on the days that remain", async 
 	setUnavailableWeekdays(store, [4, 5, 6]);
 
 	expect(formatVisibleDays(store, MONDAY)).toBe("Mon Wed Sun");
+});
+
+test("a week that was fitted today keeps its count when a new hobby moves it", async () => {
+	const store = await openTestStore("2027-03-06T10:00", {
+		hobbies: [buildHobby({ perWeek: 4, weekdays: [1, 2, 4, 6] })],
+	});
+	setUnavailableWeekdays(store, [6]);
+
+	saveNamedHobby(store, "Pottery", { weekdays: store.getState().hobbies[0].weekdays });
+
+	expect(formatVisibleDays(store, MONDAY, "Guitar")).toBe("Mon Tue Thu Sun");
+});
+
+test("a freed day takes a session that did not fit", async () => {
+	const store = await openTestStore("2027-03-03T10:00", {
+		hobbies: [buildHobby({ weekdays: [1] })],
+	});
+	setUnavailableWeekdays(store, [7]);
+	saveNamedHobby(store, "Guitar", { perWeek: 6 });
+
+	setUnavailableWeekdays(store, []);
+
+	expect(formatVisibleDays(store, MONDAY)).toBe("Mon Wed Thu Fri Sat Sun");
+});
+
+test("a replanned session leaves a day that becomes unavailable", async () => {
+	const store = await openTestStore("2027-03-02T10:00", {
+		hobbies: [buildHobby({ perWeek: 1, weekdays: [1] })],
+	});
+	replanWeek(store);
+
+	setUnavailableWeekdays(store, [2]);
+
+	expect(formatVisibleDays(store, MONDAY)).toBe("Wed");
 });
 
 test("a count above the available days takes all of them and the fewest others", async () => {

@@ -1,10 +1,12 @@
 import { MAX_UNAVAILABLE_WEEKDAY_COUNT } from "@whittle/contract/limits";
 import type { TimeOfDay, Weekday } from "@whittle/contract/primitives";
-import isEqual from "lodash/isEqual";
+import difference from "lodash/difference";
 import union from "lodash/union";
 import { addDays, WEEKDAYS } from "@/domain/calendar/calendarDate";
+import { selectWeekdayMoves } from "../selectors/replanSelectors";
 import type { Notices, UserStore } from "../userStore";
 import { commitChanges } from "./recordChanges";
+import { applyMove } from "./replanActions";
 import { spreadPlan } from "./spreadPlan";
 
 export function setDailyReminderTime(store: UserStore, dailyReminderTime: TimeOfDay | null): void {
@@ -20,8 +22,13 @@ export function setUnavailableWeekdays(store: UserStore, weekdays: readonly Week
 		);
 	}
 	const { user } = store.getState();
-	if (!isEqual(unavailableWeekdays, user.unavailableWeekdays)) {
-		spreadPlan(store, { user: { ...user, unavailableWeekdays } });
+	const addedWeekdays = difference(unavailableWeekdays, user.unavailableWeekdays);
+	const hasFreedWeekday = difference(user.unavailableWeekdays, unavailableWeekdays).length > 0;
+	if (addedWeekdays.length > 0 || hasFreedWeekday) {
+		spreadPlan(store, { user: { ...user, unavailableWeekdays } }, { hasFreedWeekday });
+		commitChanges(store, {
+			sessions: selectWeekdayMoves(store.getState(), addedWeekdays).map(applyMove),
+		});
 	}
 }
 

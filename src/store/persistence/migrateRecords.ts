@@ -4,9 +4,11 @@ import { eraseDeletedMedia } from "@whittle/contract/merge/mergeMedia";
 import { eraseDeletedSession } from "@whittle/contract/merge/mergeSession";
 import { UNKNOWN_PHONE_ID } from "@whittle/contract/merge/versionVector";
 import type { Instant } from "@whittle/contract/primitives";
-import type { FieldVersions, VersionVector } from "@whittle/contract/records";
+import type { FieldVersions, Session, VersionVector } from "@whittle/contract/records";
+import { hasMeasuredDuration } from "@whittle/contract/sessionContent";
 import mapValues from "lodash/mapValues";
 import max from "lodash/max";
+import omit from "lodash/omit";
 import pickBy from "lodash/pickBy";
 import { toCalendarDate } from "@/domain/calendar/calendarDate";
 import { getNextTimestamp, isNotDeleted } from "@/domain/records";
@@ -79,9 +81,12 @@ export function migrateSession(
 	context: MigrationContext,
 ): StoredSession {
 	const { id, status, plannedDate, practiceDate, updatedAt, deletedAt } = session;
+	// Version 1 has no timestamp for a skip or a move, or for undoing one.
+	const hasPendingEdit = session.isPending && session.isUserEdited;
+	const hasSkipEdit = status === "skipped" || (status === "planned" && hasPendingEdit);
 	const editTimes = {
-		plannedDate: plannedDate === session.originalDate ? null : updatedAt,
-		status: status === "skipped" ? updatedAt : completionUpdatedAt,
+		plannedDate: plannedDate !== session.originalDate || hasPendingEdit ? updatedAt : null,
+		status: hasSkipEdit ? updatedAt : completionUpdatedAt,
 		practiceDate: completionUpdatedAt,
 		duration: completionUpdatedAt,
 		note: noteUpdatedAt,
@@ -95,6 +100,7 @@ export function migrateSession(
 	const media = getGroup(context.mediaBySessionId, id);
 	return eraseDeletedSession({
 		...session,
+		...(hasPendingEdit && { baseNote: "", hasInferredVersions: true }),
 		replacedDurationSec: null,
 		hasStopwatchTime: status !== "done" && hasTimerTime,
 		mediaIds: (deletedAt === null ? media.filter(isNotDeleted) : media)
@@ -106,6 +112,27 @@ export function migrateSession(
 
 export function migrateMedia(media: Version1Media): StoredMedia {
 	return eraseDeletedMedia({ ...media, fieldVersions: {} });
+}
+
+/**
+ * The inferred vectors of a pending `session` assume that it has every edit up to the last sync. A
+ * `serverSession` in a later pull can be another phone's from before that, so its content must merge.
+ */
+export function correctInferredVersions(
+	session: StoredSession,
+	serverSession: Session,
+): StoredSession {
+	const hasContentByGroupName: Record<string, boolean> = {
+		note: !session.note.includes(serverSession.note),
+		status: serverSession.status === "done",
+		duration: hasMeasuredDuration(serverSession),
+	};
+	const fieldVersions = mapValues(session.fieldVersions, (vector, groupName) =>
+		hasContentByGroupName[groupName] && Object.keys(vector).length > 1
+			? omit(vector, UNKNOWN_PHONE_ID)
+			: vector,
+	);
+	return { ...session, fieldVersions, hasInferredVersions: undefined };
 }
 
 /** Turns each group's edit time into a vector. An edit since the last sync is this phone's. */

@@ -1,6 +1,6 @@
-import type { CalendarDate } from "@whittle/contract/primitives";
+import type { CalendarDate, Weekday } from "@whittle/contract/primitives";
 import type { Session } from "@whittle/contract/records";
-import { addWeeks, getWeekStartDate } from "@/domain/calendar/calendarDate";
+import { addWeeks, getWeekday, getWeekStartDate } from "@/domain/calendar/calendarDate";
 import {
 	type DateRange,
 	getMoveRange,
@@ -8,6 +8,7 @@ import {
 	listWeekStartDates,
 } from "@/domain/planning/planWindow";
 import { type Move, proposeMoves } from "@/domain/planning/proposeMoves";
+import { hasContent } from "@/domain/records";
 import type { UserState } from "../userStore";
 import { selectActiveHobbies } from "./hobbySelectors";
 import { selectTimeOff, selectWeekEntries } from "./weekSelectors";
@@ -30,6 +31,23 @@ export function selectTimeOffMoves(state: UserState, range: DateRange): Move[] {
 			.filter((session) => isInRange(session.plannedDate, range) && isCountSession(state, session));
 		return selectMoves(state, sessions, weekStartDate, [...selectTimeOff(state), range]);
 	});
+}
+
+/** Returns where the empty count sessions would go that were moved onto one of `weekdays`. */
+export function selectWeekdayMoves(state: UserState, weekdays: Weekday[]): Move[] {
+	const isMovedOntoWeekday = ({ originalDate, plannedDate }: Session): boolean =>
+		plannedDate !== null &&
+		plannedDate !== originalDate &&
+		weekdays.includes(getWeekday(plannedDate));
+	return [...state.sessions.byWeek.keys()]
+		.filter((weekStartDate) => weekStartDate >= getWeekStartDate(state.today))
+		.flatMap((weekStartDate) => {
+			const sessions = selectWeekEntries(state, weekStartDate)
+				.filter((entry) => entry.state === "planned" && !hasContent(entry.session))
+				.map(({ session }) => session)
+				.filter((session) => isMovedOntoWeekday(session) && isCountSession(state, session));
+			return selectMoves(state, sessions, weekStartDate, selectTimeOff(state));
+		});
 }
 
 /** Returns the best free date for `session`: in its own week, or else in the next one. */

@@ -50,6 +50,7 @@ export function selectTimer(state: UserState, session: Session): TimerState {
 			sessionId: session.id,
 			startedAt: null,
 			accumulatedSec: session.durationSec ?? 0,
+			initialDurationSec: session.durationSec,
 			running: false,
 			source: session.durationSource === "typed" ? "typed" : "timed",
 		}
