@@ -1,4 +1,4 @@
-import type { RandomAccessFile } from "@/domain/media/removeVideoMetadata";
+import type { RandomAccessFile } from "@/domain/media/mp4Boxes";
 
 /** Reads and writes `content` in place. */
 export function createFakeRandomAccessFile(content: Uint8Array): RandomAccessFile {
