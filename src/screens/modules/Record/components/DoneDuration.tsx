@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import ButtonRow from "@/components/ButtonRow";
 import ListCard from "@/components/ListCard";
 import PastDateRow from "@/components/PastDateRow";
-import { useRuntime } from "@/hooks/useRuntime";
+import { useUndoToast } from "@/hooks/useUndoToast";
 import { useUserStore } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
 import { clearDuration, setPracticeDate } from "@/store/actions/completionActions";
@@ -18,15 +18,12 @@ type Props = { session: SessionSummary; draft: DurationDraft };
 /** A done session's duration. Edit expands it to controls that store each correction at once. */
 export default function DoneDuration({ session, draft }: Props): ReactNode {
 	const store = useUserStore();
-	const { toasts } = useRuntime();
+	const showUndoToast = useUndoToast();
 	const [isEditing, setIsEditing] = useState(false);
 
 	function handleClearPress(): void {
 		const undoClear = runWithUndo(store, () => clearDuration(store, session.id));
-		toasts.showToast({
-			message: getText("record.lengthCleared"),
-			action: { label: getText("common.undo"), onPress: undoClear },
-		});
+		showUndoToast(getText("record.lengthCleared"), undoClear);
 	}
 
 	if (draft.text !== null) {

@@ -46,9 +46,11 @@ export default function DurationEditor({ sessionId, draft }: Props): ReactNode {
 				onChangeText={draft.setText}
 				onSubmitEditing={draft.submitDraft}
 			/>
-			<AppText variant="title" isCentered>
-				{formatDuration(durationSec)}
-			</AppText>
+			{draft.error === null && (
+				<AppText variant="title" color={durationSec === null ? "textMuted" : "text"} isCentered>
+					{formatDuration(durationSec)}
+				</AppText>
+			)}
 			<ButtonRow
 				buttons={[
 					{ label: getText("common.cancel"), onPress: () => draft.setText(null) },

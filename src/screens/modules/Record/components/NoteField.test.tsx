@@ -15,12 +15,18 @@ test("typed text survives a kill", async () => {
 	expect(screen.getByLabelText("Note")).toHaveDisplayValue("Barre chords");
 });
 
-test("a character does not render the sheet", async () => {
+test("a character renders only the field", async () => {
 	await openMonday({ sessions: [buildDoneSession("2027-02-26", { note: "Scales" })] });
 	await typeText("Note", "B");
 	await advanceTime(3000);
 
-	expect(await listRerenderedComponents(() => typeText("Note", "Ba"))).not.toContain("Sheet");
+	expect(await listRerenderedComponents(() => typeText("Note", "Ba"))).toEqual([
+		"TextField",
+		"View",
+		"AppText",
+		"Text",
+		"TextInput",
+	]);
 });
 
 test("an edit past 10,000 characters is rejected with an error", async () => {

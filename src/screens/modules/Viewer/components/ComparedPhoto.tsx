@@ -1,12 +1,11 @@
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { ResumableZoom } from "react-native-zoom-toolkit";
 import AppText from "@/components/AppText";
 import { formatDate } from "@/i18n/formatDate";
 import { getText } from "@/i18n/getText";
 import type { DatedMedia } from "@/store/selectors/mediaSelectors";
-import { createThemedStyles } from "@/theme/createThemedStyles";
-import { RADIUS, SPACING } from "@/theme/metrics";
+import { SPACING } from "@/theme/metrics";
 import FittedImage from "./FittedImage";
 
 const MAX_ZOOM_SCALE = 4;
@@ -15,7 +14,6 @@ type Props = { photo: DatedMedia };
 
 /** One half of the comparison: a zoomable photo above its date. */
 export default function ComparedPhoto({ photo: { media, date } }: Props): ReactNode {
-	const styles = useStyles();
 	const [frameSize, setFrameSize] = useState({ width: 0, height: 0 });
 	const dateText = formatDate(date, "dayMonthAndYear");
 
@@ -38,14 +36,8 @@ export default function ComparedPhoto({ photo: { media, date } }: Props): ReactN
 	);
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
 	column: { flex: 1, gap: SPACING.sm },
-	frame: {
-		aspectRatio: 3 / 4,
-		justifyContent: "center",
-		overflow: "hidden",
-		borderRadius: RADIUS.field,
-		backgroundColor: colors.background,
-	},
+	frame: { aspectRatio: 3 / 4, justifyContent: "center", overflow: "hidden" },
 	placeholder: { position: "absolute", width: "100%" },
-}));
+});

@@ -9,7 +9,7 @@ import { createThemedStyles } from "@/theme/createThemedStyles";
 import { RADIUS, SPACING } from "@/theme/metrics";
 
 const ITEM_SIZE = 60;
-const LABEL_WIDTH = 60;
+const LABEL_WIDTH = 66;
 
 type Props = {
 	label: string;

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import AppText from "@/components/AppText";
 import IconButton from "@/components/IconButton";
 import IconSlider from "@/components/IconSlider";
@@ -7,13 +7,14 @@ import { useSuspendedSound } from "@/hooks/useSuspendedSound";
 import { formatClock } from "@/i18n/formatDuration";
 import { getText } from "@/i18n/getText";
 import type { Playback } from "@/services/media";
-import { FIXED_COLORS } from "@/theme/colors";
+import { createThemedStyles } from "@/theme/createThemedStyles";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import FailureMessage from "./FailureMessage";
 
 type Props = { playback: Playback };
 
 export default function PlaybackControls({ playback }: Props): ReactNode {
+	const styles = useStyles();
 	const { isPlaying, positionSec, durationSec } = playback;
 	useSuspendedSound();
 	if (playback.hasFailed) {
@@ -41,7 +42,7 @@ export default function PlaybackControls({ playback }: Props): ReactNode {
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	row: {
 		position: "absolute",
 		left: SPACING.md,
@@ -52,8 +53,8 @@ const styles = StyleSheet.create({
 		padding: SPACING.xs,
 		paddingRight: SPACING.md,
 		borderRadius: RADIUS.full,
-		backgroundColor: FIXED_COLORS.scrim,
+		backgroundColor: colors.background,
 	},
 	slider: { flex: 1 },
 	position: { fontVariant: ["tabular-nums"] },
-});
+}));
