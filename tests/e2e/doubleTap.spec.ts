@@ -4,7 +4,7 @@ import { clickControl, openTodaySession, signUpWithHobby, test } from "./fixture
 
 const TAP_GAP_MS = 250;
 
-/** Taps one point twice. The events carry their own times, so a slow machine cannot part them. */
+/** Taps one point twice. The events carry their own times, so the gap does not depend on load. */
 async function tapTwice(control: Locator) {
 	const page = control.page();
 	await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
@@ -29,6 +29,8 @@ async function tapTwice(control: Locator) {
 
 test.beforeEach(async ({ page }) => {
 	await signUpWithHobby(page);
+	// A toast would lift a sheet's buttons away from the controls beneath them.
+	await page.getByRole("status").click();
 });
 
 test("a double tap on Done does not open the tab beneath it", async ({ page }) => {
@@ -43,6 +45,28 @@ test("a double tap on a session's checkbox leaves it checked", async ({ page }) 
 	await tapTwice(page.getByRole("checkbox").first());
 
 	await expect(page.getByRole("checkbox").first()).toBeChecked();
+});
+
+test("a double tap on a memo's Stop and save does not press Done beneath it", async ({ page }) => {
+	await openTodaySession(page);
+	await clickControl(page, "Voice memo");
+	await clickControl(page, "Start recording");
+	await page
+		.getByRole("timer")
+		.getByText(/0:0[1-9]/)
+		.waitFor();
+
+	await tapTwice(page.getByRole("button", { name: "Stop and save" }));
+
+	await expect(page.getByRole("button", { name: "Done", exact: true })).toBeVisible();
+});
+
+test("two quick taps on +5 add 10 minutes", async ({ page }) => {
+	await clickControl(page, "Focus", "tab");
+
+	await tapTwice(page.getByRole("button", { name: "Add 5 minutes" }));
+
+	await expect(page.getByRole("timer")).toHaveText("35:00");
 });
 
 test("two quick taps on a pager's arrow move two weeks", async ({ page }) => {

@@ -1,9 +1,24 @@
-import { clickControl } from "../fixtures";
+import { buildLogin } from "@dev/testing/logins";
+import { clickControl, submitLogin } from "../fixtures";
 import { describeVariants, test } from "./harness";
 
 const LONG_NAME = "Botanical watercolour illustration study";
 
 describeVariants(() => {
+	test("starter hobbies", async ({ page, saveScreenshot }) => {
+		await page.goto("/");
+		await clickControl(page, "Get started");
+		await submitLogin(page, buildLogin(), "Create account");
+		await page.getByRole("button", { name: "Knitting" }).waitFor();
+		await saveScreenshot("starters");
+
+		await clickControl(page, "Knitting");
+		await saveScreenshot("starter-editor");
+
+		await clickControl(page, "Save");
+		await saveScreenshot("starter-saved");
+	});
+
 	test("hobby editor", async ({ page, saveScreenshot, signInWithHistory }) => {
 		await signInWithHistory({ hobbyCount: 4, dayCount: 14 });
 		await clickControl(page, "Add a hobby");
