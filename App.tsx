@@ -32,6 +32,12 @@ export default function App({ runtime }: Props): ReactNode {
 		}
 	}, [isReady]);
 
+	useEffect(() => {
+		if (fontError) {
+			runtime.services.reportError(fontError);
+		}
+	}, [fontError, runtime]);
+
 	return (
 		<GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
 			<SafeAreaProvider>

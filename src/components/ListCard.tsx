@@ -5,7 +5,7 @@ import Separator from "./Separator";
 
 type Props = { children: ReactNode };
 
-/** A card of rows with a separator between each two. */
+/** A card of rows with a separator between adjacent rows. */
 export default function ListCard({ children }: Props): ReactNode {
 	const rows = Children.toArray(children).filter(isValidElement);
 	return (

@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
 		paddingVertical: SPACING.sm,
 	},
 	text: { flex: 1 },
-	value: { maxWidth: "32%", textAlign: "right" },
+	value: { maxWidth: "40%", textAlign: "right" },
 });

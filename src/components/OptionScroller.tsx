@@ -2,15 +2,10 @@ import type { ReactNode, Ref } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { SPACING } from "@/theme/metrics";
 
-type Props = { ref?: Ref<ScrollView>; label: string; gap?: number; children: ReactNode };
+type Props = { ref?: Ref<ScrollView>; label: string; children: ReactNode };
 
 /** A horizontal radio group that scrolls through the padding of its card or screen. */
-export default function OptionScroller({
-	ref,
-	label,
-	gap = SPACING.sm,
-	children,
-}: Props): ReactNode {
+export default function OptionScroller({ ref, label, children }: Props): ReactNode {
 	return (
 		<ScrollView
 			ref={ref}
@@ -20,7 +15,7 @@ export default function OptionScroller({
 			keyboardShouldPersistTaps="handled"
 			showsHorizontalScrollIndicator={false}
 			style={styles.list}
-			contentContainerStyle={[styles.content, { gap }]}
+			contentContainerStyle={styles.content}
 		>
 			{children}
 		</ScrollView>
@@ -29,5 +24,5 @@ export default function OptionScroller({
 
 const styles = StyleSheet.create({
 	list: { flexGrow: 0, marginHorizontal: -SPACING.md },
-	content: { paddingHorizontal: SPACING.md },
+	content: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
 });

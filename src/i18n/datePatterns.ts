@@ -10,7 +10,6 @@ const COMMON_PATTERNS = {
 	shortMonth: "MMM",
 	monthInitial: "MMMMM",
 	monthAndYear: "MMMM yyyy",
-	shortMonthAndYear: "MMM yyyy",
 };
 
 const DAY_FIRST_PATTERNS = {

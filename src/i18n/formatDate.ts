@@ -77,7 +77,7 @@ export function formatRelativeWeek(weekStartDate: CalendarDate, today: CalendarD
 	});
 }
 
-/** Returns "14 – 23 Jan" or "Jan 14 – 23", with the year if the range ends in another than `today`. */
+/** Returns "14 – 23 Jan" or "Jan 14 – 23", with the year of `endDate` if it is not the current one. */
 export function formatDateRange(
 	{ startDate, endDate }: { startDate: CalendarDate; endDate: CalendarDate },
 	today: CalendarDate,

@@ -1,7 +1,7 @@
 import { createContext, use } from "react";
 import { createPressFilter, type PressFilter } from "./createPressFilter";
 
-/** The default filter is told of no touch, so outside a DoubleTapGuard it accepts every press. */
+/** The default filter records no touch, so outside a DoubleTapGuard it accepts every press. */
 export const PressFilterContext = createContext(createPressFilter());
 
 export function usePressFilter(): PressFilter {

@@ -65,8 +65,8 @@ export const hobbyEditor = {
 		},
 	},
 	starters: {
-		title: "What would you like to keep up?",
-		message: "Pick one to begin. You can add more later.",
+		title: "What would you like to keep\u00A0up?",
+		message: "Pick one to begin. You can add\u00A0more\u00A0later.",
 		names: {
 			guitar: "Guitar",
 			piano: "Piano",

@@ -18,9 +18,9 @@ export default function ResetButton({ timer }: Props): ReactNode {
 	const store = useUserStore();
 
 	function handlePress(): void {
-		const hasEndedRun = getTimerStatus(timer) !== "ready";
+		const wasStarted = getTimerStatus(timer) !== "ready";
 		resetFocus(store, timer.mode);
-		if (hasEndedRun && !isFocusRunning(store.getState().focus)) {
+		if (wasStarted && !isFocusRunning(store.getState().focus)) {
 			ambientPlayer.stopIfPreferred();
 		}
 	}

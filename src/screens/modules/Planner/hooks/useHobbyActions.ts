@@ -1,6 +1,7 @@
 import { MAX_ACTIVE_HOBBY_COUNT } from "@whittle/contract/limits";
 import type { Hobby } from "@whittle/contract/records";
 import { useRuntime } from "@/hooks/useRuntime";
+import { useUndoToast } from "@/hooks/useUndoToast";
 import { useUserStore } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
 import { deleteHobby, pauseHobby, resumeHobby } from "@/store/actions/hobbyActions";
@@ -28,6 +29,7 @@ type HobbyActions = {
 export function useHobbyActions(): HobbyActions {
 	const { services, toasts } = useRuntime();
 	const store = useUserStore();
+	const showUndoToast = useUndoToast();
 
 	function formatOutcome(outcome: Outcome, { id, name }: NamedHobby, before: UserState): string {
 		const summary = getText(`editor.${outcome}`, { name });
@@ -38,10 +40,7 @@ export function useHobbyActions(): HobbyActions {
 	function runUndoableAction(outcome: Outcome, hobby: NamedHobby, action: () => void): void {
 		const before = store.getState();
 		const undoAction = runWithUndo(store, action);
-		toasts.showToast({
-			message: formatOutcome(outcome, hobby, before),
-			action: { label: getText("common.undo"), onPress: undoAction },
-		});
+		showUndoToast(formatOutcome(outcome, hobby, before), undoAction);
 	}
 
 	function saveForm(id: string, values: HobbyFormValues): void {

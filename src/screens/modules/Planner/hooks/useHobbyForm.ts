@@ -36,7 +36,7 @@ export function useHobbyForm(
 			icon: DEFAULT_HOBBY_ICON,
 			color: suggestHobbyColor(hobbies.map(({ color }) => color)),
 		};
-	// If other hobbies use a daily reminder that is off, the user turned it off, and it stays so.
+	// Adding a hobby must not enable a daily reminder that the user disabled for other hobbies.
 	const shouldEnableDailyTime =
 		!hobby && !hobbies.some(({ reminderMode }) => reminderMode === "daily");
 

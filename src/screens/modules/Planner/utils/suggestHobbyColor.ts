@@ -4,12 +4,17 @@ import subtract from "lodash/subtract";
 import zipWith from "lodash/zipWith";
 import { HOBBY_COLORS, parseChannels } from "@/theme/colors";
 
-/** Returns the hobby color that is farthest from the nearest of `usedColors`, or orange if none is used. */
+const FIRST_COLOR = HOBBY_COLORS.orange;
+
+/** Returns the hobby color that is farthest from the nearest of `usedColors`. */
 export function suggestHobbyColor(usedColors: readonly string[]): string {
+	if (usedColors.length === 0) {
+		return FIRST_COLOR;
+	}
 	const farthestColor = maxBy(Object.values(HOBBY_COLORS), (color) =>
 		min(usedColors.map((usedColor) => getDistance(color, usedColor))),
 	);
-	return farthestColor ?? HOBBY_COLORS.orange;
+	return farthestColor ?? FIRST_COLOR;
 }
 
 function getDistance(left: string, right: string): number {
