@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { format, parseISO } from "date-fns";
 import { addDays, getWeekStartDate, toCalendarDate } from "@/domain/calendar/calendarDate";
 import { clickControl } from "../fixtures";
 import { relaunchAt } from "../relaunchAt";
@@ -42,6 +43,10 @@ describeVariants(() => {
 		await relaunchAt(page, `${addDays(NEXT_MONDAY, 3)}T00:30`);
 		await clickFirst(page, /^Actions for/);
 		await saveScreenshot("home-tonight");
+
+		await page.mouse.wheel(0, 300);
+		await clickControl(page, /^Writing, .*, done$/, "checkbox");
+		await saveScreenshot("home-goal-met");
 	});
 
 	test("plan", async ({ page, saveScreenshot, signInWithHistory }) => {
@@ -55,7 +60,7 @@ describeVariants(() => {
 
 		await clickControl(page, "Close");
 		await clickControl(page, "Next week");
-		await clickControl(page, /^No Guitar on Saturday/);
+		await clickControl(page, /^No Guitar on Tuesday/);
 		await saveScreenshot("plan-empty-day");
 
 		await clickControl(page, "Close");
@@ -67,13 +72,15 @@ describeVariants(() => {
 		await saveScreenshot("busy-day");
 
 		await clickControl(page, "Take more days off");
-		await clickControl(page, /^Tuesday/);
+		await clickControl(page, format(parseISO(addDays(NEXT_MONDAY, 2)), "EEEE d MMMM"));
 		await saveScreenshot("time-off");
 
 		await clickControl(page, /^Take .* off$/);
 		await saveScreenshot("plan-time-off");
 
 		await relaunchAt(page, `${NEXT_MONDAY}T10:00`);
+		await clickControl(page, /missed session/);
+		await clickControl(page, /^Skip all/);
 		await saveScreenshot("home-time-off");
 	});
 

@@ -234,7 +234,7 @@ describe("an unfinished session", () => {
 		await openHome();
 		await pressButton("Actions for Guitar, Friday 5 March");
 
-		await pressButton("Start now");
+		await pressButton("Start");
 		await pressButton("Close");
 
 		expect(screen.getByRole("button", { name: "Guitar, stopwatch running" })).toBeOnTheScreen();

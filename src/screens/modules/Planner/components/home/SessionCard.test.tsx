@@ -73,7 +73,7 @@ describe("the completion that meets the goal", () => {
 	test("is announced", async () => {
 		await completeThirdSession();
 
-		expect(screen.getByText("Guitar done. That completes your week!")).toBeOnTheScreen();
+		expect(screen.getByText("Guitar done. Weekly goal met!")).toBeOnTheScreen();
 	});
 
 	test("shows on the card", async () => {

@@ -42,7 +42,7 @@ function UpcomingRow({ entry, hasDate, isExpanded, onToggle }: Props): ReactNode
 					<DateColumn date={hasDate ? entry.date : null} />
 					<HobbyBadge hobby={hobby} size={30} />
 					<View style={styles.text}>
-						<AppText color={state === "planned" ? "text" : "textMuted"} numberOfLines={2}>
+						<AppText color={state === "planned" ? "text" : "textMuted"} numberOfLines={3}>
 							{hobby.name}
 						</AppText>
 						<AppText variant="caption" color={stopwatchStatus ? "primary" : "textMuted"}>

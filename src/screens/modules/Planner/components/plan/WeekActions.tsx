@@ -53,8 +53,7 @@ export default function WeekActions({ state, weekStartDate }: Props): ReactNode 
 					<ListRow
 						key={range.startDate}
 						icon="airplane-outline"
-						title={getText("timeOff.away")}
-						value={formatDateRange(range, today)}
+						title={getText("timeOff.away", { range: formatDateRange(range, today) })}
 						hasChevron
 						onPress={() =>
 							navigation.navigate("TimeOff", { date: range.startDate, isDateSelected: true })
