@@ -26,6 +26,8 @@ function createPlatformProject(platform, otherPlatform) {
 
 module.exports = {
 	testTimeout: 60_000,
+	// Jest gives a worker 500 ms to exit, and one with over 1 GB of uncollected heap needs longer.
+	workerIdleMemoryLimit: "512MB",
 	projects: [
 		{
 			...commonConfig,
