@@ -8,14 +8,14 @@ export type DayState = "completed" | "missed" | "neutral";
 
 const NO_STREAK: Streak = { currentStreakDays: 0, longestStreakDays: 0 };
 
-/** Returns the streak of `input.sessions` taken together, continued from `earlierStreak`. */
-export function calculateStreak(input: ClassifyInput, earlierStreak = NO_STREAK): Streak {
-	return countStreakDays(listDayStates(classifySessions(input), input.today), earlierStreak);
+/** Returns the streak of `input.sessions` taken together. */
+export function calculateStreak(input: ClassifyInput): Streak {
+	return countStreakDays(listDayStates(classifySessions(input), input.today));
 }
 
 /** `dayStates` are oldest first. */
-export function countStreakDays(dayStates: readonly DayState[], earlierStreak = NO_STREAK): Streak {
-	return dayStates.reduce(extendStreak, earlierStreak);
+export function countStreakDays(dayStates: readonly DayState[]): Streak {
+	return dayStates.reduce(extendStreak, NO_STREAK);
 }
 
 /** Returns the state of each date of `entries` up to `today`, oldest first. */
