@@ -16,7 +16,7 @@ type Props = {
 	children: ReactNode;
 };
 
-/** Wraps every time figure in the app but a live timer, and opens the Week chart for it. */
+/** Wraps a displayed duration, and opens the Week chart for it. */
 export default function WeekChartLink({
 	hobbyId,
 	date,

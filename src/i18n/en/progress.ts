@@ -19,8 +19,7 @@ export const progress = {
 		morePractice: "More",
 		timeOff: "Time off",
 		emptyTitle: "Watch it add up",
-		emptyMessage:
-			"Every session you finish colours in a day. Your streaks, hours and journal grow from there.",
+		emptyMessage: "Every session you finish colours in a day. Streaks and hours follow.",
 		noHistory: "Tick off a session and your progress starts here.",
 		goToToday: "Go to today",
 		chooseHobby: "Which hobby?",

@@ -101,3 +101,9 @@ test("compares only the selected hobby", async () => {
 
 	expect(screen.getByText("10 min less than this time last week")).toBeOnTheScreen();
 });
+
+test("an empty week's total is —, not 0", async () => {
+	await openChart({});
+
+	expect(screen.getByTestId("week-total")).toHaveTextContent("—");
+});

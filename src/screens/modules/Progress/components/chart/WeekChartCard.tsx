@@ -80,11 +80,6 @@ export default function WeekChartCard({
 					>
 						<AppText testID="week-total" variant="screenTitle" isCompact>
 							{formatDuration(sumDurationSec(sessions))}
-							{sessions.length === 0 && (
-								<AppText variant="detail" color="textMuted" isCentered style={styles.emptyMessage}>
-									{getText("chart.noSessions")}
-								</AppText>
-							)}
 						</AppText>
 						<AppText variant="caption" color="textMuted">
 							{formatSessionCounts(sessions)}
@@ -99,6 +94,11 @@ export default function WeekChartCard({
 									isToday={day.date === today}
 								/>
 							))}
+							{sessions.length === 0 && (
+								<AppText variant="detail" color="textMuted" isCentered style={styles.emptyMessage}>
+									{getText("chart.noSessions")}
+								</AppText>
+							)}
 						</View>
 					</Animated.View>
 					<WeekComparisonRow comparison={comparison} />

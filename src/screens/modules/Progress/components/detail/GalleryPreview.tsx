@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import MediaGrid from "@/components/media/MediaGrid";
 import SectionTitle from "@/components/SectionTitle";
 import { useFocusedUserState } from "@/hooks/useFocusedUserState";
@@ -12,7 +12,7 @@ const PREVIEW_COUNT = 6;
 
 type Props = { hobbyId: string };
 
-export default function GalleryPreview({ hobbyId }: Props): ReactNode {
+function GalleryPreview({ hobbyId }: Props): ReactNode {
 	const navigation = useNavigation();
 	const latestMedia = selectGallery(useFocusedUserState(), hobbyId, PREVIEW_COUNT)
 		.flatMap(({ data }) => data)
@@ -37,3 +37,5 @@ export default function GalleryPreview({ hobbyId }: Props): ReactNode {
 		</>
 	);
 }
+
+export default memo(GalleryPreview);

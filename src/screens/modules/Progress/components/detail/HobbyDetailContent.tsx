@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Hobby } from "@whittle/contract/records";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useCallback, useRef, useState } from "react";
 import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import ScrollContent from "@/components/ScrollContent";
@@ -43,10 +43,10 @@ export default function HobbyDetailContent({ hobby, initialMonth }: Props): Reac
 		}
 	}
 
-	function handleBarPress(barMonth: CalendarMonth): void {
+	const handleBarPress = useCallback((barMonth: CalendarMonth) => {
 		setMonth(barMonth);
 		scrollRef.current?.scrollTo({ y: calendarOffsetRef.current });
-	}
+	}, []);
 
 	return (
 		<ScrollContent ref={scrollRef}>

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import WeekChartLink from "@/components/WeekChartLink";
 import { useFocusedUserState } from "@/hooks/useFocusedUserState";
@@ -12,7 +12,7 @@ import StreakCard from "../StreakCard";
 
 type Props = { hobbyId: string };
 
-export default function HobbyMetrics({ hobbyId }: Props): ReactNode {
+function HobbyMetrics({ hobbyId }: Props): ReactNode {
 	const state = useFocusedUserState();
 	return (
 		<View style={styles.metrics}>
@@ -34,6 +34,8 @@ export default function HobbyMetrics({ hobbyId }: Props): ReactNode {
 		</View>
 	);
 }
+
+export default memo(HobbyMetrics);
 
 const styles = StyleSheet.create({
 	metrics: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },

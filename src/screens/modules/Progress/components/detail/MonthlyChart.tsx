@@ -1,7 +1,7 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Hobby } from "@whittle/contract/records";
 import sumBy from "lodash/sumBy";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/components/AppText";
 import Card from "@/components/Card";
@@ -21,7 +21,7 @@ import MonthBar from "./MonthBar";
 type Props = { hobby: Hobby; onMonthPress: (month: CalendarMonth) => void };
 
 /** The hobby's time in each of the last twelve months, or its session count if none is timed. */
-export default function MonthlyChart({ hobby, onMonthPress }: Props): ReactNode {
+function MonthlyChart({ hobby, onMonthPress }: Props): ReactNode {
 	const state = useFocusedUserState();
 	const { months, totalSec, bestMonth } = selectProgressSummary(state, hobby.id);
 	const sessionCount = sumBy(months, ({ sessions }) => sessions.length);
@@ -61,6 +61,8 @@ export default function MonthlyChart({ hobby, onMonthPress }: Props): ReactNode 
 		</Card>
 	);
 }
+
+export default memo(MonthlyChart);
 
 function formatBestMonth(month: CalendarMonth, today: CalendarDate): string {
 	return month === getMonth(today)

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Touchable from "@/components/Touchable";
 import { useFocusedUserState } from "@/hooks/useFocusedUserState";
@@ -13,7 +13,7 @@ import HintCard from "./HintCard";
 type Props = { hobbyId: string };
 
 /** The hobby's first and latest photo, which open Compare. */
-export default function PhotoComparison({ hobbyId }: Props): ReactNode {
+function PhotoComparison({ hobbyId }: Props): ReactNode {
 	const navigation = useNavigation();
 	const state = useFocusedUserState();
 	const first = selectFirstPhoto(state, hobbyId);
@@ -46,6 +46,8 @@ export default function PhotoComparison({ hobbyId }: Props): ReactNode {
 		</Touchable>
 	);
 }
+
+export default memo(PhotoComparison);
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", gap: SPACING.sm },
