@@ -21,7 +21,7 @@ export const recording = {
 		untimedHint: "It still counts",
 		clearLength: "Clear length",
 		lengthCleared: "Length cleared",
-		replacedLength: "Replaced %{duration}, also recorded for this session",
+		replacedLength: "Replaced %{duration} when two phones synced",
 		edit: "Edit",
 		editLabel: "Edit length and date",
 		finishEditing: "Finish editing",

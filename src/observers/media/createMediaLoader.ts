@@ -9,6 +9,8 @@ import type { StoredMedia } from "@/store/storedRecords";
 import type { MediaContext } from "./mediaContext";
 import { runTransfer } from "./runTransfer";
 
+const MAX_THUMBNAIL_DOWNLOAD_COUNT = 3;
+
 /** Each function resolves to a local URI, and downloads the file first if this phone lacks it. */
 export type MediaLoader = {
 	loadFile: (mediaId: string) => Promise<string>;
@@ -37,6 +39,8 @@ export function createMediaLoader(
 	const { files, api } = services;
 	const userId = store.getState().user.id;
 	const activeDownloads = new Map<string, Promise<string>>();
+	// The limit leaves connections free for the file that the user opens.
+	const enqueueThumbnailDownload = pLimit(MAX_THUMBNAIL_DOWNLOAD_COUNT);
 	// Decoding a photo takes tens of megabytes, so thumbnails are created one at a time.
 	const enqueueThumbnail = pLimit(1);
 
@@ -64,10 +68,15 @@ export function createMediaLoader(
 		return files.getUri(path);
 	}
 
+	function findLocalUri({ localPath }: StoredMedia): string | null {
+		return localPath !== null && files.hasFile(localPath) ? files.getUri(localPath) : null;
+	}
+
 	async function loadFile(mediaId: string): Promise<string> {
 		const media = getMedia(mediaId);
-		if (media.localPath !== null && files.hasFile(media.localPath)) {
-			return files.getUri(media.localPath);
+		const localUri = findLocalUri(media);
+		if (localUri !== null) {
+			return localUri;
 		}
 		const download =
 			activeDownloads.get(mediaId) ??
@@ -92,7 +101,9 @@ export function createMediaLoader(
 	async function loadThumbnail(mediaId: string): Promise<string> {
 		const path = buildThumbnailPath(userId, mediaId);
 		if (!files.hasFile(path)) {
-			const sourceUri = await loadFile(mediaId);
+			const sourceUri =
+				findLocalUri(getMedia(mediaId)) ??
+				(await enqueueThumbnailDownload(() => loadFile(mediaId)));
 			await enqueueThumbnail(() => storeThumbnail(mediaId, sourceUri, path));
 		}
 		return files.getUri(path);

@@ -3,7 +3,7 @@ import { setSessionNote } from "@/store/actions/sessionActions";
 import { buildDoneSession } from "@dev/testing/builders";
 import { listRerenderedComponents } from "@dev/testing/listRerenderedComponents";
 import { MONDAY, openMonday, openSheet } from "@dev/testing/openRecordSheet";
-import { getSession } from "@dev/testing/openTestStore";
+import { getSession, saveNamedHobby } from "@dev/testing/openTestStore";
 import { advanceTime, typeText } from "@dev/testing/renderApp";
 
 test("typed text survives a kill", async () => {
@@ -47,6 +47,18 @@ test("a merged note of more than 10,000 characters can be shortened", async () =
 	await typeText("Note", "x".repeat(11_999));
 
 	expect(getSession(store, MONDAY).note).toHaveLength(11_999);
+});
+
+test("a note can be erased and rewritten although only it retains its session", async () => {
+	const { store, services } = await openMonday();
+	await typeText("Note", "Scales");
+	act(() => void saveNamedHobby(store, "Guitar", { weekdays: [2] }));
+	await typeText("Note", "");
+	await act(async () => services.lifecycle.enterForeground());
+
+	await typeText("Note", "Arpeggios");
+
+	expect(getSession(store, MONDAY).note).toBe("Arpeggios");
 });
 
 test("the open field shows a note that changes in the store", async () => {

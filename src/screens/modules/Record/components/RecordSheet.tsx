@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Hobby } from "@whittle/contract/records";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import IconButton from "@/components/IconButton";
 import LastTimeNote from "@/components/LastTimeNote";
 import Sheet from "@/components/sheet/Sheet";
+import { useUserStore } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
+import { markSessionOpen } from "@/store/actions/sessionActions";
 import { SPACING } from "@/theme/metrics";
 import { useDurationDraft } from "../hooks/useDurationDraft";
 import type { SessionSummary } from "../utils/selectSessionSummary";
@@ -24,9 +26,15 @@ type Props = { session: SessionSummary; hobby: Hobby; initialDurationText: strin
 
 export default function RecordSheet({ session, hobby, initialDurationText }: Props): ReactNode {
 	const navigation = useNavigation();
+	const store = useUserStore();
 	const sessionId = session.id;
 	const draft = useDurationDraft(sessionId, initialDurationText);
 	const isDone = session.status === "done";
+
+	useEffect(() => {
+		const markClosed = markSessionOpen(store, sessionId);
+		return () => markClosed();
+	}, [store, sessionId]);
 
 	return (
 		<Sheet
