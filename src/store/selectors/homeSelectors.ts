@@ -43,6 +43,7 @@ export type Agenda = {
 	unfinishedEntries: AgendaEntry[];
 	/** The next six days, without the empty ones of `currentTimeOff`. */
 	laterDays: AgendaDay[];
+	runningEntry: AgendaEntry | undefined;
 	currentTimeOff: DateRange | undefined;
 	hasActiveHobby: boolean;
 };
@@ -74,6 +75,7 @@ export function selectAgenda(state: UserState): Agenda {
 		laterDays: laterDays.filter(
 			(day) => day.entries.length > 0 || !currentTimeOff || !isInRange(day.date, currentTimeOff),
 		),
+		runningEntry: entries.find(({ timer }) => timer.running),
 		currentTimeOff,
 		hasActiveHobby: selectActiveHobbies(state).length > 0,
 	};

@@ -7,7 +7,7 @@ import { runWithUndo } from "@/store/actions/runWithUndo";
 import { addTimeOff, removeTimeOff } from "@/store/actions/timeOffActions";
 
 type SaveOptions = {
-	/** The time off that the new range takes the place of. */
+	/** The time off that `range` replaces. */
 	replacedRange?: DateRange;
 	/** The number of sessions to move out of the range, as selectTimeOffMoves counts them, or 0. */
 	moveCount?: number;

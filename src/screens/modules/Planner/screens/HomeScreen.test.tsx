@@ -211,6 +211,14 @@ describe("an unfinished session", () => {
 		expect(screen.getByText("Yesterday · Running · 22:00:00")).toBeOnTheScreen();
 	});
 
+	test("of a past day shows its running stopwatch above the list", async () => {
+		const { restartApp } = await startMonday();
+
+		await restartApp("2027-03-03T08:00");
+
+		expect(screen.getByRole("button", { name: "Guitar, stopwatch running" })).toBeOnTheScreen();
+	});
+
 	test("with paused time stays for weeks", async () => {
 		const { restartApp } = await startMonday();
 		await pressButton("Pause Guitar");
@@ -231,7 +239,7 @@ describe("an unfinished session", () => {
 	});
 
 	test("of a later day shows its running stopwatch above the list", async () => {
-		await openHome();
+		await openHome({ hobbies: [buildHobby({ weekdays: [5] })] });
 		await pressButton("Actions for Guitar, Friday 5 March");
 
 		await pressButton("Start");

@@ -31,10 +31,9 @@ export default function HomeContent({
 	const agenda = useMemo(() => selectAgenda(state), [state]);
 	const backlog = useMemo(() => selectBacklog(state), [state]);
 	const [expandedSessionId, setExpandedSessionId] = useState<string | null>(null);
-	// A large card shows its own stopwatch.
-	const runningEntry = agenda.laterDays
-		.flatMap(({ entries }) => entries)
-		.find(({ timer }) => timer.running);
+	const { runningEntry } = agenda;
+	// Only the first card is sure to be on the screen, so any other running stopwatch gets a banner.
+	const firstCardEntry = agenda.tonightEntries[0] ?? agenda.todayEntries[0];
 
 	const handleToggle = useCallback((sessionId: string) => {
 		setExpandedSessionId((currentId) => (currentId === sessionId ? null : sessionId));
@@ -42,7 +41,7 @@ export default function HomeContent({
 
 	return (
 		<>
-			{runningEntry && <RunningStopwatch entry={runningEntry} />}
+			{runningEntry && runningEntry !== firstCardEntry && <RunningStopwatch entry={runningEntry} />}
 			<View onLayout={onViewportLayout} style={styles.viewport}>
 				<ScrollContent style={styles.content}>
 					<View onLayout={onCardsLayout} style={styles.cards}>

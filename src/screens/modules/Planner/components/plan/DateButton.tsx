@@ -6,6 +6,7 @@ import { formatDate } from "@/i18n/formatDate";
 import { getText } from "@/i18n/getText";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { RADIUS, SPACING } from "@/theme/metrics";
+import { joinLabel } from "../../utils/formatLabel";
 import DayLabel from "../DayLabel";
 
 type Props = { date: CalendarDate; isToday: boolean; isTimeOff: boolean };
@@ -14,7 +15,6 @@ type Props = { date: CalendarDate; isToday: boolean; isTimeOff: boolean };
 export default function DateButton({ date, isToday, isTimeOff }: Props): ReactNode {
 	const styles = useStyles();
 	const navigation = useNavigation();
-	const dateText = formatDate(date, "longDate");
 
 	function handlePress(): void {
 		if (isTimeOff) {
@@ -26,7 +26,7 @@ export default function DateButton({ date, isToday, isTimeOff }: Props): ReactNo
 
 	return (
 		<Touchable
-			aria-label={isTimeOff ? `${dateText}, ${getText("timeOff.title")}` : dateText}
+			aria-label={joinLabel(formatDate(date, "longDate"), isTimeOff && getText("timeOff.title"))}
 			accessibilityHint={getText("plan.dateHint")}
 			onPress={handlePress}
 			style={[styles.button, isToday && styles.today]}

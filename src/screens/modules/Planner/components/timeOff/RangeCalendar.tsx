@@ -22,7 +22,7 @@ import { getText } from "@/i18n/getText";
 import { ROW_GAP, SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import RangeDate from "./RangeDate";
 
-/** Every month has this many rows, so that the sheet's height and its arrows stay in place. */
+/** Every month has this many rows, so that paging does not change the position of the arrows. */
 const WEEK_ROW_COUNT = 6;
 
 type Props = {
