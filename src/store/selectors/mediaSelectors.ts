@@ -1,9 +1,10 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
+import type { Session } from "@whittle/contract/records";
 import orderBy from "lodash/orderBy";
 import sortBy from "lodash/sortBy";
 import { weakMapMemoize } from "reselect";
 import { getDisplayDate, isNotDeleted } from "@/domain/records";
-import { getGroup } from "@/utils/recordIndex";
+import { getGroup, type RecordIndex } from "@/utils/recordIndex";
 import type { StoredMedia } from "../storedRecords";
 import { findRecord } from "../tables/shards";
 import type { UserState } from "../userStore";
@@ -15,7 +16,23 @@ export type DatedMedia = { media: StoredMedia; date: CalendarDate };
 type MediaFile = { id: string; localPath: string };
 
 const sortNewestFirst = weakMapMemoize((media: readonly StoredMedia[]) =>
-	sortBy(media, "createdAt", "id").reverse(),
+	media.length < 2 ? [...media] : sortBy(media, "createdAt", "id").reverse(),
+);
+
+const listDatedMedia = weakMapMemoize(
+	(sessions: readonly Session[], mediaBySessionId: RecordIndex<StoredMedia>): DatedMedia[] => {
+		const sessionsWithMedia = sessions.filter(({ id }) => mediaBySessionId.has(id));
+		return orderBy(
+			sessionsWithMedia,
+			[getDisplayDate, "completedAt", "id"],
+			["desc", "desc", "asc"],
+		).flatMap((session) => {
+			const date = getDisplayDate(session);
+			return date
+				? sortNewestFirst(getGroup(mediaBySessionId, session.id)).map((media) => ({ media, date }))
+				: [];
+		});
+	},
 );
 
 const listDeletedFiles = weakMapMemoize((shard: readonly StoredMedia[]): MediaFile[] =>
@@ -42,15 +59,11 @@ export function selectSessionMedia(state: UserState, sessionId: string): StoredM
 
 /** Returns a hobby's media by session date and then by createdAt, newest first. */
 export function selectDatedHobbyMedia(state: UserState, hobbyId: string): DatedMedia[] {
-	const sessions = selectMonths(state)
-		.flatMap((month) => selectMonthSessions(state, month, hobbyId))
-		.filter(({ id }) => state.media.bySessionId.has(id));
-	return orderBy(sessions, [getDisplayDate, "completedAt", "id"], ["desc", "desc", "asc"]).flatMap(
-		(session) => {
-			const date = getDisplayDate(session) ?? state.today;
-			return selectSessionMedia(state, session.id).map((media) => ({ media, date }));
-		},
-	);
+	return selectMonths(state)
+		.reverse()
+		.flatMap((month) =>
+			listDatedMedia(selectMonthSessions(state, month, hobbyId), state.media.bySessionId),
+		);
 }
 
 /** Like selectDatedHobbyMedia, without the dates. */
