@@ -36,7 +36,8 @@ export function selectAbsence(state: UserState): DateRange | null {
 		: null;
 }
 
-function selectLastPracticeDate(
+/** Returns the latest practiceDate of a done session, up to `endDate`. */
+export function selectLastPracticeDate(
 	{ sessions }: UserState,
 	endDate: CalendarDate,
 ): CalendarDate | undefined {

@@ -1,14 +1,19 @@
 import type { Hobby } from "@whittle/contract/records";
+import max from "lodash/max";
 import sortBy from "lodash/sortBy";
-import { getWeekStartDate } from "@/domain/calendar/calendarDate";
-import type { DateRange } from "@/domain/planning/planWindow";
+import { addDays, getWeekStartDate } from "@/domain/calendar/calendarDate";
+import type { PlanEntry } from "@/domain/planning/classifySessions";
+import { type DateRange, getMissedRange } from "@/domain/planning/planWindow";
 import type { Move } from "@/domain/planning/proposeMoves";
 import type { UserState } from "../userStore";
-import { selectAbsence } from "./absenceSelectors";
+import { selectAbsence, selectLastPracticeDate } from "./absenceSelectors";
 import { attachHobbies, type HobbyEntry } from "./entrySelectors";
 import { selectHobby } from "./hobbySelectors";
-import { selectMissedSessions } from "./planSelectors";
+import { selectMissedSessions, selectVisibleEntries } from "./planSelectors";
 import { selectReplanMoves } from "./replanSelectors";
+
+/** Time off is the way to clear a longer absence. */
+const MAX_REVIEW_AGE_DAYS = 28;
 
 export type HobbyMove = Move & { hobby: Hobby };
 
@@ -22,10 +27,21 @@ export type Backlog = {
 	isReplanPartial: boolean;
 };
 
+/** Returns the last seven days' missed sessions, after the earlier ones since the last practice. */
 export function selectMissedEntries(state: UserState): HobbyEntry[] {
-	return attachHobbies(
-		state,
-		selectMissedSessions(state).map((session) => ({ session, state: "missed" })),
+	const recentEntries = selectMissedSessions(state).map((session): PlanEntry => ({
+		session,
+		state: "missed",
+	}));
+	return attachHobbies(state, [...selectEarlierMisses(state), ...recentEntries]);
+}
+
+function selectEarlierMisses(state: UserState): PlanEntry[] {
+	const endDate = addDays(getMissedRange(state.today).startDate, -1);
+	const earliestDate = addDays(state.today, -MAX_REVIEW_AGE_DAYS);
+	const startDate = max([earliestDate, selectLastPracticeDate(state, endDate)]) ?? earliestDate;
+	return selectVisibleEntries(state, { startDate, endDate }).filter(
+		(entry) => entry.state === "missed",
 	);
 }
 

@@ -94,12 +94,6 @@ export function selectTodaySessions(state: UserState): Session[] {
 	);
 }
 
-export function selectIsPlannedToday(state: UserState, hobbyId: string): boolean {
-	return selectTodaySessions(state).some(
-		(session) => session.hobbyId === hobbyId && session.plannedDate === state.today,
-	);
-}
-
 /** Returns the dates in the move range of `session` without time off or a session of its hobby. */
 export function selectMoveDates(state: UserState, session: Session): CalendarDate[] {
 	if (session.plannedDate === null) {
