@@ -1,8 +1,8 @@
 import type { AuthResponse, LoginRequest } from "@whittle/contract/api";
 import { type DatabasePool, runTransaction } from "../database/connection";
 import { ApiError } from "../http/ApiError";
-import { runUserWrite } from "../users/userWrite";
 import { type Account, findAccountByEmail, getAccount, insertUser } from "../users/repository";
+import { runUserWrite } from "../users/userWrite";
 import { hashPassword, verifyPassword } from "./passwords";
 import { issueBearerToken } from "./repository";
 

@@ -2,8 +2,8 @@ import type { AuthResponse, ChangePasswordRequest, ResetRequest } from "@whittle
 import { createWrongPasswordError, hashPassword, verifyPassword } from "../auth/passwords";
 import { issueBearerToken, revokeOtherBearerTokens } from "../auth/repository";
 import type { Database, DatabasePool } from "../database/connection";
-import { runUserWrite } from "../users/userWrite";
 import { getAccount, updateUser } from "../users/repository";
+import { runUserWrite } from "../users/userWrite";
 import { consumeResetToken, getResetTokenUserId, revokeAllResetTokens } from "./repository";
 
 /** The phone that replaces the password. Its token is the only one that stays valid. */

@@ -1,5 +1,5 @@
-import { setSessionNote } from "@/store/actions/sessionActions";
 import { applyServerRecords } from "@/store/actions/applyServerRecords";
+import { setSessionNote } from "@/store/actions/sessionActions";
 import { selectSessionMedia } from "@/store/selectors/mediaSelectors";
 import * as syncSelectors from "@/store/selectors/syncSelectors";
 import { buildDoneSession, buildHobby, buildMedia } from "@dev/testing/builders";

@@ -1,5 +1,6 @@
 import { signUpRequestSchema } from "@whittle/contract/api";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import Button from "@/components/Button";
 import EmailField from "@/components/form/EmailField";
 import FormScreen from "@/components/form/FormScreen";
@@ -10,7 +11,6 @@ import { useOpenPrivacyPage } from "@/hooks/useOpenPrivacyPage";
 import { useRuntime } from "@/hooks/useRuntime";
 import { getText } from "@/i18n/getText";
 import type { SignedOutScreenProps } from "@/types/navigation";
-import { StyleSheet } from "react-native";
 
 export default function SignUpScreen({ navigation }: SignedOutScreenProps<"SignUp">): ReactNode {
 	const { services, account } = useRuntime();
