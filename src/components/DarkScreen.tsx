@@ -10,7 +10,9 @@ export default function DarkScreen({ children }: Props): ReactNode {
 	return (
 		<ThemeContext value={THEMES.dark}>
 			<StatusBar style="light" />
-			<Screen isBlack>{children}</Screen>
+			<Screen isBlack hasTopNotices>
+				{children}
+			</Screen>
 		</ThemeContext>
 	);
 }

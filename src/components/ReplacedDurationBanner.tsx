@@ -23,6 +23,7 @@ export default function ReplacedDurationBanner(): ReactNode {
 	}
 	return (
 		<Banner
+			isFloating
 			icon="sync-outline"
 			message={getText("session.durationReplaced", {
 				name: hobby.name,

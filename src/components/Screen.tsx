@@ -4,8 +4,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { FIXED_COLORS } from "@/theme/colors";
 import { createThemedStyles } from "@/theme/createThemedStyles";
-import { SPACING } from "@/theme/metrics";
+import { SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import Notices from "./Notices";
+
+const HEADER_CLEARANCE = TOUCH_TARGET_SIZE + SPACING.lg;
 
 type Props = {
 	/** Set for a route with the "modal" presentation, which iOS places below the status bar. */
@@ -13,6 +15,8 @@ type Props = {
 	isBlack?: boolean;
 	/** Lets a scrolling body pass beneath the home bar. Its content must add `useBottomInset`. */
 	isEdgeToEdge?: boolean;
+	/** Shows the notices under the header, for a screen whose controls are along its bottom. */
+	hasTopNotices?: boolean;
 	floatingButton?: ReactNode;
 	children: ReactNode;
 };
@@ -21,6 +25,7 @@ export default function Screen({
 	isModal,
 	isBlack,
 	isEdgeToEdge,
+	hasTopNotices,
 	floatingButton,
 	children,
 }: Props): ReactNode {
@@ -29,12 +34,15 @@ export default function Screen({
 	const bottomInset = useBottomInset();
 	const paddingTop = isModal && Platform.OS === "ios" ? 0 : insets.top;
 	const paddingBottom = isEdgeToEdge ? 0 : bottomInset;
+	const overlayPosition = hasTopNotices
+		? { top: paddingTop + HEADER_CLEARANCE }
+		: { bottom: bottomInset + SPACING.lg };
 	return (
 		<View style={[styles.screen, isBlack && styles.black, { paddingTop, paddingBottom }]}>
 			{children}
-			<View style={[styles.overlay, { bottom: bottomInset + SPACING.lg }]}>
-				{floatingButton}
+			<View style={[styles.overlay, overlayPosition]}>
 				<Notices />
+				{floatingButton}
 			</View>
 		</View>
 	);

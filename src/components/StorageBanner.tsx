@@ -12,6 +12,7 @@ export default function StorageBanner(): ReactNode {
 	if (hasWriteError) {
 		return (
 			<Banner
+				isFloating
 				icon="alert-circle-outline"
 				message={getText("failure.write")}
 				action={{ label: getText("common.retry"), onPress: store.flushWrites }}
@@ -21,6 +22,7 @@ export default function StorageBanner(): ReactNode {
 	if (hasCorruptData) {
 		return (
 			<Banner
+				isFloating
 				icon="alert-circle-outline"
 				message={getText("failure.corrupt")}
 				action={{ label: getText("common.ok"), onPress: () => acknowledgeCorruptData(store) }}

@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { advanceTime, pressControl, renderApp } from "@dev/testing/renderApp";
+import { advanceTime, openTab, pressButton, pressControl, renderApp } from "@dev/testing/renderApp";
 
 beforeEach(async () => {
 	const { runtime } = await renderApp();
@@ -10,6 +10,18 @@ test("a tap dismisses a toast", async () => {
 	await pressControl("status", "Guitar saved.");
 
 	expect(screen.queryByText("Guitar saved.")).not.toBeOnTheScreen();
+});
+
+test("opening a screen dismisses a toast", async () => {
+	await pressButton("Add a hobby");
+
+	expect(screen.queryByText("Guitar saved.")).not.toBeOnTheScreen();
+});
+
+test("a toast stays when the tab changes", async () => {
+	await openTab("Plan");
+
+	expect(screen.getByText("Guitar saved.")).toBeOnTheScreen();
 });
 
 test("a toast stays for 6 s", async () => {

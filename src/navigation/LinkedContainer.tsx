@@ -13,6 +13,7 @@ import { useRuntime } from "@/hooks/useRuntime";
 import { DARK_COLORS, LIGHT_COLORS } from "@/theme/colors";
 import { useTheme } from "@/theme/ThemeContext";
 import type { SignedInParams } from "@/types/navigation";
+import { useToastDismissal } from "./useToastDismissal";
 
 const NAVIGATION_THEMES = {
 	light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, ...LIGHT_COLORS } },
@@ -32,6 +33,7 @@ export default function LinkedContainer({ hasUserScreens, children }: Props): Re
 	const { scheme } = useTheme();
 	const navigation = useNavigationContainerRef<SignedInParams>();
 	const [isReady, setIsReady] = useState(false);
+	const handleStateChange = useToastDismissal();
 
 	useEffect(() => {
 		if (isReady && pendingLink && (hasUserScreens || pendingLink.target === "resetPassword")) {
@@ -45,6 +47,7 @@ export default function LinkedContainer({ hasUserScreens, children }: Props): Re
 			ref={navigation}
 			theme={NAVIGATION_THEMES[scheme]}
 			onReady={() => setIsReady(true)}
+			onStateChange={handleStateChange}
 		>
 			{children}
 		</NavigationContainer>

@@ -34,7 +34,7 @@ export default function Sheet({ footer, children, ...headerProps }: Props): Reac
 			behavior="padding"
 			style={[
 				styles.container,
-				{ paddingTop: insets.top + SPACING.sm },
+				{ paddingTop: insets.top + SPACING.xs },
 				!isFocused && styles.inert,
 			]}
 		>
@@ -44,6 +44,9 @@ export default function Sheet({ footer, children, ...headerProps }: Props): Reac
 				onPress={handleClose}
 				style={StyleSheet.absoluteFill}
 			/>
+			<View style={styles.notices}>
+				<Notices />
+			</View>
 			<Animated.View
 				onAccessibilityEscape={handleClose}
 				style={[styles.panel, { paddingBottom: Math.max(insets.bottom, SPACING.md) }, panelStyle]}
@@ -54,10 +57,7 @@ export default function Sheet({ footer, children, ...headerProps }: Props): Reac
 					</View>
 				</GestureDetector>
 				<SheetScrollView contentStyle={styles.content}>{children}</SheetScrollView>
-				<View style={styles.content}>
-					<Notices />
-					{footer}
-				</View>
+				<View style={styles.content}>{footer}</View>
 			</Animated.View>
 		</KeyboardAvoidingView>
 	);
@@ -66,6 +66,7 @@ export default function Sheet({ footer, children, ...headerProps }: Props): Reac
 const useStyles = createThemedStyles((colors) => ({
 	container: { flex: 1, justifyContent: "flex-end", backgroundColor: FIXED_COLORS.scrim },
 	inert: { pointerEvents: "none" },
+	notices: { gap: SPACING.sm, marginHorizontal: SPACING.md, marginBottom: SPACING.sm },
 	panel: {
 		flexShrink: 1,
 		borderTopLeftRadius: RADIUS.sheet,

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import Screen from "@/components/Screen";
 import ScreenTitle from "@/components/ScreenTitle";
 import { useFocusedUserState } from "@/hooks/useFocusedUserState";
@@ -6,37 +6,24 @@ import { formatDate } from "@/i18n/formatDate";
 import { getText } from "@/i18n/getText";
 import { selectHobbies } from "@/store/selectors/hobbySelectors";
 import { selectCurrentStreakDays } from "@/store/selectors/streakSelectors";
-import AddHobbyButton, { ADD_BUTTON_CLEARANCE } from "../components/home/AddHobbyButton";
+import AddHobbyButton from "../components/home/AddHobbyButton";
 import HomeContent from "../components/home/HomeContent";
 import StreakButton from "../components/home/StreakButton";
 import StarterHobbies from "../components/starters/StarterHobbies";
 
 export default function HomeScreen(): ReactNode {
 	const state = useFocusedUserState();
-	const [viewportHeight, setViewportHeight] = useState<number>();
-	const [cardsHeight, setCardsHeight] = useState(0);
 	const hasHobbies = selectHobbies(state).length > 0;
 	const streakDays = selectCurrentStreakDays(state);
-	const isButtonOverCards =
-		viewportHeight !== undefined && cardsHeight > viewportHeight - ADD_BUTTON_CLEARANCE;
 
 	return (
-		<Screen floatingButton={hasHobbies && <AddHobbyButton isInset={isButtonOverCards} />}>
+		<Screen floatingButton={hasHobbies && <AddHobbyButton />}>
 			<ScreenTitle
 				overline={formatDate(state.today, "longDate")}
 				title={getText("calendar.today")}
 				trailing={streakDays > 0 && <StreakButton streakDays={streakDays} />}
 			/>
-			{hasHobbies ? (
-				<HomeContent
-					state={state}
-					streakDays={streakDays}
-					onViewportLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-					onCardsLayout={({ nativeEvent }) => setCardsHeight(nativeEvent.layout.height)}
-				/>
-			) : (
-				<StarterHobbies />
-			)}
+			{hasHobbies ? <HomeContent state={state} streakDays={streakDays} /> : <StarterHobbies />}
 		</Screen>
 	);
 }

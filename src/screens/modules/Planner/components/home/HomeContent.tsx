@@ -1,33 +1,21 @@
 import { type ReactNode, useCallback, useMemo, useState } from "react";
-import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import ScrollContent from "@/components/ScrollContent";
 import { selectBacklog } from "@/store/selectors/backlogSelectors";
 import { selectAgenda } from "@/store/selectors/homeSelectors";
 import type { UserState } from "@/store/userStore";
-import { SPACING } from "@/theme/metrics";
 import { ADD_BUTTON_CLEARANCE } from "./AddHobbyButton";
 import BacklogCards from "./BacklogCards";
 import RunningStopwatch from "./RunningStopwatch";
 import TodayCards from "./TodayCards";
 import UpcomingDays from "./UpcomingDays";
 
-/** Lets the last row scroll clear of the floating button, also while a toast raises that. */
+/** Lets the last row scroll clear of the floating button and of a toast above it. */
 const BOTTOM_PADDING = 2 * ADD_BUTTON_CLEARANCE;
 
-type Props = {
-	state: UserState;
-	streakDays: number;
-	onViewportLayout: (event: LayoutChangeEvent) => void;
-	/** Reports the layout of everything above "Coming up". */
-	onCardsLayout: (event: LayoutChangeEvent) => void;
-};
+type Props = { state: UserState; streakDays: number };
 
-export default function HomeContent({
-	state,
-	streakDays,
-	onViewportLayout,
-	onCardsLayout,
-}: Props): ReactNode {
+export default function HomeContent({ state, streakDays }: Props): ReactNode {
 	const agenda = useMemo(() => selectAgenda(state), [state]);
 	const backlog = useMemo(() => selectBacklog(state), [state]);
 	const [expandedSessionId, setExpandedSessionId] = useState<string | null>(null);
@@ -42,31 +30,25 @@ export default function HomeContent({
 	return (
 		<>
 			{runningEntry && runningEntry !== firstCardEntry && <RunningStopwatch entry={runningEntry} />}
-			<View onLayout={onViewportLayout} style={styles.viewport}>
-				<ScrollContent style={styles.content}>
-					<View onLayout={onCardsLayout} style={styles.cards}>
-						<BacklogCards backlog={backlog} />
-						<TodayCards
-							agenda={agenda}
-							streakDays={streakDays}
-							hasPrimaryAction={!backlog.absence && backlog.moves.length === 0}
-							expandedSessionId={expandedSessionId}
-							onToggle={handleToggle}
-						/>
-					</View>
-					<UpcomingDays
-						days={agenda.laterDays}
-						expandedSessionId={expandedSessionId}
-						onToggle={handleToggle}
-					/>
-				</ScrollContent>
-			</View>
+			<ScrollContent style={styles.content}>
+				<BacklogCards backlog={backlog} />
+				<TodayCards
+					agenda={agenda}
+					streakDays={streakDays}
+					hasPrimaryAction={!backlog.absence && backlog.moves.length === 0}
+					expandedSessionId={expandedSessionId}
+					onToggle={handleToggle}
+				/>
+				<UpcomingDays
+					days={agenda.laterDays}
+					expandedSessionId={expandedSessionId}
+					onToggle={handleToggle}
+				/>
+			</ScrollContent>
 		</>
 	);
 }
 
 const styles = StyleSheet.create({
-	viewport: { flex: 1 },
 	content: { paddingBottom: BOTTOM_PADDING },
-	cards: { gap: SPACING.sm },
 });
