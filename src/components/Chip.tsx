@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import type { LayoutChangeEvent } from "react-native";
+import { type LayoutChangeEvent, View } from "react-native";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { RADIUS, ROW_GAP, SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import AppText from "./AppText";
@@ -26,7 +26,7 @@ export default function Chip({ label, leading, isSelected, onLayout, onPress }: 
 			onPress={onPress}
 			style={[styles.chip, isSelected && styles.selected]}
 		>
-			{leading}
+			{leading && <View>{leading}</View>}
 			<AppText
 				variant="label"
 				color={isSelected ? "primary" : "text"}

@@ -1,9 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
-import { updateNotices } from "@/store/actions/userActions";
+import { addReplacedDurationNotice } from "@/store/actions/userActions";
 import { buildDoneSession, buildHobby, buildId } from "@dev/testing/builders";
 import { pressButton, renderApp } from "@dev/testing/renderApp";
 
-const MESSAGE = "Guitar, Mon 1 Mar: 45 min from another phone replaced your 30 min.";
+const MESSAGE = "Guitar, Mon 1 Mar: another phone's 45 min replaced your 30 min.";
 const SESSION = buildDoneSession("2027-03-01", {
 	durationSec: 2700,
 	durationSource: "timed",
@@ -12,7 +12,9 @@ const SESSION = buildDoneSession("2027-03-01", {
 
 async function renderNotices(replacedDurationSessionIds) {
 	const { store } = await renderApp({ hobbies: [buildHobby()], sessions: [SESSION] });
-	await act(async () => updateNotices(store, { replacedDurationSessionIds }));
+	for (const sessionId of replacedDurationSessionIds) {
+		await act(async () => addReplacedDurationNotice(store, sessionId));
+	}
 }
 
 test("names the session and both durations", async () => {

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Hobby, Session } from "@whittle/contract/records";
-import { formatDate } from "@/i18n/formatDate";
+import { getWeekStartDate } from "@/domain/calendar/calendarDate";
+import { formatDate, formatWeekRange } from "@/i18n/formatDate";
 import { getText } from "@/i18n/getText";
 import { completeSession } from "@/store/actions/completionActions";
 import { runWithUndo } from "@/store/actions/runWithUndo";
@@ -39,9 +40,12 @@ export function useCompleteSession(): (session: Session, hobby: Hobby) => void {
 
 /** `state` is the state after the completion of `session`. */
 function formatCompletionMessage(state: UserState, session: Session, { name }: Hobby): string {
-	const { doneCount, goalCount } = selectSessionProgress(state, session);
+	const { today } = state;
+	const { doneCount, goalCount, weekStartDate } = selectSessionProgress(state, session);
 	if (doneCount === goalCount) {
-		return getText("goal.metMessage", { name });
+		return weekStartDate === getWeekStartDate(today)
+			? getText("goal.metMessage", { name })
+			: getText("goal.otherWeekMetMessage", { name, range: formatWeekRange(weekStartDate, today) });
 	}
 	const replacedDate = selectReplacedSession(state, session)?.plannedDate;
 	return replacedDate && replacedDate !== session.practiceDate

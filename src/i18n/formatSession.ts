@@ -1,10 +1,8 @@
-import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Session } from "@whittle/contract/records";
 import { toCalendarDate } from "@/domain/calendar/calendarDate";
 import type { SessionState } from "@/domain/planning/classifySessions";
-import { formatRelativeDate, formatTime } from "./formatDate";
+import { formatTime } from "./formatDate";
 import { formatDuration } from "./formatDuration";
-import { joinCaption } from "./formatList";
 import { getText } from "./getText";
 
 /** Returns the duration of `session`, marked with "~" when it is the usual length. */
@@ -24,14 +22,6 @@ export function formatCompletionTime({ completedAt, practiceDate }: Session): st
 	}
 	const instant = new Date(completedAt);
 	return toCalendarDate(instant) === practiceDate ? formatTime(instant) : null;
-}
-
-/** Returns when a done session happened, such as "Tue 29 Dec · 19:40". */
-export function formatPracticeTime(session: Session, today: CalendarDate): string {
-	return joinCaption(
-		formatRelativeDate(session.practiceDate ?? today, today),
-		formatCompletionTime(session),
-	);
 }
 
 export function formatUsualLength(usualLengthSec: number | null): string | null {

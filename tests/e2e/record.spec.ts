@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 import { clickControl, openTodaySession, signUpWithHobby, test } from "./fixtures";
-import { recordVoiceMemo } from "./mediaSteps";
+import { DEMO_PHOTOS, pickFiles, recordVoiceMemo } from "./mediaSteps";
 
 test.beforeEach(async ({ page }) => {
 	await signUpWithHobby(page);
@@ -65,4 +65,12 @@ test("Home responds after the sheet's close is interrupted and then repeated", a
 	await page.getByRole("checkbox").first().click();
 
 	await expect(page.getByRole("checkbox").first()).toBeChecked();
+});
+
+test("an attached photo is in view on a small phone", async ({ page }) => {
+	await page.setViewportSize({ width: 320, height: 640 });
+
+	await pickFiles(page, DEMO_PHOTOS[0]);
+
+	await expect(page.getByRole("button", { name: /^Photo/ })).toBeInViewport({ ratio: 1 });
 });

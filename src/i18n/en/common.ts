@@ -54,7 +54,7 @@ export const common = {
 		usually: "usually %{duration}",
 		completed: "%{name} done",
 		durationReplaced:
-			"%{name}, %{date}: %{duration} from another phone replaced your %{replacedDuration}.",
+			"%{name}, %{date}: another phone's %{duration} replaced your %{replacedDuration}.",
 		missingTitle: "This session is gone",
 		missingMessage: "It was deleted, or its hobby's schedule has changed.",
 	},

@@ -56,7 +56,7 @@ test("Pause hobby lists the hobby as paused on the Plan tab", async () => {
 	await openGuitarEditor();
 
 	await pressButton("Pause hobby");
-	await pressButton("Cancel");
+	await pressButton("Close");
 
 	expect(screen.getByRole("button", { name: "Resume Guitar" })).toBeOnTheScreen();
 });

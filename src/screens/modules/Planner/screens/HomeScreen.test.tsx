@@ -68,6 +68,14 @@ test("a completion survives a restart", async () => {
 	expect(screen.getByRole("checkbox", { name: MONDAY_CHECKBOX })).toBeChecked();
 });
 
+test("a done card without a duration says that it was not timed", async () => {
+	await openHome();
+
+	await pressControl("checkbox", MONDAY_CHECKBOX);
+
+	expect(screen.getByText(/^Not timed · 10:00/)).toBeOnTheScreen();
+});
+
 test("a later day without a session is a rest day", async () => {
 	await openHome();
 
@@ -225,7 +233,7 @@ describe("an unfinished session", () => {
 
 		await restartApp("2027-03-30T10:00");
 
-		expect(screen.getByText("Mon 1 Mar · Paused at 0:05")).toBeOnTheScreen();
+		expect(screen.getByText("Mon 1 Mar · 5 s so far")).toBeOnTheScreen();
 	});
 
 	test("leaves once it is skipped", async () => {

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { buildDoneSession, buildExtraSession, buildHobby, TEST_USER } from "@dev/testing/builders";
 import { COUNT_GUITAR, listSessions, openPlan } from "@dev/testing/plannerScreens";
 import { pressButton, pressControl, typeText } from "@dev/testing/renderApp";
@@ -23,6 +23,16 @@ test("acceptance check 2: a hobby at 3 a week has 3 sessions on distinct days ne
 		"Wednesday 10 March, Planned",
 		"Friday 12 March, Planned",
 	]);
+});
+
+test("returns to this week on a later day", async () => {
+	const { services } = await openPlan();
+	await pressButton("Previous week");
+	jest.setSystemTime(new Date("2027-03-10T10:00"));
+
+	await act(async () => services.lifecycle.enterForeground());
+
+	expect(screen.getByRole("heading", { name: "This week" })).toBeOnTheScreen();
 });
 
 describe("after practice on Monday and an extra session on Tuesday", () => {

@@ -14,9 +14,15 @@ import WeekGrid from "../components/plan/WeekGrid";
 
 export default function PlanScreen(): ReactNode {
 	const state = useFocusedUserState();
-	const [weekOffset, setWeekOffset] = useState(0);
+	// The tab stays mounted for days, so an offset applies only on the date on which it was set.
+	const [paging, setPaging] = useState({ date: state.today, weekOffset: 0 });
+	const weekOffset = paging.date === state.today ? paging.weekOffset : 0;
 	const hobbies = selectHobbies(state);
 	const weekStartDate = addWeeks(getWeekStartDate(state.today), weekOffset);
+
+	function setWeekOffset(nextWeekOffset: number): void {
+		setPaging({ date: state.today, weekOffset: nextWeekOffset });
+	}
 
 	return (
 		<Screen>

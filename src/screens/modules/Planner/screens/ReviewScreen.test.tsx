@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { buildHobby } from "@dev/testing/builders";
 import { listSessions, openHome } from "@dev/testing/plannerScreens";
 import { advanceTime, openTab, pressButton } from "@dev/testing/renderApp";
 
@@ -27,6 +28,15 @@ test("Do it today is not offered when today has a session of that hobby", async 
 	await openReview("2027-03-03T10:00");
 
 	expect(screen.queryByText("Do it today")).not.toBeOnTheScreen();
+});
+
+test("a completion that meets last week's goal names that week", async () => {
+	await openHome({ now: "2027-03-08T10:00", hobbies: [buildHobby({ weekdays: [7] })] });
+	await pressButton(/1 missed session/);
+
+	await pressButton("I did it");
+
+	expect(screen.getByText("Guitar done. Goal met for 1 – 7 Mar!")).toBeOnTheScreen();
 });
 
 test("stays open while a missed session remains", async () => {

@@ -69,11 +69,11 @@ export default function RecordSheet({ session, hobby, initialDurationText }: Pro
 						<SoundColumn />
 					</View>
 					<LastTimeNote hobby={hobby} sessionId={sessionId} />
+					<MediaStrip sessionId={sessionId} />
 				</>
 			)}
 			<NoteField sessionId={sessionId} />
 			<AttachButtons sessionId={sessionId} />
-			{!isDone && <MediaStrip sessionId={sessionId} />}
 		</Sheet>
 	);
 }

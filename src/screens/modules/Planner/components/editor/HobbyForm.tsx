@@ -1,5 +1,5 @@
 import type { Hobby } from "@whittle/contract/records";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { FormProvider } from "react-hook-form";
 import Button from "@/components/Button";
 import NavigationHeader from "@/components/NavigationHeader";
@@ -22,6 +22,9 @@ export default function HobbyForm({ hobbyId, hobby, isNewHobby, starter }: Props
 	const { saveForm } = useHobbyActions();
 	const handleCancelPress = useCloseScreen();
 	const closeEditor = useDiscardPrompt(isDirty);
+	const [wasPaused] = useState(hobby?.archived);
+	// A pause or a resume is stored at once, so "Cancel" would wrongly promise to revert it.
+	const exitLabel = getText(hobby?.archived === wasPaused ? "common.cancel" : "common.close");
 
 	function handleValidSubmit(values: HobbyFormValues): void {
 		if (isNewHobby || isDirty) {
@@ -34,14 +37,7 @@ export default function HobbyForm({ hobbyId, hobby, isNewHobby, starter }: Props
 		<FormProvider {...form}>
 			<NavigationHeader
 				title={getText(isNewHobby ? "editor.newTitle" : "editor.editTitle")}
-				leading={
-					<Button
-						variant="plain"
-						isCompact
-						label={getText("common.cancel")}
-						onPress={handleCancelPress}
-					/>
-				}
+				leading={<Button variant="plain" isCompact label={exitLabel} onPress={handleCancelPress} />}
 				trailing={
 					<Button
 						variant="plain"

@@ -1,4 +1,5 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
+import type { Session } from "@whittle/contract/records";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/components/AppText";
@@ -6,8 +7,10 @@ import HobbyBadge from "@/components/HobbyBadge";
 import MediaPreview from "@/components/media/MediaPreview";
 import Touchable from "@/components/Touchable";
 import WeekChartLink from "@/components/WeekChartLink";
+import { getTimerStatus } from "@/domain/timing/timer";
 import { useToday } from "@/hooks/useUserStore";
 import { formatRelativeDate } from "@/i18n/formatDate";
+import { formatDuration } from "@/i18n/formatDuration";
 import { joinCaption } from "@/i18n/formatList";
 import {
 	formatCompletionTime,
@@ -30,10 +33,8 @@ export default function CardSummary({ entry, hasDate, onPress }: Props): ReactNo
 	const today = useToday();
 	const { session, hobby, date, coverMedia } = entry;
 	const duration = session.status === "done" && formatSessionDuration(session);
-	const time = formatCompletionTime(session);
-	const caption = hasDate
-		? joinCaption(formatRelativeDate(date, today), formatStopwatchStatus(entry))
-		: formatStatus(entry, today);
+	const durationSuffix = formatDurationSuffix(session);
+	const caption = hasDate ? formatDatedStatus(entry, today) : formatStatus(entry, today);
 
 	return (
 		<Touchable
@@ -63,9 +64,9 @@ export default function CardSummary({ entry, hasDate, onPress }: Props): ReactNo
 									{duration}
 								</AppText>
 							</WeekChartLink>
-							{time !== null && (
+							{durationSuffix !== null && (
 								<AppText variant="caption" color="textMuted">
-									{getText("home.doneAt", { time })}
+									{durationSuffix}
 								</AppText>
 							)}
 						</View>
@@ -75,6 +76,25 @@ export default function CardSummary({ entry, hasDate, onPress }: Props): ReactNo
 			</View>
 		</Touchable>
 	);
+}
+
+/** Returns "at 18:42", or "Not timed · 18:42" to explain the dash of a session without a duration. */
+function formatDurationSuffix(session: Session): string | null {
+	const time = formatCompletionTime(session);
+	if (session.durationSec === null) {
+		return joinCaption(getText("record.source.none"), time);
+	}
+	return time === null ? null : getText("home.doneAt", { time });
+}
+
+/** Beside a date, "Paused at 19:58" reads as a time of day, so this writes "20 min so far". */
+function formatDatedStatus(entry: AgendaEntry, today: CalendarDate): string {
+	const { date, session, timer } = entry;
+	const isPaused = session.status === "planned" && getTimerStatus(timer) === "paused";
+	const status = isPaused
+		? getText("home.elapsed", { duration: formatDuration(Math.floor(timer.accumulatedSec)) })
+		: formatStopwatchStatus(entry);
+	return joinCaption(formatRelativeDate(date, today), status);
 }
 
 function formatStatus(entry: AgendaEntry, today: CalendarDate): string {
