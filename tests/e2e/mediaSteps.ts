@@ -20,9 +20,10 @@ export async function recordVoiceMemo(page: Page) {
 	await clickControl(page, "Stop and save");
 }
 
-export async function swipeToNextPage(page: Page) {
+export async function swipeToNextPage(page: Page, { holdDurationMs = 0 } = {}) {
 	await page.mouse.move(300, 200);
 	await page.mouse.down();
+	await page.waitForTimeout(holdDurationMs);
 	await page.mouse.move(10, 200, { steps: 10 });
 	await page.mouse.up();
 }

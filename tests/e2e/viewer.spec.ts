@@ -13,12 +13,24 @@ function getViewerImage(page: Page) {
 	return page.getByRole("slider", { name: "Photo" }).locator("img").last();
 }
 
-test("a swipe shows the next photo", async ({ page }) => {
+async function openFirstOfThreePhotos(page: Page) {
 	await pickFiles(page, DEMO_PHOTOS);
 	const thumbnails = page.getByRole("button", { name: "Photo", exact: true });
 	await expect(thumbnails).toHaveCount(3);
 	await thumbnails.first().click();
 	await page.getByText("1 of 3").waitFor();
+}
+
+test("a swipe after a hold of one second shows the next photo", async ({ page }) => {
+	await openFirstOfThreePhotos(page);
+
+	await swipeToNextPage(page, { holdDurationMs: 1000 });
+
+	await expect(page.getByText("2 of 3")).toBeVisible();
+});
+
+test("a swipe shows the next photo", async ({ page }) => {
+	await openFirstOfThreePhotos(page);
 
 	await swipeToNextPage(page);
 

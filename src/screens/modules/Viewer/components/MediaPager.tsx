@@ -1,5 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactNode, useRef, useState } from "react";
+import isEqual from "lodash/isEqual";
+import { memo, type ReactNode, useRef, useState } from "react";
 import {
 	type AccessibilityActionEvent,
 	type LayoutChangeEvent,
@@ -17,6 +18,8 @@ import PageOverlay from "./PageOverlay";
 
 const PAGE_GAP = SPACING.md;
 const MAX_ZOOM_SCALE = 4;
+/** Gallery's long press cannot be disabled, and by default it cancels a swipe after a 500 ms hold. */
+const LONG_PRESS_DURATION_MS = 60_000;
 const PAGING_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 type Props = {
@@ -31,12 +34,7 @@ type Props = {
  * Pages by swiping, and zooms photos by pinch and double tap. Gallery's pages receive no touches, so
  * the visible page's player and buttons are an overlay.
  */
-export default function MediaPager({
-	mediaIds,
-	media,
-	positionText,
-	onMediaIdChange,
-}: Props): ReactNode {
+function MediaPager({ mediaIds, media, positionText, onMediaIdChange }: Props): ReactNode {
 	const galleryRef = useRef<GalleryRefType>(null);
 	const isFocused = useIsFocused();
 	const [pageSize, setPageSize] = useState<Size<number>>(useWindowDimensions());
@@ -78,6 +76,7 @@ export default function MediaPager({
 					windowSize={3}
 					gap={PAGE_GAP}
 					maxScale={MAX_ZOOM_SCALE}
+					longPressDuration={LONG_PRESS_DURATION_MS}
 					zoomEnabled={media.kind === "photo"}
 					tapOnEdgeToItem={false}
 					keyExtractor={(mediaId) => mediaId}
@@ -92,6 +91,9 @@ export default function MediaPager({
 		</View>
 	);
 }
+
+// Each change of the store builds an equal `mediaIds`, which must not render Gallery during a swipe.
+export default memo(MediaPager, isEqual);
 
 const styles = StyleSheet.create({
 	pager: { flex: 1, overflow: "hidden" },
