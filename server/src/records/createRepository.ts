@@ -1,15 +1,17 @@
 import type { SyncedRecord } from "@whittle/contract/records";
-import { and, eq, getTableColumns, gt, lte, type SQL, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
-import { pick, snakeCase, union } from "lodash";
+import { map, pick, snakeCase, union } from "lodash";
+import { formatColumn } from "../database/columns";
 import type { Database } from "../database/connection";
 import { reserveRevisions, type UserWrite } from "../users/userWrite";
 
 export type RecordTable = PgTable & Record<"userId" | "id" | "revision", PgColumn>;
-export type RevisionRange = { afterRevision: number; lastRevision: number };
 
 export type Repository<T> = {
 	table: RecordTable;
+	/** An expression that converts a row of `table` to its record's JSON text. */
+	recordJson: SQL;
 	listRecords: (database: Database, userId: string, condition: SQL | undefined) => Promise<T[]>;
 	findRecord: (database: Database, userId: string, id: string) => Promise<T | undefined>;
 	findRecords: (database: Database, userId: string, ids: string[]) => Promise<Map<string, T>>;
@@ -20,10 +22,6 @@ export type Repository<T> = {
 /** Unlike `inArray`, this takes one parameter for any number of `values`. */
 export function matchAny(column: PgColumn, values: string[]): SQL {
 	return sql`${column} = ANY(${sql.param(values)})`;
-}
-
-export function matchRevisionRange(table: RecordTable, range: RevisionRange): SQL | undefined {
-	return and(gt(table.revision, range.afterRevision), lte(table.revision, range.lastRevision));
 }
 
 /** `fields` are the columns of `table` that make up a record. Any other column is internal. */
@@ -47,6 +45,7 @@ export function createRepository<T extends SyncedRecord>(
 
 	return {
 		table,
+		recordJson: buildRecordJson(pick(tableColumns, fields)),
 		listRecords,
 		async findRecord(database, userId, id) {
 			const [record] = await listRecords(database, userId, eq(table.id, id));
@@ -69,6 +68,14 @@ export function createRepository<T extends SyncedRecord>(
 			await transaction.execute(buildUpsert(rows));
 		},
 	};
+}
+
+function buildRecordJson(columns: Record<string, PgColumn>): SQL {
+	const fields = map(
+		columns,
+		(column, field) => sql`${formatColumn(column)} AS ${sql.identifier(field)}`,
+	);
+	return sql`(SELECT to_json(record)::text FROM (SELECT ${sql.join(fields, sql`, `)}) AS record)`;
 }
 
 /** The rows are one JSON parameter. A parameter for each value takes longer to build than to run. */

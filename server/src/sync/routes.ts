@@ -21,8 +21,11 @@ import { saveUser } from "./saveUser";
 export const syncRoutes: FastifyPluginAsyncZod = async (app) => {
 	app.addHook("onRequest", authenticateRequest);
 
-	app.get("/changes", { schema: { querystring: changesQuerySchema } }, ({ userId, query }) =>
-		readChanges(app.database, userId, query),
+	app.get(
+		"/changes",
+		{ schema: { querystring: changesQuerySchema } },
+		async ({ userId, query }, reply) =>
+			reply.type("application/json").send(await readChanges(app.database, userId, query)),
 	);
 
 	app.put("/account", { schema: { querystring: phoneQuerySchema } }, ({ userId, query, body }) => {
