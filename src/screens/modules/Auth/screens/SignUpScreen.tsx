@@ -28,7 +28,12 @@ export default function SignUpScreen({ navigation }: SignedOutScreenProps<"SignU
 			<EmailField form={form} name="email" hasNextField />
 			<PasswordField form={form} name="password" isNew />
 			<SubmitButton form={form} label={getText("auth.signUp")} />
-			<Button variant="plain" isCompact label={getText("welcome.signIn")} onPress={() => navigation.popTo("SignIn")} />
+			<Button
+				variant="plain"
+				isCompact
+				label={getText("welcome.signIn")}
+				onPress={() => navigation.popTo("SignIn")}
+			/>
 			<Button
 				variant="muted"
 				style={styles.privacyLink}
