@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/components/AppText";
 import Button from "@/components/Button";
+import DarkScreenHeader from "@/components/DarkScreenHeader";
 import IconButton from "@/components/IconButton";
 import Touchable from "@/components/Touchable";
-import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { formatDuration } from "@/i18n/formatDuration";
 import { getText } from "@/i18n/getText";
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
@@ -21,7 +21,6 @@ export default function CameraHeader({
 	onChange,
 	onChangeTarget,
 }: Props): ReactNode {
-	const closeScreen = useCloseScreen();
 	const { selfTimerSec, hasGrid } = settings;
 	const delay = selfTimerSec === 0 ? getText("camera.selfTimerOff") : formatDuration(selfTimerSec);
 	const title = (
@@ -31,8 +30,7 @@ export default function CameraHeader({
 	);
 
 	return (
-		<View style={styles.row}>
-			<IconButton icon="close" label={getText("common.close")} onPress={closeScreen} />
+		<DarkScreenHeader>
 			{onChangeTarget ? (
 				<Touchable
 					aria-label={getText("camera.changeTarget", { name: hobbyName })}
@@ -66,18 +64,11 @@ export default function CameraHeader({
 				label={getText("camera.grid")}
 				onPress={() => onChange({ hasGrid: !hasGrid })}
 			/>
-		</View>
+		</DarkScreenHeader>
 	);
 }
 
 const styles = StyleSheet.create({
-	row: {
-		flexDirection: "row",
-		alignItems: "center",
-		gap: SPACING.sm,
-		paddingHorizontal: SPACING.md,
-		paddingVertical: SPACING.sm,
-	},
 	title: {
 		flex: 1,
 		justifyContent: "center",
