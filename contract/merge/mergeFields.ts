@@ -26,17 +26,17 @@ export function preferHigherRank<T>(
 	return (latest, earliest) => (getRank(earliest) > getRank(latest) ? earliest : latest);
 }
 
-/** Returns `edited` with an edit by `phoneId` in the vector of each group that differs from `previous`. */
+/** Returns `edited` with an edit by `authorId` in the vector of each group that differs from `previous`. */
 export function recordEdits<T extends VersionedRecord, Edited extends T>(
 	groups: FieldGroups<T>,
 	previous: T,
 	edited: Edited,
-	phoneId: string,
+	authorId: string,
 ): Edited {
 	const changedGroups = pickBy(groups, (group) => !hasEqualFields(group, previous, edited));
 	const changedVersions = mapValues(changedGroups, (_group, groupName) => ({
 		...previous.fieldVersions[groupName],
-		[phoneId]: edited.updatedAt,
+		[authorId]: edited.updatedAt,
 	}));
 	return { ...edited, fieldVersions: { ...previous.fieldVersions, ...changedVersions } };
 }

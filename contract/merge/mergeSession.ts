@@ -53,11 +53,11 @@ export const SESSION_GROUPS = createSessionGroups("");
 export function recordSessionEdits<Edited extends Session>(
 	previous: Session | undefined,
 	edited: Edited,
-	phoneId: string,
+	authorId: string,
 ): Edited {
 	const groups = edited.deletedAt === null ? SESSION_GROUPS : pick(SESSION_GROUPS, "deletion");
 	const base = previous ?? { ...getUneditedSession(edited), fieldVersions: {} };
-	return recordEdits(groups, base, eraseDeletedSession(edited), phoneId);
+	return recordEdits(groups, base, eraseDeletedSession(edited), authorId);
 }
 
 export function eraseDeletedSession<T extends Session>(session: T): T {

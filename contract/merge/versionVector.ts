@@ -17,9 +17,16 @@ export function includesEdits(
 	other: VersionedRecord,
 	groupName: string,
 ): boolean {
-	const vector = record.fieldVersions[groupName] ?? {};
-	return Object.entries(other.fieldVersions[groupName] ?? {}).every(([phoneId, editedAt]) => {
-		const seenAt = vector[phoneId];
+	return includesVector(
+		record.fieldVersions[groupName] ?? {},
+		other.fieldVersions[groupName] ?? {},
+	);
+}
+
+/** Reports whether `vector` has every edit that `other` has. */
+export function includesVector(vector: VersionVector, other: VersionVector): boolean {
+	return Object.entries(other).every(([authorId, editedAt]) => {
+		const seenAt = vector[authorId];
 		return seenAt !== undefined && seenAt >= editedAt;
 	});
 }

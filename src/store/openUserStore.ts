@@ -19,6 +19,7 @@ export async function openUserStore(
 	const { entries, hasCorruptData } = await readEntries(storage, user.id, getNow());
 	const stateStore = createStore<UserState>(() => ({
 		...fromEntries(migrateEntries(entries, createId, getNow()), user),
+		authorId: createId(),
 		today: toCalendarDate(getNow()),
 		openDate: toOpenDate(getNow()),
 		openSessionIds: [],

@@ -1,5 +1,12 @@
 import type { Instant } from "@whittle/contract/primitives";
-import type { Hobby, Media, Session, TimeOff, User } from "@whittle/contract/records";
+import type {
+	Hobby,
+	Media,
+	Session,
+	TimeOff,
+	User,
+	VersionVector,
+} from "@whittle/contract/records";
 
 /** Stored with each record, so that a change and its sync queue entry are one write. */
 export type SyncFlags = {
@@ -9,12 +16,17 @@ export type SyncFlags = {
 	syncError?: string;
 };
 
+/** Whittle 2.0.0 stored only `editedAt`, the vector's entry for `phone.id`. */
+export type UnconfirmedNote = { text: string } & (
+	{ vector: VersionVector } | { editedAt: Instant }
+);
+
 /** What the server needs to merge a pending note with another phone's. */
 export type NoteSyncState = {
 	/** The last text of this phone's that the server is known to have. */
 	baseNote?: string;
 	/** A text that was sent without a response. The next pull tells whether it arrived. */
-	unconfirmedNote?: { text: string; editedAt: Instant };
+	unconfirmedNote?: UnconfirmedNote;
 };
 
 export type LocalMedia = Media & {

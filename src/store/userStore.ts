@@ -7,7 +7,7 @@ import type { MediaTable } from "./tables/mediaTable";
 import type { SessionTable } from "./tables/sessionTable";
 
 export type Phone = {
-	/** The author of this store's edits in every version vector. */
+	/** The id under which the server stores the revision that it last reported to this phone. */
 	id: string;
 	/** The highest revision that the server has reported. A restored database does not know it. */
 	seenRevision: number;
@@ -47,6 +47,11 @@ export type UserData = {
 };
 
 export type UserState = UserData & {
+	/**
+	 * The key of this launch's edits in version vectors. The server can hold an edit that an earlier
+	 * launch failed to store, and a new edit under the same key would replace it without a merge.
+	 */
+	authorId: string;
 	today: CalendarDate;
 	/** The earliest date that is not over: yesterday's until 04:00, and then `today`. */
 	openDate: CalendarDate;

@@ -1,6 +1,6 @@
 import { times } from "lodash";
 import { completeSession, reopenSession } from "@/store/actions/completionActions";
-import { commitChanges } from "@/store/actions/recordChanges";
+import { commitChanges, upsertRecords } from "@/store/actions/recordChanges";
 import { deleteSession, setSessionNote } from "@/store/actions/sessionActions";
 import { adjustStopwatch, startStopwatch } from "@/store/actions/timerActions";
 import { selectRefusedRecords } from "@/store/selectors/syncSelectors";
@@ -37,15 +37,29 @@ test("a synced duration that is zeroed does not return", async () => {
 	expect(getSession(phone.store, MONDAY)).toMatchObject({ status: "done", durationSec: null });
 });
 
-test("a completion whose response was lost can be undone", async () => {
-	const [phone] = await createPhonePair();
-	completeSession(phone.store, SESSION_ID);
-	await phone.syncRecords(LOST_PUSH_RESPONSE);
+describe("a completion whose response was lost", () => {
+	let phone;
+	beforeEach(async () => {
+		[phone] = await createPhonePair();
+		completeSession(phone.store, SESSION_ID);
+		await phone.syncRecords(LOST_PUSH_RESPONSE);
+	});
 
-	reopenSession(phone.store, SESSION_ID);
-	await phone.syncRecords();
+	test("can be undone", async () => {
+		reopenSession(phone.store, SESSION_ID);
+		await phone.syncRecords();
 
-	expect(getSession(phone.store, MONDAY).status).toBe("planned");
+		expect(getSession(phone.store, MONDAY).status).toBe("planned");
+	});
+
+	test("can be undone after a restart", async () => {
+		await phone.restartStore();
+
+		reopenSession(phone.store, SESSION_ID);
+		await phone.syncRecords();
+
+		expect(getSession(phone.store, MONDAY).status).toBe("planned");
+	});
 });
 
 describe("after a merge of two notes whose response was lost", () => {
@@ -72,6 +86,33 @@ describe("after a merge of two notes whose response was lost", () => {
 
 		expect(getSession(phone.store, MONDAY).note).toBe("Scales\nChords");
 	});
+
+	test("a correction after a restart replaces this phone's text", async () => {
+		await phone.restartStore();
+		setSessionNote(phone.store, SESSION_ID, "Chords");
+
+		await phone.syncRecords();
+
+		expect(getSession(phone.store, MONDAY).note).toBe("Scales\nChords");
+	});
+});
+
+test("a correction replaces a text that 2.0.0 sent without getting a response", async () => {
+	const [otherPhone, phone] = await createPhonePair();
+	setSessionNote(otherPhone.store, SESSION_ID, "Scales");
+	await otherPhone.syncRecords();
+	phone.store.setState((state) => ({ authorId: state.phone.id }));
+	setSessionNote(phone.store, SESSION_ID, "Cords");
+	await phone.syncRecords(LOST_PUSH_RESPONSE);
+	const session = getSession(phone.store, MONDAY);
+	const unconfirmedNote = { text: "Cords", editedAt: session.updatedAt };
+	upsertRecords(phone.store, { sessions: [{ ...session, unconfirmedNote }] });
+	await phone.restartStore();
+
+	setSessionNote(phone.store, SESSION_ID, "Chords");
+	await phone.syncRecords();
+
+	expect(getSession(phone.store, MONDAY).note).toBe("Scales\nChords");
 });
 
 test("text typed while a note is being merged is kept, with the other phone's", async () => {

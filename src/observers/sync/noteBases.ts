@@ -1,3 +1,4 @@
+import { includesVector } from "@whittle/contract/merge/versionVector";
 import type { Session } from "@whittle/contract/records";
 import { selectSession } from "@/store/selectors/sessionSelectors";
 import { selectPendingRecords } from "@/store/selectors/syncSelectors";
@@ -22,9 +23,9 @@ export function markNotesUnconfirmed(
 ): StoredSession[] {
 	return sentSessions.flatMap(({ id, note, baseNote, fieldVersions }) => {
 		const session = selectSession(state, id);
-		const editedAt = fieldVersions.note?.[state.phone.id];
-		return session && editedAt && baseNote !== undefined
-			? { ...session, unconfirmedNote: { text: note, editedAt } }
+		const vector = fieldVersions.note;
+		return session && vector && baseNote !== undefined
+			? { ...session, unconfirmedNote: { text: note, vector } }
 			: [];
 	});
 }
@@ -36,9 +37,15 @@ export function resolveUnconfirmedNotes(
 ): StoredSession[] {
 	return selectPendingRecords(state).sessions.flatMap((session) => {
 		const { unconfirmedNote } = session;
-		const serverSession = unconfirmedNote && serverSessions.findLast(({ id }) => id === session.id);
-		const receivedAt = serverSession?.fieldVersions.note?.[state.phone.id];
-		return unconfirmedNote && receivedAt === unconfirmedNote.editedAt
+		if (!unconfirmedNote) {
+			return [];
+		}
+		const serverVector = serverSessions.findLast(({ id }) => id === session.id)?.fieldVersions.note;
+		const sentVector =
+			"vector" in unconfirmedNote
+				? unconfirmedNote.vector
+				: { [state.phone.id]: unconfirmedNote.editedAt };
+		return serverVector && includesVector(serverVector, sentVector)
 			? { ...session, baseNote: unconfirmedNote.text, unconfirmedNote: undefined }
 			: [];
 	});

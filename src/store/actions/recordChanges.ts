@@ -85,7 +85,7 @@ export function commitChanges(store: UserStore, changes: LocalChanges): void {
 		edited: Edited,
 	): Edited & SyncFlags {
 		const record = { ...edited, updatedAt: getNextTimestamp(previous?.updatedAt, now) };
-		return markPending(recordEdits(groups, previous ?? record, record, state.phone.id));
+		return markPending(recordEdits(groups, previous ?? record, record, state.authorId));
 	}
 
 	function prepareSession(edited: Session): StoredSession {
@@ -93,7 +93,7 @@ export function commitChanges(store: UserStore, changes: LocalChanges): void {
 		const session = { ...edited, updatedAt: getNextTimestamp(previous?.updatedAt, now) };
 		const replacedNote = previous?.note === edited.note ? undefined : previous?.note;
 		return markPending({
-			...recordSessionEdits(previous, session, state.phone.id),
+			...recordSessionEdits(previous, session, state.authorId),
 			baseNote: isNotDeleted(edited) ? (previous?.baseNote ?? replacedNote) : undefined,
 			unconfirmedNote: isNotDeleted(edited) ? previous?.unconfirmedNote : undefined,
 		});

@@ -42,14 +42,11 @@ export async function readEntries(
 				getStorageKey(userId, "syncCheckpoint"),
 				JSON.stringify(REPAIR_CHECKPOINT),
 			);
-			// Under its old id, the phone's next edit would supersede the edits that it has lost.
-			await storage.removeItem(getStorageKey(userId, "phone"));
 			await storage.removeItem(key);
 		}
 	}
 	if (hasCorruptData) {
 		entries.set("syncCheckpoint", REPAIR_CHECKPOINT);
-		entries.delete("phone");
 	}
 	return { entries, hasCorruptData };
 }
