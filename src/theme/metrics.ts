@@ -15,3 +15,6 @@ export const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** The largest text scale for labels inside a grid or another control of fixed width. */
 export const MAX_COMPACT_FONT_SCALE = 1.25;
+
+/** The largest magnification of a photo. */
+export const MAX_ZOOM_SCALE = 4;

@@ -5,10 +5,8 @@ import AppText from "@/components/AppText";
 import { formatDate } from "@/i18n/formatDate";
 import { getText } from "@/i18n/getText";
 import type { DatedMedia } from "@/store/selectors/mediaSelectors";
-import { SPACING } from "@/theme/metrics";
+import { MAX_ZOOM_SCALE, SPACING } from "@/theme/metrics";
 import FittedImage from "./FittedImage";
-
-const MAX_ZOOM_SCALE = 4;
 
 type Props = { photo: DatedMedia };
 
