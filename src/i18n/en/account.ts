@@ -83,6 +83,7 @@ export const account = {
 		changePasswordMessage: "You stay signed in here. Your other phones will be signed out.",
 		passwordChanged: "Password changed",
 		export: "Export my sessions",
+		exportFailed: "Your sessions couldn't be exported. Try again.",
 		signOut: "Sign out",
 		signOutTitle: "Sign out of %{email}?",
 		signOutSynced: "Everything is backed up. This phone's copy will be removed.",

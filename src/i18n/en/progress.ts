@@ -33,7 +33,6 @@ export const progress = {
 		onePhoto: "Add a photo another day to see what has changed.",
 		sessions: "Sessions in %{month}",
 		noSessions: "No finished sessions in %{month}.",
-		exportFailed: "Your sessions couldn't be exported. Try again.",
 	},
 	chart: {
 		title: "Practice time",

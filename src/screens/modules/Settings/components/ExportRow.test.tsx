@@ -27,3 +27,13 @@ test("a failure to share is shown", async () => {
 
 	expect(screen.getByText(/couldn't be exported/)).toBeOnTheScreen();
 });
+
+test("a second press during an export is ignored", async () => {
+	const { services } = await renderApp();
+	services.shareCsvFile.mockReturnValue(new Promise(() => {}));
+	await pressExport();
+
+	await pressButton(/^Export/);
+
+	expect(services.shareCsvFile).toHaveBeenCalledTimes(1);
+});

@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { CalendarDate } from "@whittle/contract/primitives";
 import isMatch from "lodash/isMatch";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { useRuntime } from "@/hooks/useRuntime";
+import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { useServices } from "@/hooks/useRuntime";
 import { useUserRuntime } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
 import { deleteMedia } from "@/store/actions/mediaActions";
@@ -20,21 +21,14 @@ type Props = {
 
 export default function ViewerToolbar({ media, hobbyId, date, onBeforeDelete }: Props): ReactNode {
 	const navigation = useNavigation();
-	const { services, toasts } = useRuntime();
+	const services = useServices();
 	const { store, mediaTransfer } = useUserRuntime();
-	const [isSharing, setIsSharing] = useState(false);
+	const sharing = useAsyncAction(shareFile, getText("viewer.shareFailed"));
 	const { id: mediaId, sessionId } = media;
 
-	async function handleSharePress(): Promise<void> {
-		setIsSharing(true);
-		try {
-			const baseName = `whittle-${date}-${mediaId.slice(0, 4)}`;
-			await services.shareFile(await mediaTransfer.loadFile(mediaId), baseName);
-		} catch (error) {
-			services.reportError(error);
-			toasts.showToast({ message: getText("viewer.shareFailed") });
-		}
-		setIsSharing(false);
+	async function shareFile(): Promise<void> {
+		const baseName = `whittle-${date}-${mediaId.slice(0, 4)}`;
+		await services.shareFile(await mediaTransfer.loadFile(mediaId), baseName);
 	}
 
 	function handleSessionPress(): void {
@@ -64,8 +58,8 @@ export default function ViewerToolbar({ media, hobbyId, date, onBeforeDelete }: 
 			<ToolbarButton
 				icon={Platform.OS === "android" ? "share-social-outline" : "share-outline"}
 				label={getText("viewer.share")}
-				isDisabled={media.localPath === null || isSharing}
-				onPress={handleSharePress}
+				isDisabled={media.localPath === null || sharing.isPending}
+				onPress={sharing.runAction}
 			/>
 			<ToolbarButton
 				icon="git-compare-outline"

@@ -100,6 +100,16 @@ test("saves a photo to the library", async () => {
 	expect(services.saveToLibrary).toHaveBeenCalledWith(`file:///documents/${photo.localPath}`);
 });
 
+test("a second press during a slow save adds no second copy to the library", async () => {
+	const { services } = await openViewer([video]);
+	services.saveToLibrary.mockReturnValue(new Promise(() => {}));
+	await pressButton("Save to library");
+
+	await pressButton("Save to library");
+
+	expect(services.saveToLibrary).toHaveBeenCalledTimes(1);
+});
+
 test("Session returns to the sheet beneath, and opens no second one", async () => {
 	await openViewer([photo]);
 
