@@ -1,7 +1,9 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { setSessionNote } from "@/store/actions/sessionActions";
+import * as noteSelectors from "@/store/selectors/noteSelectors";
 import { buildDoneSession, buildMedia } from "@dev/testing/builders";
 import { openMonday } from "@dev/testing/openRecordSheet";
-import { advanceTime, pressButton } from "@dev/testing/renderApp";
+import { advanceTime, pressButton, typeText } from "@dev/testing/renderApp";
 
 const session = buildDoneSession("2027-02-26", { note: "Next time: 80 bpm." });
 
@@ -42,4 +44,21 @@ test("the stopwatch keeps running while that session is open", async () => {
 	await pressButton("Close");
 
 	expect(screen.getByRole("timer")).toHaveTextContent("0:20");
+});
+
+test("shows a change of that session's note in the store", async () => {
+	const { store } = await openMonday({ sessions: [session] });
+
+	await act(async () => setSessionNote(store, session.id, "Next time: 90 bpm."));
+
+	expect(screen.getByRole("button", { name: /^Last time/ })).toHaveTextContent(/90 bpm/);
+});
+
+test("a keystroke in the open session's note does not search for the latest note", async () => {
+	await openMonday({ sessions: [session] });
+	const selector = jest.spyOn(noteSelectors, "selectLatestNotedSession");
+
+	await typeText("Note", "B");
+
+	expect(selector).not.toHaveBeenCalled();
 });

@@ -5,12 +5,11 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { countDaysBetween } from "@/domain/calendar/calendarDate";
 import { getDisplayDate } from "@/domain/records";
-import { useToday, useUserState } from "@/hooks/useUserStore";
+import { useLatestNote } from "@/hooks/useLatestNote";
+import { useToday } from "@/hooks/useUserStore";
 import { formatNearbyDate, formatRelativeDate } from "@/i18n/formatDate";
 import { joinCaption } from "@/i18n/formatList";
 import { getText } from "@/i18n/getText";
-import { selectSessionMedia } from "@/store/selectors/mediaSelectors";
-import { selectLatestNotedSession } from "@/store/selectors/noteSelectors";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { RADIUS, ROW_GAP, SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import AppText from "./AppText";
@@ -31,13 +30,11 @@ export default function LastTimeNote({ hobby, sessionId, isOnCard }: Props): Rea
 	const styles = useStyles();
 	const navigation = useNavigation();
 	const today = useToday();
-	const session = useUserState((state) => selectLatestNotedSession(state, hobby.id, sessionId));
-	const media = useUserState((state) => (session ? selectSessionMedia(state, session.id) : []));
-	if (!session) {
+	const latestNote = useLatestNote(hobby.id, sessionId);
+	if (!latestNote) {
 		return null;
 	}
-	const photoOrVideo = media.find(({ kind }) => kind !== "audio");
-	const voiceMemo = media.find(({ kind }) => kind === "audio");
+	const { session, photoOrVideo, voiceMemo } = latestNote;
 	const date = formatRecentDate(getDisplayDate(session) ?? today, today);
 
 	return (
