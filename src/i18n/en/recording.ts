@@ -17,6 +17,8 @@ export const recording = {
 			unrecognized: "Type a length like 45, 1:30 or 1h30, from 1 min to 12 h.",
 		},
 		lengthNotSaved: "“%{text}” wasn't saved as the length.",
+		overLimit: "Over 12 hours",
+		correctLength: "Set real length",
 		exceedsMaxDuration: "The stopwatch ran for over 12 hours. How long did you practise?",
 		untimedHint: "It still counts",
 		clearLength: "Clear length",

@@ -23,7 +23,7 @@ export default function DoneButton({ sessionId, hobby, draft }: Props): ReactNod
 			return;
 		}
 		if (selectExceedsMaxDuration(store.getState(), sessionId, store.getNow())) {
-			draft.setText("");
+			draft.requestDuration();
 			return;
 		}
 		completeSession(session, hobby);

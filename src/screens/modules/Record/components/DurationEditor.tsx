@@ -6,21 +6,16 @@ import Card from "@/components/Card";
 import TextField from "@/components/TextField";
 import { parseDurationSec } from "@/domain/timing/parseDurationSec";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useServices } from "@/hooks/useRuntime";
-import { useUserState } from "@/hooks/useUserStore";
 import { formatDuration } from "@/i18n/formatDuration";
 import { getText } from "@/i18n/getText";
-import { selectExceedsMaxDuration } from "@/store/selectors/sessionSelectors";
 import { ROW_GAP } from "@/theme/metrics";
 import type { DurationDraft } from "../hooks/useDurationDraft";
+import { useExceedsMaxDuration } from "../hooks/useExceedsMaxDuration";
 
 type Props = { sessionId: string; draft: DurationDraft };
 
 export default function DurationEditor({ sessionId, draft }: Props): ReactNode {
-	const { getNow } = useServices();
-	const exceedsMaxDuration = useUserState((state) =>
-		selectExceedsMaxDuration(state, sessionId, getNow()),
-	);
+	const exceedsMaxDuration = useExceedsMaxDuration(sessionId);
 	const text = draft.text ?? "";
 	const durationSec = parseDurationSec(text);
 	useAnnouncement(durationSec === null ? null : formatDuration(durationSec));

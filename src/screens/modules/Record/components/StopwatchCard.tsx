@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import AppText from "@/components/AppText";
+import Button from "@/components/Button";
 import Card from "@/components/Card";
 import ClockText from "@/components/timer/ClockText";
 import ElapsedClock from "@/components/timer/ElapsedClock";
@@ -13,6 +14,7 @@ import { getText } from "@/i18n/getText";
 import { adjustStopwatch, pauseStopwatch, startStopwatch } from "@/store/actions/timerActions";
 import { selectSession, selectTimer } from "@/store/selectors/sessionSelectors";
 import { SPACING } from "@/theme/metrics";
+import { useExceedsMaxDuration } from "../hooks/useExceedsMaxDuration";
 import type { SessionSummary } from "../utils/selectSessionSummary";
 
 /** The digits' size relative to the window's width: 58 pt on a 390 pt phone. */
@@ -26,6 +28,7 @@ export default function StopwatchCard({ session, onEdit }: Props): ReactNode {
 		const storedSession = selectSession(state, session.id);
 		return storedSession ? selectTimer(state, storedSession) : ZERO_TIMER;
 	});
+	const exceedsMaxDuration = useExceedsMaxDuration(session.id);
 	const fontSize = Math.min(60, useWindowDimensions().width * FONT_SIZE_RATIO);
 	const isDone = session.status === "done";
 
@@ -39,23 +42,39 @@ export default function StopwatchCard({ session, onEdit }: Props): ReactNode {
 
 	return (
 		<Card style={styles.card}>
-			<Touchable aria-disabled={timer.running} onPress={timer.running ? undefined : onEdit}>
-				<AppText variant="caption" color={timer.running ? "primary" : "textMuted"} isCentered>
-					{getText(
-						isDone
-							? `record.source.${session.durationSource ?? "none"}`
-							: `timer.status.${getTimerStatus(timer)}`,
-					)}
-				</AppText>
-				{isDone && session.durationSec === null ? (
-					<ClockText text={formatDuration(null)} fontSize={fontSize} />
-				) : (
+			{exceedsMaxDuration ? (
+				<View>
+					<AppText variant="captionStrong" color="warning" isCentered>
+						{getText("record.overLimit")}
+					</AppText>
 					<ElapsedClock timer={timer} fontSize={fontSize} />
-				)}
-				<AppText variant="caption" color="textMuted" isCentered>
-					{getText(timer.running ? "record.runningHint" : "record.typeHint")}
-				</AppText>
-			</Touchable>
+					<Button
+						variant="accent"
+						isCompact
+						label={getText("record.correctLength")}
+						onPress={onEdit}
+						style={styles.correctButton}
+					/>
+				</View>
+			) : (
+				<Touchable aria-disabled={timer.running} onPress={timer.running ? undefined : onEdit}>
+					<AppText variant="caption" color={timer.running ? "primary" : "textMuted"} isCentered>
+						{getText(
+							isDone
+								? `record.source.${session.durationSource ?? "none"}`
+								: `timer.status.${getTimerStatus(timer)}`,
+						)}
+					</AppText>
+					{isDone && session.durationSec === null ? (
+						<ClockText text={formatDuration(null)} fontSize={fontSize} />
+					) : (
+						<ElapsedClock timer={timer} fontSize={fontSize} />
+					)}
+					<AppText variant="caption" color="textMuted" isCentered>
+						{getText(timer.running ? "record.runningHint" : "record.typeHint")}
+					</AppText>
+				</Touchable>
+			)}
 			<TimerControls
 				size={64}
 				isRunning={timer.running}
@@ -69,4 +88,5 @@ export default function StopwatchCard({ session, onEdit }: Props): ReactNode {
 
 const styles = StyleSheet.create({
 	card: { flexGrow: 1, justifyContent: "space-evenly", gap: SPACING.sm, paddingHorizontal: 0 },
+	correctButton: { marginHorizontal: SPACING.md, paddingVertical: SPACING.xs },
 });

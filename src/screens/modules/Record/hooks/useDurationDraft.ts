@@ -17,6 +17,8 @@ export type DurationDraft = {
 	/** Set by a failed submit, until the text changes. */
 	error: DurationError | null;
 	setText: (text: string | null) => void;
+	/** Starts an empty draft. If one is already open, it gets an error. */
+	requestDuration: () => void;
 	/** Stores a valid duration and ends the draft. Returns false if the text is invalid. */
 	submitDraft: () => boolean;
 };
@@ -37,6 +39,10 @@ export function useDurationDraft(sessionId: string, initialText: string | null):
 
 	function setText(nextText: string | null): void {
 		setDraft({ text: nextText, error: null });
+	}
+
+	function requestDuration(): void {
+		setDraft({ text: "", error: text === null ? null : "unrecognized" });
 	}
 
 	/** Returns false if durationText is neither empty nor a duration. */
@@ -73,5 +79,5 @@ export function useDurationDraft(sessionId: string, initialText: string | null):
 		return () => handleUnmount();
 	}, []);
 
-	return { text, error, setText, submitDraft };
+	return { text, error, setText, requestDuration, submitDraft };
 }

@@ -89,6 +89,36 @@ describe("the stopwatch", () => {
 		expect(screen.getByRole("alert")).toHaveTextContent(expectedMessage);
 	});
 
+	test("renders only its digits as it runs", async () => {
+		await openMonday();
+		await pressButton("Start");
+		await advanceTime(3000);
+
+		expect(await listRerenderedComponents(() => advanceTime(1000))).toEqual([
+			"ClockText",
+			"AppText",
+			"Text",
+		]);
+	});
+
+	test("writes nothing as it runs", async () => {
+		const { services } = await openMonday();
+		await pressButton("Start");
+		const setItem = jest.spyOn(services.storage, "setItem");
+
+		await advanceTime(MINUTE_MS);
+
+		expect(setItem).not.toHaveBeenCalled();
+	});
+});
+
+describe("a stopwatch over 12 hours", () => {
+	async function exceedMaxDuration() {
+		await openMonday();
+		await pressButton("Start");
+		await suspendApp(13 * 60 * MINUTE_MS);
+	}
+
 	test("asks for the real length after 14 hours, and counts it for the day that it started", async () => {
 		const { store } = await openMonday({ now: "2027-03-01T19:00" });
 		await pressButton("Start");
@@ -112,26 +142,23 @@ describe("the stopwatch", () => {
 		expect(screen.getByText(/How long did you practise/)).toBeOnTheScreen();
 	});
 
-	test("renders only its digits as it runs", async () => {
-		await openMonday();
-		await pressButton("Start");
-		await advanceTime(3000);
+	test("can be corrected without pausing it", async () => {
+		await exceedMaxDuration();
 
-		expect(await listRerenderedComponents(() => advanceTime(1000))).toEqual([
-			"ClockText",
-			"AppText",
-			"Text",
-		]);
+		await pressButton("Set real length");
+		await typeText("Minutes, or h:mm", "45");
+		await pressButton("Set");
+
+		expect(screen.getByRole("button", { name: /^Paused/ })).toHaveTextContent(/45:00/);
 	});
 
-	test("writes nothing as it runs", async () => {
-		const { services } = await openMonday();
-		await pressButton("Start");
-		const setItem = jest.spyOn(services.storage, "setItem");
+	test("shows an error when Done is pressed again without a length", async () => {
+		await exceedMaxDuration();
+		await pressButton("Done");
 
-		await advanceTime(MINUTE_MS);
+		await pressButton("Done");
 
-		expect(setItem).not.toHaveBeenCalled();
+		expect(screen.getByRole("alert")).toHaveTextContent(/^Type a length/);
 	});
 });
 
