@@ -12,6 +12,8 @@ type Props = {
 	/** Replaces the exit button. */
 	leading?: ReactNode;
 	trailing?: ReactNode;
+	/** Defaults to closing the screen. */
+	onExit?: () => void;
 };
 
 export default function NavigationHeader({
@@ -19,6 +21,7 @@ export default function NavigationHeader({
 	exit = "back",
 	leading,
 	trailing,
+	onExit,
 }: Props): ReactNode {
 	const closeScreen = useCloseScreen();
 	return (
@@ -29,7 +32,7 @@ export default function NavigationHeader({
 						icon={exit === "back" ? "chevron-back" : "close"}
 						variant="plain"
 						label={getText(`common.${exit}`)}
-						onPress={closeScreen}
+						onPress={onExit ?? closeScreen}
 					/>
 				)}
 			</View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import PermissionGate from "@/components/media/PermissionGate";
 import { useSuspendedSound } from "@/hooks/useSuspendedSound";
 import type { CameraHandle } from "@/services/media";
-import { useCameraSettings } from "../hooks/useCameraSettings";
+import type { CameraSettings, UpdateCameraSettings } from "../hooks/useCameraSettings";
 import { useShutter } from "../hooks/useShutter";
 import CameraControls from "./CameraControls";
 import CameraHeader from "./CameraHeader";
@@ -12,24 +12,27 @@ import Viewfinder from "./Viewfinder";
 type Props = {
 	hobbyName: string;
 	sessionId: string | null;
+	settings: CameraSettings;
 	resolveSessionId: () => string;
+	onSettingsChange: UpdateCameraSettings;
 	onChangeTarget?: () => void;
 };
 
 export default function CaptureView({
 	hobbyName,
 	sessionId,
+	settings,
 	resolveSessionId,
+	onSettingsChange,
 	onChangeTarget,
 }: Props): ReactNode {
 	const cameraRef = useRef<CameraHandle>(null);
-	const [settings, updateSettings] = useCameraSettings();
 	const [isReady, setIsReady] = useState(false);
 	const shutter = useShutter(cameraRef, settings, resolveSessionId);
 	const isVideoMode = settings.mode === "video";
 	useSuspendedSound(isVideoMode);
 
-	const commonProps = { settings, shutter, onChange: updateSettings };
+	const commonProps = { settings, shutter, onChange: onSettingsChange };
 	const viewfinder = (
 		<Viewfinder {...commonProps} cameraRef={cameraRef} onReadyChange={setIsReady} />
 	);

@@ -5,36 +5,44 @@ import NavigationHeader from "@/components/NavigationHeader";
 import NoHobbiesState from "@/components/NoHobbiesState";
 import ScrollContent from "@/components/ScrollContent";
 import SectionTitle from "@/components/SectionTitle";
-import { useUserState } from "@/hooks/useUserStore";
+import { useFocusedUserState } from "@/hooks/useFocusedUserState";
+import { formatSessionState } from "@/i18n/formatSession";
 import { getText } from "@/i18n/getText";
 import { selectHobbies } from "@/store/selectors/hobbySelectors";
 import { selectTodaySessions } from "@/store/selectors/planSelectors";
+import { selectSessionState } from "@/store/selectors/weekSelectors";
+import type { CaptureTarget } from "../utils/selectInitialTarget";
 
-/** A null `sessionId` stands for a new unscheduled session. */
-export type CaptureTarget = { hobbyId: string; sessionId: string | null };
+type Props = {
+	onSelect: (target: CaptureTarget) => void;
+	/** Returns to the camera. Without it, the header's button closes the screen. */
+	onCancel?: () => void;
+};
 
-type Props = { onSelect: (target: CaptureTarget) => void };
-
-export default function TargetPicker({ onSelect }: Props): ReactNode {
-	const hobbies = useUserState(selectHobbies);
-	const sessions = useUserState(selectTodaySessions);
-
+export default function TargetPicker({ onSelect, onCancel }: Props): ReactNode {
+	const state = useFocusedUserState();
+	const hobbies = selectHobbies(state);
+	const sessions = selectTodaySessions(state);
 	const sessionRows = hobbies.flatMap((hobby) =>
 		sessions
 			.filter(({ hobbyId }) => hobbyId === hobby.id)
-			.map(({ id, status }) => (
+			.map((session) => (
 				<HobbyRow
-					key={id}
+					key={session.id}
 					hobby={hobby}
-					caption={getText(`session.status.${status}`)}
-					onPress={() => onSelect({ hobbyId: hobby.id, sessionId: id })}
+					caption={formatSessionState(selectSessionState(state, session))}
+					onPress={() => onSelect({ hobbyId: hobby.id, sessionId: session.id })}
 				/>
 			)),
 	);
 
 	return (
 		<>
-			<NavigationHeader title={getText("camera.attachTo")} exit="close" />
+			<NavigationHeader
+				title={getText("camera.attachTo")}
+				exit={onCancel ? "back" : "close"}
+				onExit={onCancel}
+			/>
 			{hobbies.length === 0 ? (
 				<NoHobbiesState />
 			) : (

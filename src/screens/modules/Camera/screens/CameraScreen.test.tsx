@@ -215,6 +215,25 @@ describe("from the widget", () => {
 		expect(listMedia(store)).toMatchObject([{ sessionId: id }, { sessionId: id }]);
 	});
 
+	test("Back in the session picker returns to the camera", async () => {
+		await renderApp({ hobbies, launchUrl: CAMERA_URL });
+		await pressButton("Attaching to Guitar. Change");
+
+		await pressButton("Back");
+
+		expect(screen.getByRole("button", { name: "Attaching to Guitar. Change" })).toBeOnTheScreen();
+	});
+
+	test("picking another session keeps the selected filter", async () => {
+		await renderApp({ hobbies, launchUrl: CAMERA_URL });
+		await pressControl("radio", "Sepia");
+
+		await pressButton("Attaching to Guitar. Change");
+		await pressButton("Pottery");
+
+		expect(screen.getByRole("radio", { name: "Sepia" })).toBeChecked();
+	});
+
 	test("cancelling creates no session", async () => {
 		const { store } = await renderApp({ now: "2027-03-02T10:00", hobbies, launchUrl: CAMERA_URL });
 		await pressButton("Pottery");
