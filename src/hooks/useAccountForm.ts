@@ -7,6 +7,7 @@ import {
 	type FieldValues,
 	type Path,
 	useForm,
+	type UseFormSetValue,
 } from "react-hook-form";
 import type { z } from "zod";
 import { formatRequestError } from "@/i18n/formatRequestError";
@@ -25,6 +26,7 @@ export type Submission = {
 export type AccountForm<Values extends FieldValues> = Submission & {
 	control: Control<Values>;
 	getValues: () => Values;
+	setValue: UseFormSetValue<Values>;
 };
 
 type Options<Values extends FieldValues> = {
@@ -54,7 +56,7 @@ export function useAccountForm<Values extends FieldValues>({
 	onSubmit,
 }: Options<Values>): AccountForm<Values> {
 	const { reportError } = useServices();
-	const { control, formState, getValues, handleSubmit, setError } = useForm<Values>({
+	const { control, formState, getValues, handleSubmit, setError, setValue } = useForm<Values>({
 		resolver: zodResolver(schema),
 		defaultValues,
 	});
@@ -77,5 +79,12 @@ export function useAccountForm<Values extends FieldValues>({
 		}
 	}
 
-	return { control, getValues, isSubmitting, requestError: errors.root?.message, submitForm };
+	return {
+		control,
+		getValues,
+		setValue,
+		isSubmitting,
+		requestError: errors.root?.message,
+		submitForm,
+	};
 }

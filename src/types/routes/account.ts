@@ -6,8 +6,8 @@ export type PasswordResetParams = {
 
 export type SignedOutParams = PasswordResetParams & {
 	Welcome: undefined;
-	SignIn: undefined;
-	SignUp: undefined;
+	SignIn: { email: string } | undefined;
+	SignUp: { email: string } | undefined;
 };
 
 export type AccountParams = PasswordResetParams & {

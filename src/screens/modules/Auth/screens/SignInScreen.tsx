@@ -1,5 +1,5 @@
 import { loginRequestSchema } from "@whittle/contract/api";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import AppText from "@/components/AppText";
@@ -19,7 +19,10 @@ import type { SignedOutScreenProps } from "@/types/navigation";
 import Logo from "../components/Logo";
 import RetainedCopyCard from "../components/RetainedCopyCard";
 
-export default function SignInScreen({ navigation }: SignedOutScreenProps<"SignIn">): ReactNode {
+export default function SignInScreen({
+	navigation,
+	route,
+}: SignedOutScreenProps<"SignIn">): ReactNode {
 	const { services, account } = useRuntime();
 	const { authFailure, hasHadAccount, retainedCopies } = useStore(account);
 	const form = useAccountForm({
@@ -27,6 +30,14 @@ export default function SignInScreen({ navigation }: SignedOutScreenProps<"SignI
 		defaultValues: { email: "", password: "" },
 		onSubmit: async (values) => account.signIn(await services.api.signIn(values)),
 	});
+	const { setValue } = form;
+
+	// Sign up can return to a mounted Sign in, which has already read its defaultValues.
+	useEffect(() => {
+		if (route.params) {
+			setValue("email", route.params.email);
+		}
+	}, [route.params, setValue]);
 
 	return (
 		<Screen>
@@ -66,7 +77,7 @@ export default function SignInScreen({ navigation }: SignedOutScreenProps<"SignI
 						variant="plain"
 						isCompact
 						label={getText("auth.createAccount")}
-						onPress={() => navigation.navigate("SignUp")}
+						onPress={() => navigation.navigate("SignUp", { email: form.getValues().email })}
 						style={styles.footerButton}
 					/>
 				</View>

@@ -12,12 +12,15 @@ import { useRuntime } from "@/hooks/useRuntime";
 import { getText } from "@/i18n/getText";
 import type { SignedOutScreenProps } from "@/types/navigation";
 
-export default function SignUpScreen({ navigation }: SignedOutScreenProps<"SignUp">): ReactNode {
+export default function SignUpScreen({
+	navigation,
+	route,
+}: SignedOutScreenProps<"SignUp">): ReactNode {
 	const { services, account } = useRuntime();
 	const openPrivacyPage = useOpenPrivacyPage();
 	const form = useAccountForm({
 		schema: signUpRequestSchema,
-		defaultValues: { email: "", password: "" },
+		defaultValues: { email: route.params?.email ?? "", password: "" },
 		fieldsByErrorCode: { email_taken: "email" },
 		onSubmit: async (values) =>
 			account.signIn(await services.api.signUp(values), { isNewAccount: true }),
@@ -32,7 +35,7 @@ export default function SignUpScreen({ navigation }: SignedOutScreenProps<"SignU
 				variant="plain"
 				isCompact
 				label={getText("welcome.signIn")}
-				onPress={() => navigation.popTo("SignIn")}
+				onPress={() => navigation.popTo("SignIn", { email: form.getValues().email })}
 			/>
 			<Button
 				variant="muted"

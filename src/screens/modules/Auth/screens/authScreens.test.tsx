@@ -124,15 +124,33 @@ describe("Sign up", () => {
 		expect(screen.getByText(EMPTY_HOME_TEXT)).toBeOnTheScreen();
 	});
 
-	test("leads to Sign in when the address has an account", async () => {
+	test("says to sign in when the address has an account", async () => {
 		const { services } = await openSignUp();
 		services.api.signUp.mockRejectedValue(buildApiError("email_taken"));
+
 		await submitCredentials("Create account");
+
 		expect(screen.getByRole("alert")).toHaveTextContent(/Sign in instead/);
+	});
+
+	test("passes the typed address to Sign in", async () => {
+		const { services } = await openSignUp();
+		await typeText("E-mail", "robin@example.com");
 
 		await pressButton("I already have an account");
+		await typeText("Password", PASSWORD);
+		await pressButton("Sign in");
 
-		expect(screen.getByRole("button", { name: "Sign in" })).toBeOnTheScreen();
+		expect(services.api.signIn.mock.lastCall[0].email).toBe("robin@example.com");
+	});
+
+	test("starts with the address that was typed on Sign in", async () => {
+		await openSignIn();
+		await typeText("E-mail", "robin@example.com");
+
+		await pressButton("Create an account");
+
+		expect(screen.getByLabelText("E-mail")).toHaveDisplayValue("robin@example.com");
 	});
 
 	test("links to the privacy statement", async () => {
