@@ -1,4 +1,4 @@
-import type { RandomAccessFile } from "@/domain/media/mp4Boxes";
+import type { RandomAccessFile } from "@whittle/contract/video/randomAccessFile";
 
 /** Reads and writes `content` in place. */
 export function createFakeRandomAccessFile(content: Uint8Array): RandomAccessFile {

@@ -1,3 +1,4 @@
+import { UnsupportedVideoError } from "@whittle/contract/video/UnsupportedVideoError";
 import { UnreadableMediaError } from "@/domain/media/UnreadableMediaError";
 import { getText } from "@/i18n/getText";
 import { attachCapture, type Attachment, FileTooLargeError } from "@/observers/media/attachCapture";
@@ -14,6 +15,8 @@ export function useAttachCapture(): (getAttachments: () => Promise<Attachment[]>
 			toasts.showToast({ message: getText("media.errors.tooLarge") });
 		} else if (error instanceof UnreadableMediaError) {
 			toasts.showToast({ message: getText("media.errors.unreadable") });
+		} else if (error instanceof UnsupportedVideoError) {
+			toasts.showToast({ message: getText("media.errors.videoNotAdded") });
 		} else {
 			services.reportError(error);
 			toasts.showToast({ message: getText("media.errors.saveFailed") });

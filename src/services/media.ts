@@ -4,7 +4,13 @@ import type { Filter } from "@/domain/media/filters";
 import type { FileService } from "./files";
 
 /** A temporary file from the camera, the microphone or the library. */
-export type Capture = { kind: MediaKind; uri: string; durationSec: number | null };
+export type Capture = {
+	kind: MediaKind;
+	uri: string;
+	durationSec: number | null;
+	/** True for a video from the app's camera, which records no location. */
+	isCameraVideo?: boolean;
+};
 
 export type PermissionName = "camera" | "microphone";
 
@@ -50,7 +56,7 @@ export type MediaServices = {
 	checkPermission: (name: PermissionName, canPrompt: boolean) => Promise<boolean>;
 	/** Resolves to a temporary opaque image of limited size, with `filter` and without location. */
 	processPhoto: (uri: string, filter: Filter) => Promise<string>;
-	/** Resolves to a temporary video without location. */
+	/** Resolves to a temporary video without location, or rejects with UnsupportedVideoError. */
 	processVideo: (uri: string) => Promise<string>;
 	/** Resolves to a small temporary JPEG of a photo or of a video's first frame. */
 	createThumbnail: (uri: string, kind: MediaKind) => Promise<string>;

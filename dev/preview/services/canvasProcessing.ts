@@ -1,6 +1,6 @@
 import type { MediaKind } from "@whittle/contract/records";
+import { removeVideoMetadata } from "@whittle/contract/video/removeVideoMetadata";
 import { type Filter, FILTERS } from "@/domain/media/filters";
-import { removeVideoMetadata } from "@/domain/media/removeVideoMetadata";
 import { throwUnreadableMediaError } from "@/domain/media/UnreadableMediaError";
 import { createFakeRandomAccessFile } from "@dev/fakes/createFakeRandomAccessFile";
 

@@ -1,12 +1,12 @@
 import { File, Paths } from "expo-file-system";
-import { buildBox, buildVideoFile, LOCATION } from "@dev/testing/buildVideoFile";
+import { buildVideoWithLocation, LOCATION } from "@dev/testing/buildVideoFile";
 import { processVideo } from "./processVideo";
 
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 
 function writeVideo(directory) {
 	const file = new File(directory, "picked.mov");
-	file.write(new Uint8Array(buildVideoFile({ movieBoxes: [buildBox("udta", LOCATION)] })));
+	file.write(new Uint8Array(buildVideoWithLocation()));
 	return file.uri;
 }
 

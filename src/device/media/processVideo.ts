@@ -1,6 +1,6 @@
+import { removeVideoMetadata } from "@whittle/contract/video/removeVideoMetadata";
 import { randomUUID } from "expo-crypto";
 import { File, FileMode } from "expo-file-system";
-import { removeVideoMetadata } from "@/domain/media/removeVideoMetadata";
 import { getTemporaryFile, isTemporaryUri } from "./fileService";
 
 export async function processVideo(uri: string): Promise<string> {

@@ -22,6 +22,8 @@ export const media = {
 			quotaExceeded: "Your account's storage is full. The file stays on this phone.",
 			unsupportedType: "This kind of file can't be backed up. It stays on this phone.",
 			unreadable: "That file can't be opened. Try a photo, or an MP4 or MOV video.",
+			videoNotAdded:
+				"Whittle can't remove that video's location, so it wasn't added. Try another MP4 or MOV.",
 			missingFile: "The file is no longer on this phone.",
 			saveFailed: "That couldn't be saved. Your phone may be out of space.",
 			recordingFailed: "Recording couldn't start. Another app may be using the microphone.",

@@ -48,14 +48,15 @@ async function storeCapture(
 
 async function processCapture(
 	services: Services,
-	{ kind, uri }: Capture,
+	{ kind, uri, isCameraVideo }: Capture,
 	filterId: FilterId,
 ): Promise<string> {
 	switch (kind) {
 		case "photo":
 			return services.processPhoto(uri, getFilter(filterId));
 		case "video":
-			return services.processVideo(uri);
+			// A recording has no other copy, so a rejection would lose it.
+			return isCameraVideo ? uri : services.processVideo(uri);
 		case "audio":
 			return uri;
 	}

@@ -38,7 +38,7 @@ export function useShutter(
 		const timer = startTimer(ZERO_TIMER, getNow());
 		setRecordingTimer(timer);
 		const uri = await camera.recordVideo().finally(() => setRecordingTimer(null));
-		return { kind: "video", uri, durationSec: getElapsedSec(timer, getNow()) };
+		return { kind: "video", uri, durationSec: getElapsedSec(timer, getNow()), isCameraVideo: true };
 	}
 
 	function startCapture(): void {

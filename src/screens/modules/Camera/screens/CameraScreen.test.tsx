@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { UnsupportedVideoError } from "@whittle/contract/video/UnsupportedVideoError";
 import { Platform } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { CAMERA_URL } from "@/domain/links";
@@ -78,6 +79,17 @@ test("closing during a recording saves the video with its length and filter", as
 
 	expect(listMedia(store)).toMatchObject([{ kind: "video", durationSec: 12, filterId: "mono" }]);
 	expect(screen.getByLabelText("Note")).toBeOnTheScreen();
+});
+
+test("a recording is saved even if processVideo would reject it", async () => {
+	const { store, services } = await openCamera();
+	services.processVideo.mockRejectedValue(new UnsupportedVideoError());
+	await pressControl("radio", "Video");
+	await pressButton("Start recording");
+
+	await pressButton("Close");
+
+	expect(listMedia(store)).toMatchObject([{ kind: "video" }]);
 });
 
 test("a pinch zooms", async () => {

@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { UnsupportedVideoError } from "@whittle/contract/video/UnsupportedVideoError";
 import { UnreadableMediaError } from "@/domain/media/UnreadableMediaError";
 import { applyServerRecords } from "@/store/actions/applyServerRecords";
 import { selectSessionMedia } from "@/store/selectors/mediaSelectors";
@@ -86,17 +87,20 @@ describe("attaching", () => {
 	});
 
 	test.each([
-		["a corrupt JPEG", "processPhoto", PHOTO],
-		["an AVI", "processVideo", VIDEO],
-	])('%s gives the error "can\'t be opened" and no record', async (_name, methodName, capture) => {
-		const { services } = await openSession();
-		services[methodName].mockRejectedValue(new UnreadableMediaError());
+		["a corrupt JPEG", "processPhoto", PHOTO, new UnreadableMediaError(), /can't be opened/],
+		["an AVI", "processVideo", VIDEO, new UnsupportedVideoError(), /location, so it wasn't added/],
+	])(
+		"%s gives its error and no record",
+		async (_name, methodName, capture, error, expectedText) => {
+			const { services } = await openSession();
+			services[methodName].mockRejectedValue(error);
 
-		await pickCaptures(services, [capture]);
+			await pickCaptures(services, [capture]);
 
-		expect(screen.getByText(/can't be opened/)).toBeOnTheScreen();
-		expect(listThumbnails()).toEqual([]);
-	});
+			expect(screen.getByText(expectedText)).toBeOnTheScreen();
+			expect(listThumbnails()).toEqual([]);
+		},
+	);
 
 	test("a disk too full for the file gives an error and no record", async () => {
 		const { services } = await openSession();
