@@ -17,7 +17,7 @@ export async function confirmSignOut(
 	if (items !== null && !(await store.flushWrites())) {
 		return false;
 	}
-	// While the dialog is open, a sync can still detect a restored server that lacks this data.
+	// A signed-out phone pushes nothing, so this is the last sync before the next sign-in.
 	void sync.syncNow();
 	return services.requestConfirmation({
 		title: getText("settings.signOutTitle", { email: state.user.email }),

@@ -12,6 +12,7 @@ import { selectHasUnsyncedData } from "@/store/selectors/syncSelectors";
 import type { UserState, UserStore } from "@/store/userStore";
 import { clearSignedInState } from "./clearSignedInState";
 import { createLocalCopies, type LocalCopy } from "./createLocalCopies";
+import { eraseCopyIfBackedUp } from "./eraseCopyIfBackedUp";
 import { startTokenRevoker } from "./startTokenRevoker";
 import type { UserRuntime } from "./startUserRuntime";
 import {
@@ -38,7 +39,7 @@ export type Account = StoreApi<AccountState> & {
 	restoreAccount: () => Promise<UserRuntime | null>;
 	/** `isNewAccount` skips the wait for the first download. */
 	signIn: (response: AuthResponse, options?: { isNewAccount: boolean }) => Promise<void>;
-	/** Erases the local copy too, unless it holds something that the server lacks. */
+	/** The local copy is retained until the server has confirmed that it has all of it. */
 	signOut: () => Promise<void>;
 	/** Erases the local copy of an account that the server has deleted, and signs its user out. */
 	eraseDeletedAccount: (userId: string) => Promise<void>;
@@ -47,11 +48,10 @@ export type Account = StoreApi<AccountState> & {
 };
 
 type StartUserRuntime = (store: UserStore, sendAuthorized: SendAuthorized) => UserRuntime;
-type Deactivation = { authFailure?: AuthFailure; shouldErase: (state: UserState) => boolean };
 
 /** Owns the signed-in user's runtime. Its transitions run one at a time. */
 export function createAccount(services: Services, startUserRuntime: StartUserRuntime): Account {
-	const { reportError } = services;
+	const { api, reportError } = services;
 	const account = createStore<AccountState>(() => ({
 		status: "loading",
 		userRuntime: null,
@@ -62,6 +62,13 @@ export function createAccount(services: Services, startUserRuntime: StartUserRun
 	const enqueueTransition = pLimit(1);
 	const localCopies = createLocalCopies(services);
 	const tokenRevoker = startTokenRevoker(services, {
+		onBeforeRevoke: (userToken) =>
+			eraseCopyIfBackedUp(userToken, {
+				api,
+				enqueueTransition,
+				readRetainedState,
+				eraseRetainedCopy,
+			}),
 		hasRetainedCopy: (userId) => enqueueTransition(hasRetainedCopy, userId),
 		onAccountDeleted: (userId) => enqueueTransition(eraseDeletedAccount, userId),
 	});
@@ -80,47 +87,48 @@ export function createAccount(services: Services, startUserRuntime: StartUserRun
 					? userToken.token
 					: null;
 			},
-			(authFailure) => enqueueTransition(async () => isActive() && handleAuthFailure(authFailure)),
+			(authFailure) => enqueueTransition(async () => isActive() && signOut(authFailure)),
 		);
 		account.setState({ userRuntime: startUserRuntime(store, sendAuthorized), retainedCopies: [] });
 	}
 
-	/** A step that fails is reported, and does not keep the user signed in. */
-	async function deactivateStore({ authFailure, shouldErase }: Deactivation): Promise<void> {
+	/**
+	 * `authFailure` is null if the user chose to sign out. A step that fails is reported, and does not
+	 * keep the user signed in.
+	 */
+	async function signOut(authFailure: AuthFailure | null): Promise<void> {
 		const { userRuntime } = account.getState();
 		if (!userRuntime) {
 			return;
 		}
-		account.setState({ userRuntime: null, authFailure: authFailure ?? null, hasHadAccount: true });
+		account.setState({ userRuntime: null, authFailure, hasHadAccount: true });
 		await userRuntime.stop().catch(reportError);
 		const state = userRuntime.store.getState();
-		const releaseCopy = shouldErase(state) ? localCopies.eraseCopy : localCopies.closeCopy;
+		const releaseCopy =
+			authFailure === "account_deleted" ? localCopies.eraseCopy : localCopies.closeCopy;
 		await releaseCopy(state.user.id).catch(reportError);
 		await writeHasHadAccount(services).catch(reportError);
-		await revokeStoredToken().catch(reportError);
+		await enqueueStoredToken().catch(reportError);
 		await clearSignedInState(services);
-		await loadRetainedCopies().catch(reportError);
+		// A copy that may be erased in a moment is listed only once the server has been asked.
+		if (authFailure !== null || selectHasUnsyncedData(state)) {
+			await loadRetainedCopies().catch(reportError);
+		}
+		tokenRevoker
+			.processQueue()
+			.then(() => enqueueTransition(loadRetainedCopies))
+			.catch(reportError);
 	}
 
-	async function revokeStoredToken(): Promise<void> {
+	async function enqueueStoredToken(): Promise<void> {
 		const userToken = await readUserToken(services);
 		if (userToken) {
 			await tokenRevoker.enqueueToken(userToken);
 		}
 	}
 
-	function handleAuthFailure(authFailure: AuthFailure): Promise<void> {
-		return deactivateStore({ authFailure, shouldErase: () => authFailure === "account_deleted" });
-	}
-
-	function signOut(): Promise<void> {
-		return deactivateStore({ shouldErase: (state) => !selectHasUnsyncedData(state) });
-	}
-
 	async function signIn(response: AuthResponse, isNewAccount: boolean): Promise<void> {
-		await deactivateStore({
-			shouldErase: (state) => state.user.id !== response.user.id && !selectHasUnsyncedData(state),
-		});
+		await signOut(null);
 		const store = await localCopies.openCopy(response.user);
 		if (!isNewAccount && store.getState().hobbies.length === 0) {
 			updateSyncCheckpoint(store, { isAwaitingDownload: true });
@@ -129,13 +137,20 @@ export function createAccount(services: Services, startUserRuntime: StartUserRun
 		activateStore(store);
 	}
 
+	async function listRetainedCopies(): Promise<LocalCopy[]> {
+		return (await localCopies.listCopies()).filter(({ userId }) => !isSignedIn(userId));
+	}
+
 	async function loadRetainedCopies(): Promise<void> {
-		account.setState({ retainedCopies: await localCopies.listCopies() });
+		account.setState({ retainedCopies: await listRetainedCopies() });
 	}
 
 	async function hasRetainedCopy(userId: string): Promise<boolean> {
-		const copies = await localCopies.listCopies();
-		return !isSignedIn(userId) && copies.some((copy) => copy.userId === userId);
+		return (await listRetainedCopies()).some((copy) => copy.userId === userId);
+	}
+
+	async function readRetainedState(userId: string): Promise<UserState | null> {
+		return isSignedIn(userId) ? null : localCopies.readState(userId);
 	}
 
 	async function eraseRetainedCopy(userId: string): Promise<void> {
@@ -147,7 +162,7 @@ export function createAccount(services: Services, startUserRuntime: StartUserRun
 
 	async function eraseDeletedAccount(userId: string): Promise<void> {
 		if (isSignedIn(userId)) {
-			await handleAuthFailure("account_deleted");
+			await signOut("account_deleted");
 		} else {
 			await eraseRetainedCopy(userId);
 			account.setState({ authFailure: "account_deleted" });
@@ -160,7 +175,7 @@ export function createAccount(services: Services, startUserRuntime: StartUserRun
 			activateStore(await localCopies.openCopy(user));
 		} else {
 			await clearSignedInState(services);
-			const retainedCopies = await localCopies.listCopies();
+			const retainedCopies = await listRetainedCopies();
 			const hasHadAccount = retainedCopies.length > 0 || (await readHasHadAccount(services));
 			account.setState({ retainedCopies, hasHadAccount });
 		}
@@ -182,7 +197,7 @@ export function createAccount(services: Services, startUserRuntime: StartUserRun
 		restoreAccount: () => enqueueTransition(restoreAccount),
 		signIn: (response, options) =>
 			enqueueTransition(signIn, response, options?.isNewAccount ?? false),
-		signOut: () => enqueueTransition(signOut),
+		signOut: () => enqueueTransition(signOut, null),
 		eraseDeletedAccount: (userId) => enqueueTransition(eraseDeletedAccount, userId),
 		eraseRetainedCopy: (userId) => enqueueTransition(eraseRetainedCopy, userId),
 	};

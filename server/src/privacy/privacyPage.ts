@@ -20,7 +20,7 @@ export function buildPrivacyPage(serverHost: string, contactLinkHtml: string): P
 	<h2>Where it is stored</h2>
 	<ul>
 		<li><b>On the server</b> at ${escape(serverHost)}, and in its backups. No other user can see it. It is not end-to-end encrypted, so the server's operator can.</li>
-		<li><b>On your phones.</b> Signing out removes a phone's copy, unless it holds something that isn't backed up. The sign-in screen then says so and offers to remove it.</li>
+		<li><b>On your phones.</b> Signing out removes a phone's copy once the server confirms that all of it is backed up. Until then, the sign-in screen says that the phone keeps it, and offers to remove it.</li>
 		<li><b>With the operator's mail provider,</b> which gets your address only when you ask for a password link.</li>
 	</ul>
 </section>

@@ -13,6 +13,7 @@ import {
 	typeText,
 } from "@dev/testing/renderApp";
 import { listUserKeys } from "@dev/testing/storeAccount";
+import { acceptSyncRequests } from "@dev/testing/syncResponses";
 
 async function openSettings(options = {}) {
 	const app = await renderApp(options);
@@ -31,6 +32,7 @@ test("the chosen appearance survives a restart", async () => {
 
 test("signing out with everything backed up erases the local copy", async () => {
 	const { services } = await openSettings();
+	acceptSyncRequests(services.api);
 
 	await pressButton("Sign out");
 
