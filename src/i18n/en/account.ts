@@ -55,7 +55,8 @@ export const account = {
 		},
 	},
 	retainedCopy: {
-		message: "This phone still keeps the plan and journal of %{owner}. Sign in to back them up.",
+		message:
+			"This phone still keeps the plan and journal of %{owner}. Sign in to make sure they're backed up.",
 		unknownOwner: "an earlier account",
 		remove: "Remove from this phone",
 		confirmTitle: "Remove from this phone?",
@@ -86,7 +87,8 @@ export const account = {
 		exportFailed: "Your sessions couldn't be exported. Try again.",
 		signOut: "Sign out",
 		signOutTitle: "Sign out of %{email}?",
-		signOutSynced: "Everything is backed up. This phone's copy will be removed.",
+		signOutSynced:
+			"Everything is backed up. This phone's copy will be removed as soon as the server confirms it.",
 		signOutUnsynced: "Not backed up yet: %{items}. This phone keeps them for your next sign-in.",
 		deleteAccount: "Delete account",
 		deleteMessage:
