@@ -3,7 +3,7 @@ import { fileTypeFromFile } from "file-type";
 import { ApiError } from "../http/ApiError";
 
 /** For each kind, the stored extension of each format that file-type can report. */
-const EXTENSIONS: Record<MediaKind, Record<string, string>> = {
+export const EXTENSIONS: Record<MediaKind, Record<string, string>> = {
 	photo: { jpg: "jpg", png: "png", apng: "png", heic: "heic", webp: "webp", gif: "gif" },
 	video: {
 		mp4: "mp4",
