@@ -37,6 +37,7 @@ export function createTestMediaServices(blobs = new Map()) {
 		checkPermission: jest.fn().mockResolvedValue(true),
 		processPhoto: jest.fn(async (uri) => uri),
 		processVideo: jest.fn(async (uri) => uri),
+		sanitizeStoredVideo: jest.fn().mockResolvedValue(undefined),
 		createThumbnail: async (uri) => uri,
 		pickFromLibrary: jest.fn().mockResolvedValue([]),
 		saveToLibrary: jest.fn().mockResolvedValue(true),

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useRuntime } from "./useRuntime";
 
-type AsyncAction = { isPending: boolean; runAction: () => Promise<void> };
+export type AsyncAction = { isPending: boolean; runAction: () => Promise<void> };
 
 /** Runs one call of `action` at a time. A rejection is reported, and shows `failureMessage`. */
 export function useAsyncAction(action: () => Promise<void>, failureMessage: string): AsyncAction {

@@ -1,6 +1,7 @@
 import type { StoreApi } from "zustand/vanilla";
 import { getText } from "@/i18n/getText";
 import { type AmbientPlayer, createAmbientPlayer } from "@/observers/audio/createAmbientPlayer";
+import { sanitizeLegacyVideos } from "@/observers/media/sanitizeLegacyVideos";
 import type { Services } from "@/services/services";
 import { createPreferenceStore, type Preferences } from "@/settings/preferenceStore";
 import { reconcilePlan } from "@/store/actions/reconcilePlan";
@@ -58,6 +59,7 @@ export function createRuntime(services: Services): Runtime {
 		async () => account.getState().userRuntime?.store.flushWrites() ?? true,
 	);
 	void account.restoreAccount();
+	sanitizeLegacyVideos(services).catch(services.reportError);
 
 	return {
 		services,

@@ -58,6 +58,8 @@ export type MediaServices = {
 	processPhoto: (uri: string, filter: Filter) => Promise<string>;
 	/** Resolves to a temporary video without location, or rejects with UnsupportedVideoError. */
 	processVideo: (uri: string) => Promise<string>;
+	/** Like processVideo, in place, for the file at `path` in the documents directory. */
+	sanitizeStoredVideo: (path: string) => Promise<void>;
 	/** Resolves to a small temporary JPEG of a photo or of a video's first frame. */
 	createThumbnail: (uri: string, kind: MediaKind) => Promise<string>;
 	pickFromLibrary: () => Promise<Capture[]>;

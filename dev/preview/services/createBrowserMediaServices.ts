@@ -12,13 +12,16 @@ export function downloadUri(href: string, fileName: string): void {
 }
 
 export async function createBrowserMediaServices(): Promise<MediaServices> {
+	const files = await createBrowserFiles();
 	return {
-		files: await createBrowserFiles(),
+		files,
 		// The browser shows its prompt when the camera or the microphone is opened.
 		checkPermission: async (name) =>
 			(await navigator.permissions.query({ name })).state !== "denied",
 		processPhoto,
 		processVideo,
+		sanitizeStoredVideo: async (path) =>
+			files.importFile(await processVideo(files.getUri(path)), path),
 		createThumbnail,
 		pickFromLibrary,
 		async saveToLibrary(uri) {

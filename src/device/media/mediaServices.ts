@@ -7,7 +7,7 @@ import { checkPermission } from "./checkPermission";
 import { fileService } from "./fileService";
 import { createThumbnail, processPhoto } from "./imageProcessing";
 import { pickFromLibrary } from "./pickFromLibrary";
-import { processVideo } from "./processVideo";
+import { processVideo, sanitizeStoredVideo } from "./processVideo";
 import { shareFile } from "./shareFile";
 import { useVideoPlayback } from "./useVideoPlayback";
 
@@ -25,6 +25,7 @@ export const mediaServices: MediaServices = {
 	checkPermission,
 	processPhoto,
 	processVideo,
+	sanitizeStoredVideo,
 	createThumbnail,
 	pickFromLibrary,
 	saveToLibrary,

@@ -1,6 +1,6 @@
 import { File, Paths } from "expo-file-system";
 import { buildVideoWithLocation, LOCATION } from "@dev/testing/buildVideoFile";
-import { processVideo } from "./processVideo";
+import { processVideo, sanitizeStoredVideo } from "./processVideo";
 
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 
@@ -29,4 +29,12 @@ test("a source outside the cache is not changed", async () => {
 	await processVideo(sourceUri);
 
 	expect(await hasLocation(sourceUri)).toBe(true);
+});
+
+test("sanitizeStoredVideo removes the location in place", async () => {
+	const uri = writeVideo(Paths.document);
+
+	await sanitizeStoredVideo("picked.mov");
+
+	expect(await hasLocation(uri)).toBe(false);
 });

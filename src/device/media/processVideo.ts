@@ -1,11 +1,20 @@
 import { removeVideoMetadata } from "@whittle/contract/video/removeVideoMetadata";
 import { randomUUID } from "expo-crypto";
-import { File, FileMode } from "expo-file-system";
+import { File, FileMode, Paths } from "expo-file-system";
 import { getTemporaryFile, isTemporaryUri } from "./fileService";
 
 export async function processVideo(uri: string): Promise<string> {
 	// A file outside the cache can be the user's original, which must not change.
 	const file = isTemporaryUri(uri) ? new File(uri) : await copyToCache(new File(uri));
+	removeFileMetadata(file);
+	return file.uri;
+}
+
+export async function sanitizeStoredVideo(path: string): Promise<void> {
+	removeFileMetadata(new File(Paths.document, path));
+}
+
+function removeFileMetadata(file: File): void {
 	const handle = file.open(FileMode.ReadWrite);
 	try {
 		removeVideoMetadata({
@@ -22,7 +31,6 @@ export async function processVideo(uri: string): Promise<string> {
 	} finally {
 		handle.close();
 	}
-	return file.uri;
 }
 
 async function copyToCache(source: File): Promise<File> {

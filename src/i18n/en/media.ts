@@ -24,6 +24,7 @@ export const media = {
 			unreadable: "That file can't be opened. Try a photo, or an MP4 or MOV video.",
 			videoNotAdded:
 				"Whittle can't remove that video's location, so it wasn't added. Try another MP4 or MOV.",
+			videoNotExported: "Whittle can't remove this video's location, so it stays in the app.",
 			missingFile: "The file is no longer on this phone.",
 			saveFailed: "That couldn't be saved. Your phone may be out of space.",
 			recordingFailed: "Recording couldn't start. Another app may be using the microphone.",

@@ -8,6 +8,7 @@ import { createMediaLoader } from "./createMediaLoader";
 const session = buildDoneSession("2027-03-01");
 const localPhoto = buildMedia(session.id);
 const remotePhotos = times(10, () => buildMedia(session.id, { localPath: null, remoteKey: "key" }));
+const remoteVideo = buildMedia(session.id, { kind: "video", localPath: null, remoteKey: "key" });
 
 /** Requests the thumbnails of all remote photos from a server that never responds. */
 async function startBlockedDownloads() {
@@ -18,7 +19,7 @@ async function startBlockedDownloads() {
 	const store = await openTestStore("2027-03-01T10:00", {
 		hobbies: [buildHobby()],
 		sessions: [session],
-		media: [localPhoto, ...remotePhotos],
+		media: [localPhoto, remoteVideo, ...remotePhotos],
 	});
 	const loader = createMediaLoader(
 		{ store, services, sendAuthorized: (send) => send("token") },
@@ -60,4 +61,15 @@ test("a photo that is deleted while its thumbnail is created leaves no thumbnail
 	await expect(loader.loadThumbnail(localPhoto.id)).rejects.toThrow("was deleted");
 
 	expect([...services.blobs.keys()]).toEqual([localPhoto.localPath]);
+});
+
+test("a downloaded video is sanitized", async () => {
+	const { services, loader } = await startBlockedDownloads();
+	services.files.downloadFile.mockResolvedValue(undefined);
+
+	await loader.loadFile(remoteVideo.id);
+
+	expect(services.sanitizeStoredVideo).toHaveBeenCalledWith(
+		expect.stringContaining(remoteVideo.id),
+	);
 });

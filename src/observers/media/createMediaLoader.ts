@@ -8,12 +8,15 @@ import { selectMedia } from "@/store/selectors/mediaSelectors";
 import type { StoredMedia } from "@/store/storedRecords";
 import type { MediaContext } from "./mediaContext";
 import { runTransfer } from "./runTransfer";
+import { sanitizeLegacyVideo } from "./sanitizeLegacyVideos";
 
 const MAX_THUMBNAIL_DOWNLOAD_COUNT = 3;
 
 /** Each function resolves to a local URI, and downloads the file first if this phone lacks it. */
 export type MediaLoader = {
 	loadFile: (mediaId: string) => Promise<string>;
+	/** For a file that leaves the app. Rejects with UnsupportedVideoError if it can hold a location. */
+	loadFileForExport: (mediaId: string) => Promise<string>;
 	loadThumbnail: (mediaId: string) => Promise<string>;
 };
 
@@ -64,25 +67,40 @@ export function createMediaLoader(
 				files.downloadFile({ url, headers: getAuthorizationHeaders(token), path, ...control }),
 			),
 		);
+		if (media.kind === "video") {
+			await sanitizeLegacyVideo(services, path);
+		}
 		updateFileState(store, media.id, { localPath: path });
-		return files.getUri(path);
+		return path;
 	}
 
-	function findLocalUri({ localPath }: StoredMedia): string | null {
-		return localPath !== null && files.hasFile(localPath) ? files.getUri(localPath) : null;
+	function findLocalPath({ localPath }: StoredMedia): string | null {
+		return localPath !== null && files.hasFile(localPath) ? localPath : null;
 	}
 
-	async function loadFile(mediaId: string): Promise<string> {
+	async function loadPath(mediaId: string): Promise<string> {
 		const media = getMedia(mediaId);
-		const localUri = findLocalUri(media);
-		if (localUri !== null) {
-			return localUri;
+		const localPath = findLocalPath(media);
+		if (localPath !== null) {
+			return localPath;
 		}
 		const download =
 			activeDownloads.get(mediaId) ??
 			downloadFile(media).finally(() => activeDownloads.delete(mediaId));
 		activeDownloads.set(mediaId, download);
 		return download;
+	}
+
+	async function loadFile(mediaId: string): Promise<string> {
+		return files.getUri(await loadPath(mediaId));
+	}
+
+	async function loadFileForExport(mediaId: string): Promise<string> {
+		const path = await loadPath(mediaId);
+		if (getMedia(mediaId).kind === "video") {
+			await services.sanitizeStoredVideo(path);
+		}
+		return files.getUri(path);
 	}
 
 	async function storeThumbnail(mediaId: string, sourceUri: string, path: string): Promise<void> {
@@ -101,13 +119,13 @@ export function createMediaLoader(
 	async function loadThumbnail(mediaId: string): Promise<string> {
 		const path = buildThumbnailPath(userId, mediaId);
 		if (!files.hasFile(path)) {
-			const sourceUri =
-				findLocalUri(getMedia(mediaId)) ??
-				(await enqueueThumbnailDownload(() => loadFile(mediaId)));
-			await enqueueThumbnail(() => storeThumbnail(mediaId, sourceUri, path));
+			const sourcePath =
+				findLocalPath(getMedia(mediaId)) ??
+				(await enqueueThumbnailDownload(() => loadPath(mediaId)));
+			await enqueueThumbnail(() => storeThumbnail(mediaId, files.getUri(sourcePath), path));
 		}
 		return files.getUri(path);
 	}
 
-	return { loadFile, loadThumbnail };
+	return { loadFile, loadFileForExport, loadThumbnail };
 }

@@ -1,6 +1,7 @@
+import { UnsupportedVideoError } from "@whittle/contract/video/UnsupportedVideoError";
 import { applyServerRecords } from "@/store/actions/applyServerRecords";
 import { setSessionNote } from "@/store/actions/sessionActions";
-import { selectSessionMedia } from "@/store/selectors/mediaSelectors";
+import { selectMedia, selectSessionMedia } from "@/store/selectors/mediaSelectors";
 import * as syncSelectors from "@/store/selectors/syncSelectors";
 import { buildDoneSession, buildHobby, buildMedia } from "@dev/testing/builders";
 import { createTestServices } from "@dev/testing/createTestServices";
@@ -16,12 +17,16 @@ function buildErrorResponse(status, code) {
 }
 
 /** Starts the transfer with `photoCount` pending photos of a session that the server has. */
-async function startUploads(uploaderSettings = {}, photoCount = 1) {
-	jest.useFakeTimers();
+function startUploads(uploaderSettings = {}, photoCount = 1) {
 	const services = createTestServices();
 	Object.assign(services.uploader, uploaderSettings);
+	const photos = Array.from({ length: photoCount }, () => buildMedia(session.id));
+	return startTransfer(services, photos);
+}
+
+async function startTransfer(services, media) {
+	jest.useFakeTimers();
 	jest.spyOn(services.files, "clearTemporaryFiles");
-	const media = Array.from({ length: photoCount }, () => buildMedia(session.id));
 	await Promise.all(media.map(({ localPath }) => services.files.importFile("photo", localPath)));
 	const store = await openTestStore("2027-03-01T10:00", {
 		hobbies: [buildHobby()],
@@ -87,6 +92,29 @@ test("an upload that our server rejects is not retried", async () => {
 	await jest.advanceTimersByTimeAsync(BACKOFF_MS);
 
 	expect(listUploadStates()).toEqual(["failed"]);
+});
+
+describe("a video whose location cannot be removed", () => {
+	const video = buildMedia(session.id, { kind: "video" });
+
+	function startVideoUpload() {
+		const services = createTestServices();
+		services.sanitizeStoredVideo.mockRejectedValue(new UnsupportedVideoError());
+		jest.spyOn(services.files, "uploadFile");
+		return startTransfer(services, [video]);
+	}
+
+	test("is not uploaded", async () => {
+		const { services } = await startVideoUpload();
+
+		expect(services.files.uploadFile).not.toHaveBeenCalled();
+	});
+
+	test("gets the reason as its syncError", async () => {
+		const { store } = await startVideoUpload();
+
+		expect(selectMedia(store.getState(), video.id).syncError).toMatch(/video's location/);
+	});
 });
 
 test("an unanswered upload does not block the next one", async () => {

@@ -1,4 +1,5 @@
 import type { ErrorCode } from "@whittle/contract/api";
+import { UnsupportedVideoError } from "@whittle/contract/video/UnsupportedVideoError";
 import { getText, type TextKey } from "@/i18n/getText";
 import { type ApiError, hasErrorCode, isNonRetryableError } from "@/services/api/ApiError";
 import { getAuthorizationHeaders } from "@/services/api/createRequestSender";
@@ -34,8 +35,10 @@ export async function uploadQueuedMedia(
 		try {
 			await uploadMedia(context, id, signal);
 		} catch (error) {
-			if (isPermanentFailure(error)) {
-				updateFileState(store, id, { uploadState: "failed", syncError: formatUploadError(error) });
+			if (error instanceof UnsupportedVideoError) {
+				markRejected(store, id, getText("media.errors.videoNotExported"));
+			} else if (isPermanentFailure(error)) {
+				markRejected(store, id, formatUploadError(error));
 			} else {
 				markFailed(store, id);
 				retryableErrors.push(error);
@@ -59,10 +62,11 @@ async function uploadMedia(
 	}
 	const { sessionId, kind, localPath: path } = media;
 	if (path === null || !services.files.hasFile(path)) {
-		return updateFileState(store, id, {
-			uploadState: "failed",
-			syncError: getText("media.errors.missingFile"),
-		});
+		markRejected(store, id, getText("media.errors.missingFile"));
+		return;
+	}
+	if (kind === "video") {
+		await services.sanitizeStoredVideo(path);
 	}
 	const url = `${services.api.baseUrl}/media`;
 	const fields = { id, sessionId, kind };
@@ -86,6 +90,11 @@ function isPermanentFailure(error: unknown): error is ApiError {
 function formatUploadError({ code, message }: ApiError): string {
 	const textKey = code && ERROR_TEXT_KEYS[code];
 	return textKey ? getText(textKey) : message;
+}
+
+/** Removes the media from the queue. Backup shows `syncError` as the reason. */
+function markRejected(store: UserStore, id: string, syncError: string): void {
+	updateFileState(store, id, { uploadState: "failed", syncError });
 }
 
 /** A repeated failure writes nothing. */

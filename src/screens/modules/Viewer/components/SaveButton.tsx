@@ -1,20 +1,22 @@
 import type { ReactNode } from "react";
 import IconButton from "@/components/IconButton";
-import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useRuntime } from "@/hooks/useRuntime";
-import { useUserRuntime } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
 import type { StoredMedia } from "@/store/storedRecords";
+import { useMediaExport } from "../hooks/useMediaExport";
 
 type Props = { media: StoredMedia };
 
 export default function SaveButton({ media }: Props): ReactNode {
 	const { services, toasts } = useRuntime();
-	const { mediaTransfer } = useUserRuntime();
-	const { isPending, runAction } = useAsyncAction(saveFile, getText("media.errors.saveFailed"));
+	const { isPending, runAction } = useMediaExport(
+		media.id,
+		saveFile,
+		getText("media.errors.saveFailed"),
+	);
 
-	async function saveFile(): Promise<void> {
-		const isSaved = await services.saveToLibrary(await mediaTransfer.loadFile(media.id));
+	async function saveFile(uri: string): Promise<void> {
+		const isSaved = await services.saveToLibrary(uri);
 		const action = {
 			label: getText("common.openSettings"),
 			onPress: services.lifecycle.openSystemSettings,

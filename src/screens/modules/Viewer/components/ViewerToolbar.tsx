@@ -3,12 +3,12 @@ import type { CalendarDate } from "@whittle/contract/primitives";
 import isMatch from "lodash/isMatch";
 import type { ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useServices } from "@/hooks/useRuntime";
 import { useUserRuntime } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
 import { deleteMedia } from "@/store/actions/mediaActions";
 import type { StoredMedia } from "@/store/storedRecords";
+import { useMediaExport } from "../hooks/useMediaExport";
 import ToolbarButton from "./ToolbarButton";
 
 type Props = {
@@ -22,13 +22,13 @@ type Props = {
 export default function ViewerToolbar({ media, hobbyId, date, onBeforeDelete }: Props): ReactNode {
 	const navigation = useNavigation();
 	const services = useServices();
-	const { store, mediaTransfer } = useUserRuntime();
-	const sharing = useAsyncAction(shareFile, getText("viewer.shareFailed"));
+	const { store } = useUserRuntime();
+	const sharing = useMediaExport(media.id, shareFile, getText("viewer.shareFailed"));
 	const { id: mediaId, sessionId } = media;
 
-	async function shareFile(): Promise<void> {
+	async function shareFile(uri: string): Promise<void> {
 		const baseName = `whittle-${date}-${mediaId.slice(0, 4)}`;
-		await services.shareFile(await mediaTransfer.loadFile(mediaId), baseName);
+		await services.shareFile(uri, baseName);
 	}
 
 	function handleSessionPress(): void {

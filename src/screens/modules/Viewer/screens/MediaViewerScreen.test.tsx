@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { UnsupportedVideoError } from "@whittle/contract/video/UnsupportedVideoError";
 import { addMedia } from "@/store/actions/mediaActions";
 import { deleteSession } from "@/store/actions/sessionActions";
 import { selectSessionMedia } from "@/store/selectors/mediaSelectors";
@@ -108,6 +109,29 @@ test("a second press during a slow save adds no second copy to the library", asy
 	await pressButton("Save to library");
 
 	expect(services.saveToLibrary).toHaveBeenCalledTimes(1);
+});
+
+describe.each([
+	["Share", "shareFile"],
+	["Save to library", "saveToLibrary"],
+])("%s on a video", (label, methodName) => {
+	test("waits until its location is removed", async () => {
+		const { services } = await openViewer([video]);
+		services.sanitizeStoredVideo.mockReturnValue(new Promise(() => {}));
+
+		await pressButton(label);
+
+		expect(services[methodName]).not.toHaveBeenCalled();
+	});
+
+	test("gives an error if its location cannot be removed", async () => {
+		const { services } = await openViewer([video]);
+		services.sanitizeStoredVideo.mockRejectedValue(new UnsupportedVideoError());
+
+		await pressButton(label);
+
+		expect(screen.getByText(/can't remove this video's location/)).toBeOnTheScreen();
+	});
 });
 
 test("Session returns to the sheet beneath, and opens no second one", async () => {
