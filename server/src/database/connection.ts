@@ -24,11 +24,9 @@ export function openDatabase(url: string, log: FastifyBaseLogger): DatabasePool 
 		allowExitOnIdle: true,
 		// Releases a user's row lock when the process that holds it becomes unreachable.
 		idle_in_transaction_session_timeout: 30_000,
-		// Dates and instants are read as text, whose format depends on TimeZone and DateStyle.
+		// buildRecordJson formats instants in the connection's TimeZone.
 		onConnect: (client) =>
-			client.query(
-				`SET TimeZone = 'UTC'; SET DateStyle = 'ISO'; SET statement_timeout = ${STATEMENT_TIMEOUT_MS}`,
-			),
+			client.query(`SET TimeZone = 'UTC'; SET statement_timeout = ${STATEMENT_TIMEOUT_MS}`),
 	});
 	// An unhandled "error" event ends the process. The pool only handles those of idle connections.
 	const logError = (error: Error): void => log.warn({ err: error }, "database connection lost");

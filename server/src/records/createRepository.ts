@@ -1,17 +1,17 @@
 import type { SyncedRecord } from "@whittle/contract/records";
 import { and, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
-import { map, pick, snakeCase, union } from "lodash";
-import { formatColumn } from "../database/columns";
+import { pick, snakeCase, union } from "lodash";
+import { buildRecordJson } from "../database/columns";
 import type { Database } from "../database/connection";
 import { reserveRevisions, type UserWrite } from "../users/userWrite";
 
-export type RecordTable = PgTable & Record<"userId" | "id" | "revision", PgColumn>;
+type RecordTable = PgTable & Record<"userId" | "id" | "revision", PgColumn>;
 
 export type Repository<T> = {
 	table: RecordTable;
-	/** An expression that converts a row of `table` to its record's JSON text. */
-	recordJson: SQL;
+	/** An expression that converts a row of `table` to its record, as JSON. */
+	recordJson: SQL<T>;
 	listRecords: (database: Database, userId: string, condition: SQL | undefined) => Promise<T[]>;
 	findRecord: (database: Database, userId: string, id: string) => Promise<T | undefined>;
 	findRecords: (database: Database, userId: string, ids: string[]) => Promise<Map<string, T>>;
@@ -30,6 +30,7 @@ export function createRepository<T extends SyncedRecord>(
 	fields: (keyof T & string)[],
 ): Repository<T> {
 	const tableColumns: Record<string, PgColumn> = getTableColumns<PgTable>(table);
+	const recordJson = buildRecordJson<T>(pick(tableColumns, fields));
 	const buildUpsert = createUpsertBuilder(
 		table,
 		pick(tableColumns, union(fields, ["userId", "revision"])),
@@ -37,15 +38,15 @@ export function createRepository<T extends SyncedRecord>(
 
 	const listRecords: Repository<T>["listRecords"] = async (database, userId, condition) => {
 		const rows = await database
-			.select(pick(tableColumns, fields))
+			.select({ record: recordJson })
 			.from<PgTable>(table)
 			.where(and(eq(table.userId, userId), condition));
-		return rows as T[];
+		return rows.map(({ record }) => record);
 	};
 
 	return {
 		table,
-		recordJson: buildRecordJson(pick(tableColumns, fields)),
+		recordJson,
 		listRecords,
 		async findRecord(database, userId, id) {
 			const [record] = await listRecords(database, userId, eq(table.id, id));
@@ -68,14 +69,6 @@ export function createRepository<T extends SyncedRecord>(
 			await transaction.execute(buildUpsert(rows));
 		},
 	};
-}
-
-function buildRecordJson(columns: Record<string, PgColumn>): SQL {
-	const fields = map(
-		columns,
-		(column, field) => sql`${formatColumn(column)} AS ${sql.identifier(field)}`,
-	);
-	return sql`(SELECT to_json(record)::text FROM (SELECT ${sql.join(fields, sql`, `)}) AS record)`;
 }
 
 /** The rows are one JSON parameter. A parameter for each value takes longer to build than to run. */

@@ -37,12 +37,15 @@ export async function selectPageJson(database: Database, request: PageRequest): 
 	return `{${[...otherMembers, ...collectionMembers].join()}}`;
 }
 
-/** Selects records until the page is full by count or by bytes. The user's last has no `next_cursor`. */
+/**
+ * Selects records until the page is full by count or by bytes. `next_cursor` is null for the record
+ * with the user's highest revision.
+ */
 function buildRecordsQuery({ user, cursor }: PageRequest): SQL {
 	const collectionQueries = map(
 		REPOSITORIES,
 		({ table, recordJson }, name) => sql`(
-			SELECT ${name} AS collection, revision, ${recordJson} AS record_json FROM ${table}
+			SELECT ${name} AS collection, revision, ${recordJson}::text AS record_json FROM ${table}
 			WHERE user_id = ${user.id} AND revision > ${cursor}
 			ORDER BY revision LIMIT ${MAX_CHANGES_PAGE_SIZE + 1})`,
 	);

@@ -1,6 +1,7 @@
 import { UNEDITED_AT } from "@whittle/contract/merge/versionVector";
 import type { User } from "@whittle/contract/records";
 import { eq, getTableColumns } from "drizzle-orm";
+import { buildRecordJson } from "../database/columns";
 import type { Database } from "../database/connection";
 import { requireAccount } from "./requireAccount";
 import { users } from "./tables";
@@ -8,7 +9,7 @@ import { users } from "./tables";
 export type Account = { user: User; passwordHash: string; revision: number };
 
 const { passwordHash, revision, ...userColumns } = getTableColumns(users);
-const accountColumns = { user: userColumns, passwordHash, revision };
+const accountColumns = { user: buildRecordJson<User>(userColumns), passwordHash, revision };
 
 export async function getAccount(database: Database, userId: string): Promise<Account> {
 	const [account] = await database.select(accountColumns).from(users).where(eq(users.id, userId));
@@ -28,12 +29,12 @@ export async function insertUser(
 	database: Database,
 	credentials: { email: string; passwordHash: string },
 ): Promise<User | undefined> {
-	const [user] = await database
+	const [account] = await database
 		.insert(users)
 		.values({ ...credentials, createdAt: new Date().toISOString(), updatedAt: UNEDITED_AT })
 		.onConflictDoNothing({ target: users.email })
-		.returning(userColumns);
-	return user;
+		.returning(accountColumns);
+	return account?.user;
 }
 
 export async function updateUser(
