@@ -12,5 +12,5 @@ const runtime = createRuntime(createDeviceServices());
 
 void preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { runtime }));
-registerWidgetHandler(runtime.account.restoreAccount);
+registerWidgetHandler(runtime);
 registerDailyTask(() => runDailyTask(runtime), runtime.services.reportError);

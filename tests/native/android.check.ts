@@ -78,3 +78,11 @@ test("an activity restored from Recents clears its link before expo-linking read
 		/fun onCreate\(.*FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY.*intent\.data = null.*super\.onCreate\(/s,
 	);
 });
+
+test("a process without an activity can reload the app", () => {
+	const coreModule = readOutput(
+		"node_modules/expo-modules-core/android/src/main/java/expo/modules/kotlin/defaultmodules/CoreModule.kt",
+	);
+
+	expect(coreModule).toMatch(/currentActivity == null\) \{\s*.*reactHost\?\.reload\(/);
+});

@@ -1,4 +1,5 @@
 import { createWidgetService, registerWidgetHandler } from "@/device/widget/deviceWidget";
+import { startReminders } from "@/observers/reminders/startReminders";
 import { clearWidget } from "@/observers/widget/clearWidget";
 import { startWidget } from "@/observers/widget/startWidget";
 import { reconcilePlan } from "@/store/actions/reconcilePlan";
@@ -17,7 +18,11 @@ export function createWidgetApp() {
 	async function getUserRuntime() {
 		if (isSignedIn && !userRuntime) {
 			const store = await openUserStore(TEST_USER, services);
-			userRuntime = { store, widget: startWidget(store, services) };
+			userRuntime = {
+				store,
+				widget: startWidget(store, services),
+				reminders: startReminders(store, services),
+			};
 		}
 		return userRuntime;
 	}
@@ -36,6 +41,7 @@ export function createWidgetApp() {
 	async function killProcess() {
 		services.storage = createFakeStorage(services.storage.values);
 		await userRuntime?.widget.stop();
+		await userRuntime?.reminders.stop();
 		userRuntime = null;
 	}
 
@@ -53,7 +59,8 @@ export function createWidgetApp() {
 		await clearWidget(services);
 	}
 
-	registerWidgetHandler(getUserRuntime);
+	const account = { restoreAccount: getUserRuntime, getState: () => ({ status: "ready" }) };
+	registerWidgetHandler({ account, services });
 	return { openApp, killProcess, writeWithoutPublishing, signOut };
 }
 

@@ -28,7 +28,7 @@ function buildTrigger({ fireAt, payload }: LocalNotification): NotificationTrigg
 	if (isDue) {
 		return { channelId };
 	}
-	// Android has no one-time calendar trigger, so there the daily task corrects it after travel.
+	// Android has no one-time calendar trigger, so there a reload corrects it after travel.
 	if (payload.kind === "reminder" && Platform.OS === "ios") {
 		return buildCalendarTrigger(fireAt);
 	}

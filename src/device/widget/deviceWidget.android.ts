@@ -1,7 +1,7 @@
 import { registerWidgetTaskHandler, requestWidgetUpdate } from "react-native-android-widget";
+import type { Runtime } from "@/runtime/createRuntime";
 import type { WidgetService } from "@/services/widget";
-import { reportError } from "../reportError";
-import { type GetUserRuntime, handleWidgetTask } from "./android/handleWidgetTask";
+import { handleWidgetTask } from "./android/handleWidgetTask";
 import { renderPages } from "./android/renderPages";
 import { WIDGET_NAME } from "./widgetName";
 
@@ -18,6 +18,8 @@ export function createWidgetService(): WidgetService {
 	};
 }
 
-export function registerWidgetHandler(getUserRuntime: GetUserRuntime): void {
-	registerWidgetTaskHandler((task) => handleWidgetTask(task, getUserRuntime).catch(reportError));
+export function registerWidgetHandler(runtime: Runtime): void {
+	registerWidgetTaskHandler((task) =>
+		handleWidgetTask(task, runtime).catch(runtime.services.reportError),
+	);
 }

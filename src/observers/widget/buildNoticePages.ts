@@ -28,7 +28,3 @@ export function buildNoticePages(
 	};
 	return { medium: page, large: { ...page, icon } };
 }
-
-export function buildSignedOutPages(): WidgetPages {
-	return buildNoticePages(getNotice("signedOut"), { hasCamera: false });
-}

@@ -1,5 +1,5 @@
 import type { Services } from "@/services/services";
-import { buildSignedOutPages } from "./buildNoticePages";
+import { buildNoticePages, getNotice } from "./buildNoticePages";
 
 /**
  * Publishes the signed-out state. Completions that are not imported yet stay in the widget for the
@@ -15,7 +15,6 @@ export async function clearWidget({
 		reportError(error);
 		return {};
 	});
-	await widget
-		.publishTimeline([{ startsAt: getNow(), pages: buildSignedOutPages() }], completions)
-		.catch(reportError);
+	const pages = buildNoticePages(getNotice("signedOut"), { hasCamera: false });
+	await widget.publishTimeline([{ startsAt: getNow(), pages }], completions).catch(reportError);
 }

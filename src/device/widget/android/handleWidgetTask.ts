@@ -1,32 +1,38 @@
 import type { WidgetTaskHandlerProps } from "react-native-android-widget";
-import { buildSignedOutPages } from "@/observers/widget/buildNoticePages";
+import { buildNoticePages, getNotice } from "@/observers/widget/buildNoticePages";
 import { buildWidgetPages } from "@/observers/widget/buildWidgetPages";
 import { selectWidgetPlan } from "@/observers/widget/selectWidgetPlan";
-import type { WidgetController } from "@/observers/widget/startWidget";
+import type { Runtime } from "@/runtime/createRuntime";
+import { flushAndReload } from "@/runtime/reloadOnTimeZoneChange";
 import { completeSession } from "@/store/actions/completionActions";
 import { reconcilePlan } from "@/store/actions/reconcilePlan";
-import type { UserStore } from "@/store/userStore";
 import { COMPLETE_SESSION_ACTION } from "./clickActions";
 import { renderPages } from "./renderPages";
 
-/** Resolves once the shared store is loaded, or to null when the user is signed out. */
-export type GetUserRuntime = () => Promise<{ store: UserStore; widget: WidgetController } | null>;
-
-/** Android may end the process once this resolves, so it awaits every write and publish. */
+/** Android may end the process once this resolves, so it awaits every write and native call. */
 export async function handleWidgetTask(
 	{ widgetAction, widgetInfo, clickAction, clickActionData, renderWidget }: WidgetTaskHandlerProps,
-	getUserRuntime: GetUserRuntime,
+	{ account, services: { lifecycle } }: Runtime,
 ): Promise<void> {
 	if (widgetAction === "WIDGET_DELETED") {
 		return;
 	}
-	const userRuntime = await getUserRuntime();
+	const userRuntime = await account.restoreAccount();
 	if (!userRuntime) {
-		renderWidget(renderPages(buildSignedOutPages(), widgetInfo.height));
+		const notice = getNotice(account.getState().status === "loadFailed" ? "outdated" : "signedOut");
+		renderWidget(renderPages(buildNoticePages(notice, { hasCamera: false }), widgetInfo.height));
 		return;
 	}
 
-	const { store, widget } = userRuntime;
+	const { store, widget, reminders } = userRuntime;
+	// A reload would drop a press that follows another one, or interrupt the user of the open app.
+	const canReload = widgetAction === "WIDGET_UPDATE" && !lifecycle.isInForeground();
+	if (canReload && lifecycle.hasTimeZoneChanged()) {
+		// The new runtime's observers draw the widget and schedule the reminders in local time.
+		await flushAndReload(lifecycle, store.flushWrites);
+		return;
+	}
+
 	reconcilePlan(store);
 	if (clickAction === COMPLETE_SESSION_ACTION && typeof clickActionData?.sessionId === "string") {
 		completeSession(store, clickActionData.sessionId);
@@ -37,4 +43,5 @@ export async function handleWidgetTask(
 	// refreshWidget publishes only a changed plan, but an added or resized widget is not drawn yet.
 	const plan = selectWidgetPlan(store.getState());
 	renderWidget(renderPages(buildWidgetPages(plan), widgetInfo.height));
+	await reminders.refreshReminders();
 }
