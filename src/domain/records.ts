@@ -25,6 +25,11 @@ export function hasContent({ note, mediaIds, durationSec, hasStopwatchTime }: Se
 	return note !== "" || durationSec !== null || hasStopwatchTime || !isEmpty(mediaIds);
 }
 
+/** Reports whether a session's note has more than white space. */
+export function hasNote({ note }: Session): boolean {
+	return note.trim() !== "";
+}
+
 /** Returns max(now, previous + 1 ms), so an edit supersedes its base version under any clock. */
 export function getNextTimestamp(previous: Instant | undefined, now: Date): Instant {
 	const minimumMs = previous === undefined ? -Infinity : Date.parse(previous) + 1;

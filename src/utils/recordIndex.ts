@@ -18,10 +18,10 @@ export function listRecords<T>(index: RecordIndex<T>): T[] {
 
 export function buildIndex<T>(records: readonly T[], getKey: KeySelector<T>): RecordIndex<T> {
 	const index = new Map<string, T[]>();
-	for (const record of records) {
+	records.forEach((record) => {
 		const key = getKey(record);
 		if (key === null) {
-			continue;
+			return;
 		}
 		const group = index.get(key);
 		if (group) {
@@ -29,7 +29,7 @@ export function buildIndex<T>(records: readonly T[], getKey: KeySelector<T>): Re
 		} else {
 			index.set(key, [record]);
 		}
-	}
+	});
 	return index;
 }
 

@@ -1,7 +1,7 @@
 import type { CalendarDate, Weekday } from "@whittle/contract/primitives";
 import { millisecondsInDay } from "date-fns/constants";
 import { formatISO } from "date-fns/formatISO";
-import memoize from "lodash/memoize";
+import { memoizeByKey } from "@/utils/memoizeByKey";
 
 export const DAYS_PER_WEEK = 7;
 /** The hour of the next morning at which a day is over. */
@@ -41,7 +41,7 @@ export function addWeeks(date: CalendarDate, weekCount: number): CalendarDate {
 }
 
 /** Memoized, because indexing a history calls it for every session. */
-export const getWeekStartDate: (date: CalendarDate) => CalendarDate = memoize((date) =>
+export const getWeekStartDate: (date: CalendarDate) => CalendarDate = memoizeByKey((date) =>
 	addDays(date, 1 - getWeekday(date)),
 );
 
@@ -72,6 +72,7 @@ export function listDates(startDate: CalendarDate, endDate: CalendarDate): Calen
 	return Array.from({ length }, (_, index) => addDays(startDate, index));
 }
 
-export function listWeekDates(weekStartDate: CalendarDate): CalendarDate[] {
-	return listDates(weekStartDate, getWeekEndDate(weekStartDate));
-}
+/** Memoized, because a streak reads each past week once for each hobby. */
+export const listWeekDates: (weekStartDate: CalendarDate) => readonly CalendarDate[] = memoizeByKey(
+	(weekStartDate) => WEEKDAYS.map((weekday) => addDays(weekStartDate, weekday - 1)),
+);

@@ -20,7 +20,7 @@ export type PlanWeekInput = {
 
 export type PlanChanges = { createdSessions: Session[]; deletedSessionIds: string[] };
 
-type Week = DateRange & { dates: CalendarDate[]; timeOff: readonly DateRange[] };
+type Week = DateRange & { dates: readonly CalendarDate[]; timeOff: readonly DateRange[] };
 
 /**
  * Returns the changes that make one week, past or future, match the schedule histories, the pauses

@@ -19,7 +19,10 @@ export function findScheduleEntry(hobby: Hobby, date: CalendarDate): ScheduleEnt
 }
 
 /** Returns those of `weekDates`, Monday to Sunday, that the history schedules, excused or not. */
-export function listScheduledDates(hobby: Hobby, weekDates: CalendarDate[]): CalendarDate[] {
+export function listScheduledDates(
+	hobby: Hobby,
+	weekDates: readonly CalendarDate[],
+): CalendarDate[] {
 	const entries = listScheduleEntries(hobby);
 	return weekDates.filter((date, index) =>
 		entries

@@ -6,13 +6,8 @@ import sortBy from "lodash/sortBy";
 const SAMPLE_SIZE = 20;
 
 /** Reports whether `session` is done, has a timed or typed duration, and is not deleted. */
-export function isMeasuredSession(session: Session): boolean {
+function isMeasuredSession(session: Session): boolean {
 	return session.deletedAt === null && session.status === "done" && hasMeasuredDuration(session);
-}
-
-/** Returns the id of the hobby whose usual length `session` counts toward, or null. */
-export function getMeasuredHobbyId(session: Session): string | null {
-	return isMeasuredSession(session) ? session.hobbyId : null;
 }
 
 /** Returns the median duration of the latest 20 measured `sessions`, or null if there are none. */

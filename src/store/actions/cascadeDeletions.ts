@@ -2,8 +2,8 @@ import { eraseDeletedMedia } from "@whittle/contract/merge/mergeMedia";
 import { eraseDeletedSession } from "@whittle/contract/merge/mergeSession";
 import type { SyncedRecord } from "@whittle/contract/records";
 import { weakMapMemoize } from "reselect";
-import { isNotDeleted } from "@/domain/records";
 import { getGroup } from "@/utils/recordIndex";
+import { selectHobbySessions } from "../selectors/sessionSelectors";
 import { markSynced, type StoredMedia, type StoredSession } from "../storedRecords";
 import type { UserState, UserStore } from "../userStore";
 import { upsertRecords } from "./recordChanges";
@@ -42,13 +42,7 @@ function getDeletedHobbyIds(state: UserState): Set<string> {
 }
 
 function selectOrphanedSessions(state: UserState): StoredSession[] {
-	const deletedHobbyIds = getDeletedHobbyIds(state);
-	if (deletedHobbyIds.size === 0) {
-		return [];
-	}
-	return [...state.sessions.byShard.values()].flatMap((sessions) =>
-		sessions.filter((session) => deletedHobbyIds.has(session.hobbyId) && isNotDeleted(session)),
-	);
+	return [...getDeletedHobbyIds(state)].flatMap((hobbyId) => selectHobbySessions(state, hobbyId));
 }
 
 /** A session's tombstone deletes only the media that it lists: the deleting phone had seen no other. */

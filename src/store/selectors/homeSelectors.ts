@@ -7,7 +7,7 @@ import { addDays, listDates, toCalendarDate } from "@/domain/calendar/calendarDa
 import type { PlanEntry } from "@/domain/planning/classifySessions";
 import { isTimeOffDate } from "@/domain/planning/pauses";
 import { type DateRange, getUpcomingRange, isInRange } from "@/domain/planning/planWindow";
-import { hasContent, isNotDeleted } from "@/domain/records";
+import { hasContent } from "@/domain/records";
 import { getTimerStatus } from "@/domain/timing/timer";
 import type { TimerState } from "@/domain/timing/timerState";
 import type { StoredMedia } from "../storedRecords";
@@ -49,10 +49,7 @@ export type Agenda = {
 };
 
 const filterUndoneUnscheduled = weakMapMemoize((sessions: readonly Session[]) =>
-	sessions.filter(
-		(session) =>
-			session.plannedDate === null && session.status === "planned" && isNotDeleted(session),
-	),
+	sessions.filter(({ plannedDate, status }) => plannedDate === null && status === "planned"),
 );
 
 export function selectAgenda(state: UserState): Agenda {
@@ -113,8 +110,8 @@ function selectUnfinishedEntries(state: UserState): PlanEntry[] {
 		.filter((timer) => getTimerStatus(timer) !== "ready")
 		.flatMap(({ sessionId }) => selectSession(state, sessionId) ?? [])
 		.filter(({ status }) => status === "planned");
-	const dueSessions = [...state.sessions.byShard.values()]
-		.flatMap((shard) => filterUndoneUnscheduled(shard))
+	const dueSessions = [...state.sessions.undoneByHobbyId.values()]
+		.flatMap((sessions) => filterUndoneUnscheduled(sessions))
 		.filter(({ practiceDate }) => practiceDate !== null && practiceDate <= state.today);
 	return [...timedSessions, ...dueSessions]
 		.map((session) => ({ session, state: selectSessionState(state, session) }))

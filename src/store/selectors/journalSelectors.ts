@@ -3,7 +3,7 @@ import orderBy from "lodash/orderBy";
 import { weakMapMemoize } from "reselect";
 import type { CalendarMonth } from "@/domain/calendar/calendarDate";
 import { containsAllTerms, normalizeText } from "@/domain/journal/searchTerms";
-import { getDisplayDate } from "@/domain/records";
+import { getDisplayDate, hasNote } from "@/domain/records";
 import { getGroup } from "@/utils/recordIndex";
 import type { StoredMedia, StoredSession } from "../storedRecords";
 import type { UserState } from "../userStore";
@@ -137,10 +137,6 @@ function searchNotes(
 	return buildSearchIndex(sessions)
 		.filter(({ text }) => containsAllTerms(text, terms))
 		.map(({ session }) => session);
-}
-
-function hasNote({ note }: StoredSession): boolean {
-	return note.trim() !== "";
 }
 
 function isPhoto({ kind }: StoredMedia): boolean {

@@ -1,3 +1,5 @@
+import times from "lodash/times";
+import { addMonths } from "@/domain/calendar/calendarDate";
 import { buildDoneSession, buildHobby, buildId, buildSession } from "@dev/testing/builders";
 import { openTestStore } from "@dev/testing/openTestStore";
 import { selectLatestNotedSession } from "./noteSelectors";
@@ -33,6 +35,13 @@ test("includes a session that is not done", async () => {
 	const missedSession = buildSession("2027-02-26", { note: "String broke" });
 
 	expect(await findLatestNote([notedSession, missedSession])).toBe("String broke");
+});
+
+test("finds a note that three years of sessions without one have followed", async () => {
+	const laterSessions = times(36, (index) => buildDoneSession(`${addMonths("2024-02", index)}-10`));
+	const oldSession = buildDoneSession("2024-01-10", { note: "Expected" });
+
+	expect(await findLatestNote([oldSession, ...laterSessions])).toBe("Expected");
 });
 
 test("returns undefined for a hobby without notes", async () => {

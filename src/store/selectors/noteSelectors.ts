@@ -1,20 +1,14 @@
 import orderBy from "lodash/orderBy";
 import { weakMapMemoize } from "reselect";
 import { getMonth } from "@/domain/calendar/calendarDate";
-import { getDisplayDate } from "@/domain/records";
+import { getDisplayDate, hasNote } from "@/domain/records";
 import type { StoredSession } from "../storedRecords";
 import type { UserState } from "../userStore";
 import { selectMonths, selectMonthSessions } from "./monthSelectors";
-
-/** Bounds the search for a hobby that has no notes. */
-const MAX_SEARCHED_MONTH_COUNT = 24;
+import { selectHobbySessions } from "./sessionSelectors";
 
 const listNotedSessions = weakMapMemoize((sessions: readonly StoredSession[]) =>
-	orderBy(
-		sessions.filter(({ note }) => note.trim() !== ""),
-		[getDisplayDate, "completedAt", "id"],
-		["desc", "desc", "asc"],
-	),
+	orderBy(sessions.filter(hasNote), [getDisplayDate, "completedAt", "id"], ["desc", "desc", "asc"]),
 );
 
 /** Returns the latest session of `hobbyId` up to today with a note, but not `excludedSessionId`. */
@@ -29,7 +23,13 @@ export function selectLatestNotedSession(
 	const isCandidate = (session: StoredSession): boolean =>
 		session.id !== excludedSessionId && (getDisplayDate(session) ?? today) <= today;
 
-	for (const month of months.slice(-MAX_SEARCHED_MONTH_COUNT).reverse()) {
+	// For a hobby without notes, this is much faster than reading every month.
+	if (
+		!selectHobbySessions(state, hobbyId).some((session) => hasNote(session) && isCandidate(session))
+	) {
+		return undefined;
+	}
+	for (const month of months.reverse()) {
 		const session = listNotedSessions(selectMonthSessions(state, month, hobbyId)).find(isCandidate);
 		if (session) {
 			return session;

@@ -2,7 +2,6 @@ import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Session } from "@whittle/contract/records";
 import groupBy from "lodash/groupBy";
 import min from "lodash/min";
-import sumBy from "lodash/sumBy";
 import union from "lodash/union";
 import { weakMapMemoize } from "reselect";
 import {
@@ -15,19 +14,21 @@ import type { PlanEntry } from "@/domain/planning/classifySessions";
 import { isTimeOffDate } from "@/domain/planning/pauses";
 import { buildSessionsCsv } from "@/domain/progress/buildSessionsCsv";
 import { classifyDay, type CalendarDayState } from "@/domain/progress/classifyDay";
-import { isDoneSession, sumDurationSec } from "@/domain/progress/practice";
+import { sumDurationSec } from "@/domain/progress/practice";
 import {
 	listSummaryMonths,
 	type ProgressSummary,
 	summarizeProgress,
 } from "@/domain/progress/summarizeProgress";
 import { getDisplayDate } from "@/domain/records";
+import { getGroup } from "@/utils/recordIndex";
 import type { StoredHobby } from "../storedRecords";
 import type { UserState } from "../userStore";
+import { iteratePastWeeks, selectHistory } from "./historySelectors";
 import { selectHobbies } from "./hobbySelectors";
 import { selectMonths, selectMonthSessions } from "./monthSelectors";
 import { selectVisibleEntries } from "./planSelectors";
-import { iteratePastWeeks, selectCurrentStreakDays, selectWeeksOnGoal } from "./streakSelectors";
+import { selectCurrentStreakDays, selectWeeksOnGoal } from "./streakSelectors";
 import { selectTimeOff, selectWeekEntries } from "./weekSelectors";
 
 export type HobbyProgress = {
@@ -40,27 +41,19 @@ export type HobbyProgress = {
 
 export type CalendarDay = { date: CalendarDate; state: CalendarDayState; sessions: Session[] };
 
-const sumPracticeSec = weakMapMemoize(
-	(sessions: readonly Session[]) => sumDurationSec(sessions.filter(isDoneSession)) ?? 0,
-);
+const sumPracticeSec = weakMapMemoize(sumDurationSec);
 
 export function selectHobbyProgress(state: UserState): HobbyProgress[] {
-	const months = selectMonths(state);
-	return selectHobbies(state).map((hobby) => {
-		const totalSec = sumBy(months, (month) =>
-			sumPracticeSec(selectMonthSessions(state, month, hobby.id)),
-		);
-		return {
-			hobby,
-			streakDays: selectCurrentStreakDays(state, hobby.id),
-			weeksOnGoal: selectWeeksOnGoal(state, hobby.id),
-			durationSec: totalSec > 0 ? totalSec : null,
-		};
-	});
+	return selectHobbies(state).map((hobby) => ({
+		hobby,
+		streakDays: selectCurrentStreakDays(state, hobby.id),
+		weeksOnGoal: selectWeeksOnGoal(state, hobby.id),
+		durationSec: sumPracticeSec(getGroup(state.sessions.doneByHobbyId, hobby.id)),
+	}));
 }
 
 export function selectHasDoneSessions(state: UserState): boolean {
-	return selectMonths(state).some((month) => selectMonthSessions(state, month).some(isDoneSession));
+	return [...state.sessions.doneByHobbyId.values()].some((sessions) => sessions.length > 0);
 }
 
 /** Summarizes the last twelve months of one hobby or of all. */
@@ -73,10 +66,11 @@ export function selectProgressSummary(state: UserState, hobbyId?: string): Progr
 
 /** Returns the date of the first session of one hobby or of all, and at the latest today. */
 export function selectStartDate(state: UserState, hobbyId?: string): CalendarDate {
-	const firstSessions = selectMonths(state)
-		.map((month) => selectMonthSessions(state, month, hobbyId))
-		.find((sessions) => sessions.length > 0);
-	return min([state.today, ...(firstSessions ?? []).map(getDisplayDate)]) ?? state.today;
+	const firstMonth = selectMonths(state).find(
+		(month) => selectMonthSessions(state, month, hobbyId).length > 0,
+	);
+	const firstSessions = firstMonth ? selectMonthSessions(state, firstMonth, hobbyId) : [];
+	return min([state.today, ...firstSessions.map(getDisplayDate)]) ?? state.today;
 }
 
 /** Returns each day of a hobby's `month`, after one null for each earlier day of its first week. */
@@ -109,7 +103,8 @@ export function selectCalendarDays(
 
 /** Returns the sessions of every past week and of every stored one, with their states. */
 export function selectAllEntries(state: UserState): PlanEntry[] {
-	const weekStartDates = union([...iteratePastWeeks(state)], [...state.sessions.byWeek.keys()]);
+	const pastWeeks = iteratePastWeeks(selectHistory(state), state.today);
+	const weekStartDates = union([...pastWeeks], [...state.sessions.byWeek.keys()]);
 	return weekStartDates.flatMap((weekStartDate) => selectWeekEntries(state, weekStartDate));
 }
 

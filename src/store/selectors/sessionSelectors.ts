@@ -4,13 +4,17 @@ import { isNotDeleted } from "@/domain/records";
 import { calculateUsualLengthSec } from "@/domain/timing/calculateUsualLengthSec";
 import { exceedsMaxDuration } from "@/domain/timing/completion";
 import type { TimerState } from "@/domain/timing/timerState";
-import { getGroup, listRecords } from "@/utils/recordIndex";
+import { getGroup } from "@/utils/recordIndex";
 import type { StoredHobby, StoredSession } from "../storedRecords";
 import { findRecord } from "../tables/shards";
 import type { UserState } from "../userStore";
 import { selectHobby } from "./hobbySelectors";
 
 const getUsualLengthSec = weakMapMemoize(calculateUsualLengthSec);
+
+const concatSessions = weakMapMemoize(
+	(first: readonly StoredSession[], second: readonly StoredSession[]) => first.concat(second),
+);
 
 /** Returns the session `sessionId`, unless it is deleted. */
 export function selectSession(state: UserState, sessionId: string): StoredSession | undefined {
@@ -23,15 +27,14 @@ export function selectSessionHobby(state: UserState, sessionId: string): StoredH
 	return session && selectHobby(state, session.hobbyId);
 }
 
-/** Returns a hobby's stored sessions without tombstones, unordered. It scans the whole history. */
-export function selectHobbySessions(state: UserState, hobbyId: string): StoredSession[] {
-	return listRecords(state.sessions.byShard).filter(
-		(session) => session.hobbyId === hobbyId && isNotDeleted(session),
-	);
+/** Returns a hobby's stored sessions without tombstones, unordered. It can be a memoization key. */
+export function selectHobbySessions(state: UserState, hobbyId: string): readonly StoredSession[] {
+	const { doneByHobbyId, undoneByHobbyId } = state.sessions;
+	return concatSessions(getGroup(doneByHobbyId, hobbyId), getGroup(undoneByHobbyId, hobbyId));
 }
 
 export function selectUsualLengthSec(state: UserState, hobbyId: string): number | null {
-	return getUsualLengthSec(getGroup(state.sessions.measuredByHobbyId, hobbyId));
+	return getUsualLengthSec(getGroup(state.sessions.doneByHobbyId, hobbyId));
 }
 
 export function selectRunningTimer(state: UserState): TimerState | undefined {

@@ -1,5 +1,7 @@
 import fc from "fast-check";
+import takeRightWhile from "lodash/takeRightWhile";
 import { addDays, getWeekday, listDates } from "@/domain/calendar/calendarDate";
+import { listWeekStartDates } from "@/domain/planning/planWindow";
 import { calculateStreak } from "@/domain/progress/calculateStreak";
 import { pinnedScheduleArbitrary } from "@dev/testing/arbitraries";
 import {
@@ -16,6 +18,7 @@ import { skipSessions } from "../actions/sessionActions";
 import { selectWeekSessions } from "./planSelectors";
 import { selectAllEntries } from "./progressSelectors";
 import { selectCurrentStreakDays, selectStreak, selectWeeksOnGoal } from "./streakSelectors";
+import { selectWeekProgress } from "./weekSelectors";
 
 const GUITAR_ID = buildId("Guitar");
 
@@ -80,6 +83,10 @@ describe("a history in which most sessions are done", () => {
 		skipped: (date, hobbyId) => [buildSession(date, { hobbyId, status: "skipped" })],
 		deleted: (date, hobbyId) => [buildDoneSession(date, { hobbyId, deletedAt: DELETED_AT })],
 		replaced: (date, hobbyId) => [buildExtraSession(addDays(date, 1), { hobbyId })],
+		skippedAndReplaced: (date, hobbyId) => [
+			buildSession(date, { hobbyId, status: "skipped" }),
+			buildExtraSession(addDays(date, 1), { hobbyId }),
+		],
 		unstored: () => [],
 	};
 	const outcomeArbitrary = fc.oneof(
@@ -89,37 +96,59 @@ describe("a history in which most sessions are done", () => {
 
 	function createHobbyArbitrary(name) {
 		return fc
-			.tuple(pinnedScheduleArbitrary, fc.tuple(...dates.map(() => outcomeArbitrary)))
-			.map(([{ weekdays }, outcomes]) => ({
-				hobby: buildHobby({ name, weekdays }),
+			.tuple(
+				pinnedScheduleArbitrary,
+				fc.tuple(...dates.map(() => outcomeArbitrary)),
+				fc.subarray([{ startDate: "2027-03-13", endDate: "2027-03-23" }]),
+			)
+			.map(([{ weekdays }, outcomes, pauses]) => ({
+				hobby: buildHobby({ name, weekdays, pauses }),
 				sessions: dates
 					.filter((date) => weekdays.includes(getWeekday(date)))
 					.flatMap((date, index) => SESSION_BUILDERS[outcomes[index]](date, buildId(name))),
 			}));
 	}
 
+	const recordsArbitrary = fc
+		.tuple(createHobbyArbitrary("Guitar"), createHobbyArbitrary("Pottery"))
+		.map(([guitar, pottery]) => ({
+			hobbies: [guitar.hobby, pottery.hobby],
+			timeOff: [buildTimeOff("2027-03-10", "2027-03-11")],
+			sessions: [...guitar.sessions, ...pottery.sessions],
+		}));
+
 	test.each([
 		["all hobbies", undefined],
 		["one hobby", GUITAR_ID],
 	])("has the same streak for %s as when every week is planned", async (_scope, hobbyId) => {
-		const timeOff = [buildTimeOff("2027-03-10", "2027-03-11")];
 		await fc.assert(
-			fc.asyncProperty(
-				createHobbyArbitrary("Guitar"),
-				createHobbyArbitrary("Pottery"),
-				async (guitar, pottery) => {
-					const hobbies = [guitar.hobby, pottery.hobby];
-					const records = { hobbies, timeOff, sessions: [...guitar.sessions, ...pottery.sessions] };
-					const state = (await openTestStore("2027-03-25T10:00", records)).getState();
-					const sessions = selectAllEntries(state)
-						.map(({ session }) => session)
-						.filter((session) => hobbyId === undefined || session.hobbyId === hobbyId);
+			fc.asyncProperty(recordsArbitrary, async (records) => {
+				const state = (await openTestStore("2027-03-25T10:00", records)).getState();
+				const sessions = selectAllEntries(state)
+					.map(({ session }) => session)
+					.filter((session) => hobbyId === undefined || session.hobbyId === hobbyId);
 
-					expect(selectStreak(state, hobbyId)).toEqual(
-						calculateStreak({ sessions, hobbies, timeOff, today: state.today }),
-					);
-				},
-			),
+				expect(selectStreak(state, hobbyId)).toEqual(
+					calculateStreak({ ...records, sessions, today: state.today }),
+				);
+			}),
+		);
+	});
+
+	test("has the same weeks on goal as when every week is planned", async () => {
+		await fc.assert(
+			fc.asyncProperty(recordsArbitrary, async (records) => {
+				const state = (await openTestStore("2027-03-29T10:00", records)).getState();
+				const weeks = listWeekStartDates({ startDate: dates[0], endDate: state.today }).map(
+					(weekStartDate) => selectWeekProgress(state, GUITAR_ID, weekStartDate),
+				);
+				const isGoalMet = ({ doneCount, goalCount }) => doneCount >= goalCount;
+				const latestWeeks = [...takeRightWhile(weeks.slice(0, -1), isGoalMet), weeks.at(-1)];
+
+				expect(selectWeeksOnGoal(state, GUITAR_ID)).toBe(
+					latestWeeks.filter((week) => week.goalCount > 0 && isGoalMet(week)).length,
+				);
+			}),
 		);
 	});
 });

@@ -1,44 +1,26 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
-import type { Hobby } from "@whittle/contract/records";
-import min from "lodash/min";
+import type { Session } from "@whittle/contract/records";
 import takeRightWhile from "lodash/takeRightWhile";
-import { addWeeks, getWeekStartDate } from "@/domain/calendar/calendarDate";
-import { getHistoryStartDate } from "@/domain/planning/schedule";
-import { countStreakDays, type Streak } from "@/domain/progress/calculateStreak";
+import { weakMapMemoize } from "reselect";
+import { getWeekStartDate } from "@/domain/calendar/calendarDate";
+import type { WeekProgress } from "@/domain/planning/classifySessions";
+import {
+	countStreakDays,
+	type DayState,
+	listDayStates,
+	type Streak,
+} from "@/domain/progress/calculateStreak";
 import { getGroup } from "@/utils/recordIndex";
 import type { UserState } from "../userStore";
-import { selectHobbies } from "./hobbySelectors";
-import { selectDayStates, selectWeekProgress } from "./weekSelectors";
+import { type History, iteratePastWeeks, selectHistory } from "./historySelectors";
+import { selectWeekEntries, selectWeekProgress } from "./weekSelectors";
 
-/** Yields the Monday of each week that can hold a session, from the current week backwards. */
-export function* iteratePastWeeks(state: UserState, hobbyId?: string): Generator<CalendarDate> {
-	const isSelected = (id: Hobby["id"]): boolean => hobbyId === undefined || id === hobbyId;
-	const startDates = selectHobbies(state)
-		.filter(({ id }) => isSelected(id))
-		.map(getHistoryStartDate);
-	const firstScheduledWeek = getWeekStartDate(min([...startDates, state.today]) ?? state.today);
-	for (
-		let week = getWeekStartDate(state.today);
-		week >= firstScheduledWeek;
-		week = addWeeks(week, -1)
-	) {
-		yield week;
-	}
-	const earlierWeeks = [...state.sessions.byWeek.keys()].filter(
-		(week) => week < firstScheduledWeek,
-	);
-	for (const week of earlierWeeks.sort().reverse()) {
-		if (getGroup(state.sessions.byWeek, week).some((session) => isSelected(session.hobbyId))) {
-			yield week;
-		}
-	}
-}
+const listWeekDayStates = weakMapMemoize(listDayStates);
 
 /** Returns the current streak of one hobby or of all. It reads back only to the last missed day. */
 export function selectCurrentStreakDays(state: UserState, hobbyId?: string): number {
 	let streakDays = 0;
-	for (const weekStartDate of iteratePastWeeks(state, hobbyId)) {
-		const dayStates = selectDayStates(state, weekStartDate, hobbyId);
+	for (const dayStates of iterateDayStates(state, hobbyId)) {
 		const statesSinceLastMiss = takeRightWhile(dayStates, (dayState) => dayState !== "missed");
 		streakDays += statesSinceLastMiss.filter((dayState) => dayState === "completed").length;
 		if (dayStates.includes("missed")) {
@@ -50,15 +32,17 @@ export function selectCurrentStreakDays(state: UserState, hobbyId?: string): num
 
 /** Returns the current and the longest streak of one hobby or of all. It reads the whole history. */
 export function selectStreak(state: UserState, hobbyId?: string): Streak {
-	const weekStartDates = [...iteratePastWeeks(state, hobbyId)].reverse();
-	return countStreakDays(weekStartDates.flatMap((week) => selectDayStates(state, week, hobbyId)));
+	return countStreakDays([...iterateDayStates(state, hobbyId)].reverse().flat());
 }
 
 /** Counts the consecutive weeks whose goal was met. The unfinished week and a goal of 0 are neutral. */
 export function selectWeeksOnGoal(state: UserState, hobbyId: string): number {
+	const history = selectHistory(state, hobbyId);
 	let weekCount = 0;
-	for (const weekStartDate of iteratePastWeeks(state, hobbyId)) {
-		const { doneCount, goalCount } = selectWeekProgress(state, hobbyId, weekStartDate);
+	for (const weekStartDate of iteratePastWeeks(history, state.today)) {
+		const { doneCount, goalCount } =
+			findCompleteProgress(history, weekStartDate) ??
+			selectWeekProgress(state, hobbyId, weekStartDate);
 		if (doneCount < goalCount && weekStartDate < getWeekStartDate(state.openDate)) {
 			break;
 		}
@@ -67,4 +51,30 @@ export function selectWeeksOnGoal(state: UserState, hobbyId: string): number {
 		}
 	}
 	return weekCount;
+}
+
+/** Yields the days of each week for the streak, from the current week backwards. */
+function* iterateDayStates(state: UserState, hobbyId?: string): Generator<DayState[]> {
+	const { today } = state;
+	const history = selectHistory(state, hobbyId);
+	for (const weekStartDate of iteratePastWeeks(history, today)) {
+		const isPastWeek = weekStartDate < getWeekStartDate(today);
+		const dayCount = isPastWeek ? history.getCompletedDayCount(weekStartDate) : null;
+		yield dayCount === null
+			? listWeekDayStates(selectWeekEntries(state, weekStartDate, hobbyId), today)
+			: Array<DayState>(dayCount).fill("completed");
+	}
+}
+
+/** Returns the progress of a week in which one hobby's sessions were all done as scheduled. */
+function findCompleteProgress(history: History, weekStartDate: CalendarDate): WeekProgress | null {
+	const dayCount = history.getCompletedDayCount(weekStartDate);
+	return dayCount !== null &&
+		getGroup(history.sessionsByWeek, weekStartDate).every(isDoneAsScheduled)
+		? { doneCount: dayCount, goalCount: dayCount }
+		: null;
+}
+
+function isDoneAsScheduled({ status, originalDate, plannedDate }: Session): boolean {
+	return status === "done" && plannedDate !== null && plannedDate === originalDate;
 }

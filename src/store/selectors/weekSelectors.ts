@@ -11,34 +11,32 @@ import {
 	type SessionState,
 	type WeekProgress,
 } from "@/domain/planning/classifySessions";
-import { type DayState, listDayStates } from "@/domain/progress/calculateStreak";
-import { findFullyCompletedDates } from "@/domain/progress/findFullyCompletedDates";
 import { getGoalDate, isNotDeleted } from "@/domain/records";
 import { getGroup } from "@/utils/recordIndex";
 import type { UserState } from "../userStore";
+import { selectMatchingHobbies } from "./hobbySelectors";
 import { selectRunningTimer } from "./sessionSelectors";
 
 // A week is always read with the planner's changes applied, whether or not they are stored. Each
-// result is memoized by its inputs, so a change to one session recalculates one week.
+// result is memoized by its inputs, so a change to one session recalculates one week. The
+// arguments that all weeks have in common come first, which keeps the cache's tree small.
 
 const filterTimeOff = weakMapMemoize((timeOff: readonly TimeOff[]) => timeOff.filter(isNotDeleted));
 
-const filterHobbies = weakMapMemoize((hobbies: readonly Hobby[], hobbyId?: string) =>
-	hobbies.filter((hobby) => isNotDeleted(hobby) && (hobbyId === undefined || hobby.id === hobbyId)),
-);
-const filterSessions = weakMapMemoize((sessions: readonly Session[], hobbyId?: string) =>
-	hobbyId === undefined ? sessions : sessions.filter((session) => session.hobbyId === hobbyId),
+const filterSessions = weakMapMemoize(
+	(hobbyId: string | undefined, sessions: readonly Session[]) =>
+		hobbyId === undefined ? sessions : sessions.filter((session) => session.hobbyId === hobbyId),
 );
 
 const buildPlannedWeek = weakMapMemoize(
 	(
-		storedSessions: readonly Session[],
-		movedSessions: readonly Session[],
 		hobbies: readonly Hobby[],
 		timeOff: readonly TimeOff[],
 		unavailableWeekdays: readonly Weekday[],
-		weekStartDate: CalendarDate,
 		today: CalendarDate,
+		movedSessions: readonly Session[],
+		storedSessions: readonly Session[],
+		weekStartDate: CalendarDate,
 	): PlannedWeek =>
 		applyWeekPlan({
 			sessions: [...storedSessions, ...movedSessions],
@@ -60,8 +58,6 @@ const buildClassifyInput = weakMapMemoize(
 );
 
 const classifyWeek = weakMapMemoize(classifySessions);
-const listWeekDayStates = weakMapMemoize(listDayStates);
-const findCompletedWeekDates = weakMapMemoize(findFullyCompletedDates);
 
 /** Returns the ranges of time off, by startDate. They can overlap. */
 export function selectTimeOff(state: UserState): TimeOff[] {
@@ -74,13 +70,13 @@ export function selectPlannedWeek(
 	hobbyId?: string,
 ): PlannedWeek {
 	return buildPlannedWeek(
-		filterSessions(getGroup(state.sessions.byWeek, weekStartDate), hobbyId),
-		getGroup(state.sessions.movedByWeek, weekStartDate),
-		filterHobbies(state.hobbies, hobbyId),
+		selectMatchingHobbies(state, hobbyId),
 		selectTimeOff(state),
 		state.user.unavailableWeekdays,
-		weekStartDate,
 		state.today,
+		getGroup(state.sessions.movedByWeek, weekStartDate),
+		filterSessions(hobbyId, getGroup(state.sessions.byWeek, weekStartDate)),
+		weekStartDate,
 	);
 }
 
@@ -110,25 +106,6 @@ export function selectWeekProgress(
 	weekStartDate: CalendarDate,
 ): WeekProgress {
 	return countWeekProgress(selectWeekEntries(state, weekStartDate, hobbyId));
-}
-
-/** Returns a week's days for the streak. Most past weeks are complete, and need no planning. */
-export function selectDayStates(
-	state: UserState,
-	weekStartDate: CalendarDate,
-	hobbyId?: string,
-): DayState[] {
-	if (weekStartDate < getWeekStartDate(state.today)) {
-		const completedDates = findCompletedWeekDates(
-			filterSessions(getGroup(state.sessions.byWeek, weekStartDate), hobbyId),
-			filterHobbies(state.hobbies, hobbyId),
-			weekStartDate,
-		);
-		if (completedDates) {
-			return completedDates.map(() => "completed");
-		}
-	}
-	return listWeekDayStates(selectWeekEntries(state, weekStartDate, hobbyId), state.today);
 }
 
 /** A stored session that the plan no longer has is "excused". */

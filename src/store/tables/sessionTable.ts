@@ -1,7 +1,8 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
+import type { Session } from "@whittle/contract/records";
 import { type CalendarMonth, getMonth, getWeekStartDate } from "@/domain/calendar/calendarDate";
-import { getDisplayDate, getGoalDate } from "@/domain/records";
-import { getMeasuredHobbyId } from "@/domain/timing/calculateUsualLengthSec";
+import { isDoneSession } from "@/domain/progress/practice";
+import { getDisplayDate, getGoalDate, isNotDeleted } from "@/domain/records";
 import { buildIndex, listRecords, type RecordIndex, updateIndex } from "@/utils/recordIndex";
 import type { StoredSession } from "../storedRecords";
 import { buildReplacement, getShardKey } from "./shards";
@@ -15,8 +16,10 @@ export type SessionTable = {
 	byWeek: RecordIndex<StoredSession>;
 	/** The sessions that were moved to another week, by the Monday of originalDate's week. */
 	movedByWeek: RecordIndex<StoredSession>;
-	/** The sessions that a usual length is calculated from. */
-	measuredByHobbyId: RecordIndex<StoredSession>;
+	/** Without tombstones. Apart from the undone ones, so that editing those recalculates no total. */
+	doneByHobbyId: RecordIndex<StoredSession>;
+	/** Without tombstones. */
+	undoneByHobbyId: RecordIndex<StoredSession>;
 };
 
 function getMonthKey(session: StoredSession): CalendarMonth | null {
@@ -24,7 +27,7 @@ function getMonthKey(session: StoredSession): CalendarMonth | null {
 	return date && getMonth(date);
 }
 
-function getWeekKey(session: StoredSession): CalendarDate | null {
+export function getWeekKey(session: Session): CalendarDate | null {
 	const date = getGoalDate(session);
 	return date && getWeekStartDate(date);
 }
@@ -37,6 +40,14 @@ function getMovedWeekKey(session: StoredSession): CalendarDate | null {
 	return weekStartDate === getWeekKey(session) ? null : weekStartDate;
 }
 
+function getDoneHobbyKey(session: StoredSession): string | null {
+	return isDoneSession(session) ? session.hobbyId : null;
+}
+
+function getUndoneHobbyKey(session: StoredSession): string | null {
+	return session.status !== "done" && isNotDeleted(session) ? session.hobbyId : null;
+}
+
 export function createSessionTable(byShard: RecordIndex<StoredSession>): SessionTable {
 	const sessions = listRecords(byShard);
 	return {
@@ -44,7 +55,8 @@ export function createSessionTable(byShard: RecordIndex<StoredSession>): Session
 		byMonth: buildIndex(sessions, getMonthKey),
 		byWeek: buildIndex(sessions, getWeekKey),
 		movedByWeek: buildIndex(sessions, getMovedWeekKey),
-		measuredByHobbyId: buildIndex(sessions, getMeasuredHobbyId),
+		doneByHobbyId: buildIndex(sessions, getDoneHobbyKey),
+		undoneByHobbyId: buildIndex(sessions, getUndoneHobbyKey),
 	};
 }
 
@@ -61,6 +73,7 @@ export function upsertSessions(
 		byMonth: updateIndex(table.byMonth, replacement, getMonthKey),
 		byWeek: updateIndex(table.byWeek, replacement, getWeekKey),
 		movedByWeek: updateIndex(table.movedByWeek, replacement, getMovedWeekKey),
-		measuredByHobbyId: updateIndex(table.measuredByHobbyId, replacement, getMeasuredHobbyId),
+		doneByHobbyId: updateIndex(table.doneByHobbyId, replacement, getDoneHobbyKey),
+		undoneByHobbyId: updateIndex(table.undoneByHobbyId, replacement, getUndoneHobbyKey),
 	};
 }
