@@ -25,7 +25,7 @@ const weekdaysSchema = z
 const perWeekSchema = z.int().min(1).max(7);
 const durationSecSchema = z.int().min(1).max(MAX_DURATION_SEC);
 
-/** By author id, the time of the last edit that a value includes. An author is one app launch. */
+/** By author id, the time of the last edit that a value includes. */
 const versionVectorSchema = z.record(idSchema, instantSchema);
 /** The version vector of each field group that has been edited. See `merge/`. */
 export const fieldVersionsSchema = z.record(

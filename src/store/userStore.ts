@@ -48,8 +48,9 @@ export type UserData = {
 
 export type UserState = UserData & {
 	/**
-	 * The key of this launch's edits in version vectors. The server can hold an edit that an earlier
-	 * launch failed to store, and a new edit under the same key would replace it without a merge.
+	 * The key of this store's edits in version vectors: a random id until this launch has synced, and
+	 * then `phone.id`. The server can hold an edit that an earlier launch failed to store, and a new
+	 * edit under the same key would replace it without a merge.
 	 */
 	authorId: string;
 	today: CalendarDate;

@@ -59,3 +59,15 @@ describe("after an edit on a full disk was pushed and the app was killed", () =>
 		expect(selectHobby(phone.store.getState(), buildId("Guitar")).weekdays).toEqual([7]);
 	});
 });
+
+test("launches that sync before they edit share one author", async () => {
+	const [phone] = await createPhonePair();
+
+	for (const note of ["Scales", "Chords", "Arpeggios"]) {
+		await phone.restartStore();
+		await phone.syncRecords();
+		setSessionNote(phone.store, SESSION.id, note);
+	}
+
+	expect(Object.keys(getSession(phone.store, MONDAY).fieldVersions.note)).toHaveLength(1);
+});

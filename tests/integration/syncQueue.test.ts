@@ -101,7 +101,6 @@ test("a correction replaces a text that 2.0.0 sent without getting a response", 
 	const [otherPhone, phone] = await createPhonePair();
 	setSessionNote(otherPhone.store, SESSION_ID, "Scales");
 	await otherPhone.syncRecords();
-	phone.store.setState((state) => ({ authorId: state.phone.id }));
 	setSessionNote(phone.store, SESSION_ID, "Cords");
 	await phone.syncRecords(LOST_PUSH_RESPONSE);
 	const session = getSession(phone.store, MONDAY);

@@ -1,6 +1,7 @@
 import { hasErrorCode } from "@/services/api/ApiError";
 import {
 	requeueAllRecords,
+	resumePhoneAuthorId,
 	setSeenRevision,
 	updateSyncCheckpoint,
 } from "@/store/actions/syncActions";
@@ -26,6 +27,7 @@ async function exchangeChanges(context: SyncContext): Promise<void> {
 	await pullChanges(context);
 	updateSyncCheckpoint(store, { isAwaitingDownload: false, isAwaitingRepair: false });
 	await pushChanges(context);
+	resumePhoneAuthorId(store);
 	updateSyncCheckpoint(store, { lastSyncedAt: store.getNow().toISOString() });
 }
 

@@ -34,6 +34,20 @@ export function updateSyncCheckpoint(store: UserStore, changes: Partial<SyncChec
 	store.setState(({ syncCheckpoint }) => ({ syncCheckpoint: { ...syncCheckpoint, ...changes } }));
 }
 
+/**
+ * Call it after a sync, when only a pending record can lack an edit of an earlier launch. One key
+ * for all launches keeps the vectors short, and halves the time to parse a long history.
+ */
+export function resumePhoneAuthorId(store: UserStore): void {
+	const state = store.getState();
+	const { hobbies, timeOff, sessions } = selectPendingRecords(state);
+	const hasPendingEdits =
+		state.user.isPending || hobbies.length + timeOff.length + sessions.length > 0;
+	if (!hasPendingEdits && state.authorId !== state.phone.id) {
+		store.setState({ authorId: state.phone.id });
+	}
+}
+
 export function setSeenRevision(store: UserStore, seenRevision: number): void {
 	const { phone } = store.getState();
 	if (seenRevision !== phone.seenRevision) {
