@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { MAX_EMAIL_LENGTH, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from "./limits";
-import { countCharacters } from "./primitives";
+import { countCharacters, idSchema } from "./primitives";
 import { userSchema } from "./records";
 
 export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
@@ -19,7 +19,12 @@ export const currentPasswordSchema = z
 		`must have at most ${MAX_PASSWORD_LENGTH} characters`,
 	);
 
-export const signUpRequestSchema = z.object({ email: emailSchema, password: newPasswordSchema });
+export const signUpRequestSchema = z.object({
+	email: emailSchema,
+	password: newPasswordSchema,
+	/** The id that the account had before a restore dropped it. The default is a random one. */
+	userId: idSchema.optional(),
+});
 export const loginRequestSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
 export const forgotRequestSchema = z.object({ email: emailSchema });
 export const resetCheckRequestSchema = z.object({ token: z.string() });
@@ -30,6 +35,7 @@ export const changePasswordRequestSchema = z.object({
 });
 export const deleteAccountRequestSchema = z.object({ password: currentPasswordSchema });
 
+export type SignUpRequest = z.infer<typeof signUpRequestSchema>;
 export type LoginRequest = z.infer<typeof loginRequestSchema>;
 export type ResetRequest = z.infer<typeof resetRequestSchema>;
 export type ChangePasswordRequest = z.infer<typeof changePasswordRequestSchema>;

@@ -1,4 +1,4 @@
-import type { AuthResponse } from "@whittle/contract/api";
+import type { AuthResponse, LoginRequest } from "@whittle/contract/api";
 import pLimit from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import {
@@ -37,8 +37,9 @@ export type AccountState = {
 export type Account = StoreApi<AccountState> & {
 	/** Loads the stored account if that has not happened yet. Resolves to null if there is none. */
 	restoreAccount: () => Promise<UserRuntime | null>;
-	/** `isNewAccount` skips the wait for the first download. */
-	signIn: (response: AuthResponse, options?: { isNewAccount: boolean }) => Promise<void>;
+	/** Creates an account on the server and signs its user in. */
+	signUp: (credentials: LoginRequest) => Promise<void>;
+	signIn: (response: AuthResponse) => Promise<void>;
 	/** The local copy is retained until the server has confirmed that it has all of it. */
 	signOut: () => Promise<void>;
 	/** Erases the local copy of an account that the server has deleted, and signs its user out. */
@@ -127,7 +128,10 @@ export function createAccount(services: Services, startUserRuntime: StartUserRun
 		}
 	}
 
-	async function signIn(response: AuthResponse, isNewAccount: boolean): Promise<void> {
+	async function signIn(
+		response: AuthResponse,
+		{ isNewAccount }: { isNewAccount: boolean },
+	): Promise<void> {
 		await signOut(null);
 		const store = await localCopies.openCopy(response.user);
 		if (!isNewAccount && store.getState().hobbies.length === 0) {
@@ -135,6 +139,18 @@ export function createAccount(services: Services, startUserRuntime: StartUserRun
 		}
 		await writeAccount(services, response);
 		activateStore(store);
+	}
+
+	/**
+	 * A restore drops the accounts that are newer than its backup. Under its previous id, such an
+	 * account opens its retained copy again.
+	 */
+	async function signUp(credentials: LoginRequest): Promise<void> {
+		// This erases the copy of an account that was deleted instead.
+		await tokenRevoker.processQueue();
+		const copy = (await listRetainedCopies()).find(({ email }) => email === credentials.email);
+		const response = await api.signUp({ ...credentials, userId: copy?.userId });
+		await enqueueTransition(signIn, response, { isNewAccount: true });
 	}
 
 	async function listRetainedCopies(): Promise<LocalCopy[]> {
@@ -195,8 +211,8 @@ export function createAccount(services: Services, startUserRuntime: StartUserRun
 	return {
 		...account,
 		restoreAccount: () => enqueueTransition(restoreAccount),
-		signIn: (response, options) =>
-			enqueueTransition(signIn, response, options?.isNewAccount ?? false),
+		signUp,
+		signIn: (response) => enqueueTransition(signIn, response, { isNewAccount: false }),
 		signOut: () => enqueueTransition(signOut, null),
 		eraseDeletedAccount: (userId) => enqueueTransition(eraseDeletedAccount, userId),
 		eraseRetainedCopy: (userId) => enqueueTransition(eraseRetainedCopy, userId),

@@ -4,12 +4,13 @@ import type {
 	LoginRequest,
 	ResetCheckResponse,
 	ResetRequest,
+	SignUpRequest,
 } from "@whittle/contract/api";
 import type { SyncApi } from "./sync";
 import type { Unsubscribe } from "./system";
 
 export type AccountApi = {
-	signUp: (request: LoginRequest) => Promise<AuthResponse>;
+	signUp: (request: SignUpRequest) => Promise<AuthResponse>;
 	signIn: (request: LoginRequest) => Promise<AuthResponse>;
 	requestPasswordReset: (email: string) => Promise<void>;
 	checkResetToken: (resetToken: string) => Promise<ResetCheckResponse>;

@@ -168,6 +168,16 @@ describe("an account's deletion on another phone", () => {
 		expect(listUserKeys(services, user.id)).toEqual([]);
 	});
 
+	test("leaves a new account with the same address empty", async () => {
+		const { phone, user, deleteAccount } = await launchPhoneWithRevokedToken();
+		await syncUntilSignedOut(phone);
+		await deleteAccount();
+
+		await phone.account.signUp({ email: user.email, password: PASSWORD });
+
+		expect(selectHobbies(phone.getStore().getState())).toEqual([]);
+	});
+
 	test("erases a retained copy without signing out the phone's next user", async () => {
 		const { phone, user, deleteAccount } = await launchPhoneWithRevokedToken();
 		await syncUntilSignedOut(phone);

@@ -1,10 +1,14 @@
 import { completeSession } from "@/store/actions/completionActions";
 import { deleteSession, setSessionNote } from "@/store/actions/sessionActions";
+import { selectHobbies } from "@/store/selectors/hobbySelectors";
 import { buildSession } from "@dev/testing/builders";
-import { getSession } from "@dev/testing/openTestStore";
+import { PASSWORD } from "@dev/testing/logins";
+import { getSession, saveNamedHobby } from "@dev/testing/openTestStore";
 import { createHttpClient } from "@dev/testing/server/apiClient";
 import { backUpServer, restoreServer } from "@dev/testing/server/backups";
+import { waitUntil } from "@dev/testing/server/waitUntil";
 import { createManualPhone, createPhonePair, signUpUser, syncPhones } from "./manualPhone";
+import { launchSignedInPhone } from "./runningPhone";
 
 const [MONDAY, WEDNESDAY, FRIDAY] = ["2027-03-01", "2027-03-03", "2027-03-05"];
 
@@ -53,4 +57,21 @@ describe("after a restore by the documented commands, once the first phone and t
 
 		expect((await client.downloadFile(mediaId)).status).toBe(200);
 	});
+});
+
+test("an account that is newer than the backup gets its records back by signing up again", async () => {
+	await backUpServer(server);
+	const { email } = (await signUpUser()).user;
+	const phone = await launchSignedInPhone(email);
+	saveNamedHobby(phone.getStore(), "Guitar", {});
+	await phone.waitUntilSynced();
+	await restoreServer(server);
+	phone.services.emitReconnect();
+	await waitUntil(() => phone.getUserRuntime() === null);
+
+	await phone.account.signUp({ email, password: PASSWORD });
+	await phone.waitUntilSynced();
+
+	const newPhone = await launchSignedInPhone(email);
+	expect(selectHobbies(newPhone.getStore().getState())).toMatchObject([{ name: "Guitar" }]);
 });

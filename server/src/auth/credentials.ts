@@ -1,4 +1,4 @@
-import type { AuthResponse, LoginRequest } from "@whittle/contract/api";
+import type { AuthResponse, LoginRequest, SignUpRequest } from "@whittle/contract/api";
 import { type DatabasePool, runTransaction } from "../database/connection";
 import { ApiError } from "../http/ApiError";
 import { type Account, findAccountByEmail, getAccount, insertUser } from "../users/repository";
@@ -8,13 +8,13 @@ import { issueBearerToken } from "./repository";
 
 export async function signUpUser(
 	pool: DatabasePool,
-	{ email, password }: LoginRequest,
+	{ email, password, userId }: SignUpRequest,
 ): Promise<AuthResponse> {
 	const passwordHash = await hashPassword(password);
 	return runTransaction(pool, async (transaction) => {
-		const user = await insertUser(transaction, { email, passwordHash });
+		const user = await insertUser(transaction, { id: userId, email, passwordHash });
 		if (!user) {
-			throw new ApiError("email_taken", "body.email: belongs to an existing account");
+			throw new ApiError("email_taken", "body.email: an account has this address, or body.userId");
 		}
 		return { token: await issueBearerToken(transaction, user.id), user };
 	});

@@ -1,5 +1,6 @@
 import { userSchema } from "@whittle/contract/records";
-import { PASSWORD } from "@dev/testing/logins";
+import { buildId } from "@dev/testing/builders";
+import { buildLogin, PASSWORD } from "@dev/testing/logins";
 import { setUpTestApp } from "@dev/testing/server/setUpTestApp";
 
 const server = setUpTestApp();
@@ -22,6 +23,24 @@ test("one of two concurrent sign-ups with the same address gets email_taken", as
 	]);
 
 	expect(responses.map(({ body }) => body.code).sort()).toEqual(["email_taken", undefined]);
+});
+
+describe("sign-up with a userId", () => {
+	function sendSignUp(userId: string) {
+		return server.api.sendRequest("POST", "/auth/signup", { ...buildLogin(), userId });
+	}
+
+	test("gives the new account that id", async () => {
+		const userId = buildId();
+
+		expect((await sendSignUp(userId)).body.user.id).toBe(userId);
+	});
+
+	test("is rejected if an account has that id", async () => {
+		const { user } = await server.api.signUp();
+
+		expect((await sendSignUp(user.id)).status).toBe(409);
+	});
 });
 
 test("the password is stored as an Argon2id hash", async () => {

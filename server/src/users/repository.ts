@@ -24,15 +24,15 @@ export async function findAccountByEmail(
 	return account;
 }
 
-/** Returns undefined when `email` is taken. */
+/** Returns undefined when `id` or `email` is taken. */
 export async function insertUser(
 	database: Database,
-	credentials: { email: string; passwordHash: string },
+	fields: { id?: string; email: string; passwordHash: string },
 ): Promise<User | undefined> {
 	const [account] = await database
 		.insert(users)
-		.values({ ...credentials, createdAt: new Date().toISOString(), updatedAt: UNEDITED_AT })
-		.onConflictDoNothing({ target: users.email })
+		.values({ ...fields, createdAt: new Date().toISOString(), updatedAt: UNEDITED_AT })
+		.onConflictDoNothing()
 		.returning(accountColumns);
 	return account?.user;
 }

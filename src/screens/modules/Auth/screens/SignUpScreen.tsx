@@ -16,14 +16,13 @@ export default function SignUpScreen({
 	navigation,
 	route,
 }: SignedOutScreenProps<"SignUp">): ReactNode {
-	const { services, account } = useRuntime();
+	const { account } = useRuntime();
 	const openPrivacyPage = useOpenPrivacyPage();
 	const form = useAccountForm({
 		schema: signUpRequestSchema,
 		defaultValues: { email: route.params?.email ?? "", password: "" },
 		fieldsByErrorCode: { email_taken: "email" },
-		onSubmit: async (values) =>
-			account.signIn(await services.api.signUp(values), { isNewAccount: true }),
+		onSubmit: account.signUp,
 	});
 
 	return (
