@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ErrorCode } from "@whittle/contract/api";
 import {
 	type Control,
@@ -12,6 +11,7 @@ import {
 import type { z } from "zod";
 import { formatRequestError } from "@/i18n/formatRequestError";
 import { ApiError } from "@/services/api/ApiError";
+import { createFormResolver } from "@/utils/createFormResolver";
 import { useServices } from "./useRuntime";
 
 const REQUEST_ERROR_TYPE = "request";
@@ -57,7 +57,7 @@ export function useAccountForm<Values extends FieldValues>({
 }: Options<Values>): AccountForm<Values> {
 	const { reportError } = useServices();
 	const { control, formState, getValues, handleSubmit, setError, setValue } = useForm<Values>({
-		resolver: zodResolver(schema),
+		resolver: createFormResolver(schema),
 		defaultValues,
 	});
 	const { isSubmitting, errors } = formState;

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { timeOfDaySchema, weekdaySchema } from "@whittle/contract/primitives";
 import { type Hobby, hobbyDraftSchema } from "@whittle/contract/records";
 import { useForm, type UseFormReturn } from "react-hook-form";
@@ -9,6 +8,7 @@ import { useRuntime } from "@/hooks/useRuntime";
 import { useUserState } from "@/hooks/useUserStore";
 import { selectHobbies } from "@/store/selectors/hobbySelectors";
 import { DEFAULT_HOBBY_ICON } from "@/theme/hobbyIcons";
+import { createFormResolver } from "@/utils/createFormResolver";
 import { suggestHobbyColor } from "../utils/suggestHobbyColor";
 
 const DEFAULT_PER_WEEK = 3;
@@ -41,7 +41,7 @@ export function useHobbyForm(
 		!hobby && !hobbies.some(({ reminderMode }) => reminderMode === "daily");
 
 	return useForm({
-		resolver: zodResolver(hobbyFormSchema),
+		resolver: createFormResolver(hobbyFormSchema),
 		// A change from another phone reaches the fields that the user has not edited.
 		resetOptions: { keepDirtyValues: true },
 		values: {
