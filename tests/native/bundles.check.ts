@@ -20,6 +20,20 @@ describe.each(["ios", "android"])("the %s bundle", (platform) => {
 		expect(iconFonts).toEqual([expect.stringMatching(/Ionicons\.ttf$/)]);
 	});
 
+	test("has one build of React Hook Form", () => {
+		expect(sources.filter((source) => source.includes("/react-hook-form/"))).toHaveLength(1);
+	});
+
+	test.each([
+		["the widget extension's components", /\/@expo\/ui\//],
+		["the whole of Lodash", /\/lodash\/lodash\.js$/],
+		["the whole of date-fns", /\/date-fns\/index\./],
+		["a second date-fns locale", /\/date-fns\/locale\/(?!en-US|_lib)/],
+		["the development client", /\/expo-dev-/],
+	])("does not contain %s", (_description, pattern) => {
+		expect(sources.filter((source) => pattern.test(source))).toEqual([]);
+	});
+
 	test("contains the device services and nothing from dev/ or server/", () => {
 		expect(sources).toContain("/src/device/createDeviceServices.ts");
 		expect(sources.filter((source) => /^\/(dev|server)\//.test(source))).toEqual([]);

@@ -75,7 +75,7 @@ describe("the Android widget", () => {
 
 test.each([
 	["ios", "expo-widgets", /\/react-native-android-widget\//],
-	["android", "react-native-android-widget", /\/(expo-widgets|@expo\/ui)\//],
+	["android", "react-native-android-widget", /\/expo-widgets\//],
 ])("the %s bundle has %s as its only widget library", (platform, library, excludedPattern) => {
 	const sources = listBundleSources(platform);
 

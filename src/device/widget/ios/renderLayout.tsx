@@ -1,5 +1,22 @@
-import { Button, Capsule, HStack, Image, Link, Text, VStack } from "@expo/ui/swift-ui";
-import {
+import type * as SwiftUi from "@expo/ui/swift-ui";
+import type * as Modifiers from "@expo/ui/swift-ui/modifiers";
+import type { WidgetEnvironment } from "expo-widgets";
+import type { ReactElement } from "react";
+import { PlatformColor } from "react-native";
+import type {
+	NoticeIcon,
+	NoticePage,
+	PlanPage,
+	WidgetCheckbox,
+	WidgetCompletions,
+	WidgetPages,
+	WidgetRow,
+} from "@/services/widget";
+import type { Palette } from "@/theme/colors";
+
+// The widget extension defines these as globals. Importing them would add @expo/ui to the app.
+declare const { Button, Capsule, HStack, Image, Link, Text, VStack }: typeof SwiftUi;
+declare const {
 	accessibilityHidden,
 	accessibilityLabel,
 	background,
@@ -18,20 +35,7 @@ import {
 	shapes,
 	widgetAccentedRenderingMode,
 	widgetURL,
-} from "@expo/ui/swift-ui/modifiers";
-import type { WidgetEnvironment } from "expo-widgets";
-import type { ReactElement } from "react";
-import { PlatformColor } from "react-native";
-import type {
-	NoticeIcon,
-	NoticePage,
-	PlanPage,
-	WidgetCheckbox,
-	WidgetCompletions,
-	WidgetPages,
-	WidgetRow,
-} from "@/services/widget";
-import type { Palette } from "@/theme/colors";
+}: typeof Modifiers;
 
 /** WidgetKit renders its placeholder with none of these. */
 type Props = {
@@ -44,7 +48,7 @@ type CircledIconProps = { name: NoticeIcon | "camera.fill"; diameter: number; fr
 
 /**
  * The "widget" directive turns this function into source text that the widget extension evaluates.
- * It can use its parameters and the imports above under their own names, and nothing else, so its
+ * It can use its parameters, PlatformColor and the globals above, and nothing else, so its
  * components are nested in it, from the outermost to the innermost. None can use a hook, or syntax
  * that Babel compiles to a helper, such as spread.
  *
