@@ -1,12 +1,14 @@
 import type { CalendarDate, Weekday } from "@whittle/contract/primitives";
 import type { Hobby, Session } from "@whittle/contract/records";
 import difference from "lodash/difference";
+import intersection from "lodash/intersection";
 import isEqual from "lodash/isEqual";
 import min from "lodash/min";
 import union from "lodash/union";
 import { addDays, getWeekday, listWeekDates } from "../calendar/calendarDate";
 import { isActiveHobby, isNotDeleted } from "../records";
-import { chooseDates } from "./chooseDates";
+import { chooseDates, type DateRequest } from "./chooseDates";
+import { classifySessions } from "./classifySessions";
 import { isTimeOffDate } from "./pauses";
 import { isCustomized } from "./planWeek";
 import { type DateRange, getWeekRange, isInRange } from "./planWindow";
@@ -40,11 +42,10 @@ export function fitCurrentWeek(hobby: Hobby, context: WeekContext): Hobby {
 		.filter((session) => isCustomized(session) || isPast(session, today));
 	const missingCount = Math.max(0, hobby.perWeek - retainedSessions.length);
 	const newDates = chooseNewDates(hobby, missingCount, retainedSessions, context);
-
 	const scheduledDates = listScheduledDates(hobby, listWeekDates(week.startDate));
 	const pastDates = scheduledDates.filter((date) => date < today);
 	const startDate = min([today, ...newDates]) ?? today;
-	const dates = union(pastDates, listDates(retainedSessions, "originalDate"), newDates)
+	const dates = union(pastDates, listSessionDates(retainedSessions, "originalDate"), newDates)
 		.filter((date) => isInRange(date, { ...week, startDate }))
 		.sort();
 	if (isEqual(dates, difference(scheduledDates, pastDates))) {
@@ -54,66 +55,85 @@ export function fitCurrentWeek(hobby: Hobby, context: WeekContext): Hobby {
 	return appendScheduleEntry(fittedHobby, addDays(week.endDate, 1), hobby.weekdays);
 }
 
+/** Returns the originalDates of up to `dateCount` new sessions. */
 function chooseNewDates(
 	hobby: Hobby,
 	dateCount: number,
 	retainedSessions: Session[],
-	{ hobbies, sessions, timeOff, unavailableWeekdays, today }: WeekContext,
+	context: WeekContext,
 ): CalendarDate[] {
+	const { timeOff, unavailableWeekdays, today } = context;
 	const week = getWeekRange(today);
-	const weekDates = listWeekDates(week.startDate);
 	const isPatternDate = (date: CalendarDate): boolean => hobby.weekdays.includes(getWeekday(date));
-	const occupiedDates = listDates(retainedSessions.filter(isNotDeleted), "plannedDate");
 	// A session's id derives from its originalDate, so each date can originate only one.
-	const unusedDates = difference(weekDates, listDates(retainedSessions, "originalDate"));
+	const unusedDates = difference(
+		listWeekDates(week.startDate),
+		listSessionDates(retainedSessions, "originalDate"),
+	);
 	const remainingDates = unusedDates.filter(
 		(date) =>
 			date >= today && (isPatternDate(date) || !unavailableWeekdays.includes(getWeekday(date))),
 	);
-	const vacantDates = difference(remainingDates, occupiedDates);
+	const fixedDates = listSessionDates(retainedSessions.filter(isNotDeleted), "plannedDate");
+	const vacantDates = difference(remainingDates, fixedDates);
 	const patternDates = vacantDates.filter(isPatternDate);
+	const freeDates =
+		patternDates.length >= dateCount
+			? patternDates
+			: vacantDates.filter((date) => !isTimeOffDate(timeOff, date));
+	const comingSessions = retainedSessions.filter(({ originalDate }) =>
+		isInRange(originalDate, { ...week, startDate: today }),
+	);
 
-	const request = {
-		hobbyId: hobby.id,
-		dateCount,
-		freeDates:
-			patternDates.length >= dateCount
-				? patternDates
-				: vacantDates.filter((date) => !isTimeOffDate(timeOff, date)),
-		fixedDates: [
-			addDays(week.startDate, -1),
-			...occupiedDates,
-			addDays(week.endDate, Math.min(...hobby.weekdays)),
-		],
-	};
+	const datesByPriority = union(
+		chooseEvenDates(hobby, { dateCount, freeDates, fixedDates }, context),
+		// The extra session of such a date replaces the new one.
+		intersection(listSpareExtraDates(hobby, retainedSessions, context), unusedDates),
+		// A session that was moved onto such a date left its own vacant, for resolveCollisions to fill.
+		intersection(listSessionDates(comingSessions, "plannedDate"), remainingDates),
+		// A date in time off gets its session if the time off is removed.
+		vacantDates,
+	);
+	return datesByPriority.slice(0, dateCount);
+}
+
+/** Spaces the dates between last Sunday and next week's first session, around the other hobbies. */
+function chooseEvenDates(
+	hobby: Hobby,
+	request: Omit<DateRequest, "hobbyId">,
+	{ hobbies, today }: WeekContext,
+): CalendarDate[] {
+	const { startDate, endDate } = getWeekRange(today);
+	const nextSessionDate = addDays(endDate, Math.min(...hobby.weekdays));
+	const fixedDates = [addDays(startDate, -1), ...request.fixedDates, nextSessionDate];
 	const loadDates = hobbies
 		.filter((other) => other.id !== hobby.id && isActiveHobby(other))
-		.flatMap((other) => listScheduledDates(other, weekDates));
-	const chosenDates = chooseDates([request], loadDates)[hobby.id];
+		.flatMap((other) => listScheduledDates(other, listWeekDates(startDate)));
+	return chooseDates([{ ...request, hobbyId: hobby.id, fixedDates }], loadDates)[hobby.id] ?? [];
+}
 
-	// If too few dates are free, a date with an extra session takes one, which that extra replaces.
-	const extraSessions = sessions.filter(
+/** Lists the dates of the hobby's done extra sessions that replace none of `retainedSessions`. */
+function listSpareExtraDates(
+	hobby: Hobby,
+	retainedSessions: Session[],
+	context: WeekContext,
+): CalendarDate[] {
+	const extraSessions = context.sessions.filter(
 		({ hobbyId, plannedDate, status }) =>
 			hobbyId === hobby.id && plannedDate === null && status === "done",
 	);
-	const extraDates = listDates(extraSessions, "practiceDate").filter((date) =>
-		unusedDates.includes(date),
-	);
-	// A session that was moved from a coming date left that one vacant, so its own can originate another.
-	const movedDates = listDates(
-		retainedSessions.filter(({ originalDate }) =>
-			isInRange(originalDate, { ...week, startDate: today }),
-		),
-		"plannedDate",
-	).filter((date) => remainingDates.includes(date));
-	return union(chosenDates, extraDates, movedDates, vacantDates).slice(0, dateCount);
+	const usedSessions = classifySessions({
+		...context,
+		sessions: [...retainedSessions, ...extraSessions],
+	}).flatMap(({ replacedBy }) => replacedBy ?? []);
+	return listSessionDates(difference(extraSessions, usedSessions), "practiceDate");
 }
 
 function isPast(session: Session, today: CalendarDate): boolean {
 	return isNotDeleted(session) && session.plannedDate !== null && session.plannedDate < today;
 }
 
-function listDates(
+function listSessionDates(
 	sessions: Session[],
 	field: "originalDate" | "plannedDate" | "practiceDate",
 ): CalendarDate[] {

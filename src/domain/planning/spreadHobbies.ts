@@ -1,13 +1,17 @@
 import type { CalendarDate, Weekday } from "@whittle/contract/primitives";
 import type { Hobby, Session } from "@whittle/contract/records";
 import isEqual from "lodash/isEqual";
+import partition from "lodash/partition";
 import unionBy from "lodash/unionBy";
 import { addWeeks, getWeekday, getWeekStartDate, listWeekDates } from "../calendar/calendarDate";
 import { hasContent, isActiveHobby, isNotDeleted } from "../records";
 import { type AssignInput, assignWeekdays } from "./assignWeekdays";
 import { fitCurrentWeek, type WeekContext } from "./fitCurrentWeek";
+import { isExcusedDate } from "./pauses";
+import { isCustomized } from "./planWeek";
 import { getWeekRange, isInRange } from "./planWindow";
 import {
+	appendScheduleEntry,
 	getHistoryStartDate,
 	listScheduledDates,
 	listScheduleEntries,
@@ -28,7 +32,11 @@ export function spreadHobbies(input: SpreadInput): Hobby[] {
 	const changes = input.hobbies.filter(isActiveHobby).flatMap((hobby) => {
 		const weekdays = weekdaysByHobbyId[hobby.id] ?? hobby.weekdays;
 		const start = getScheduleStart(hobby, weekdays, input);
-		return start ? { ...start, hobby: startSchedule(hobby, start.date, weekdays) } : [];
+		if (!start) {
+			return [];
+		}
+		const previousHobby = start.date === input.today ? removeEmptyPastDates(hobby, input) : hobby;
+		return { ...start, hobby: startSchedule(previousHobby, start.date, weekdays) };
 	});
 	const hobbies = unionBy(
 		changes.map(({ hobby }) => hobby),
@@ -70,7 +78,7 @@ function getScheduleStart(
 	if (hobby.id === editedHobbyId) {
 		return startToday;
 	}
-	const usesUnavailableDay = listScheduledDates(hobby, listWeekDates(getWeekStartDate(today)))
+	const usesUnavailableDay = listCurrentWeekDates(hobby, today)
 		.filter((date) => date >= today)
 		.map(getWeekday)
 		.some((weekday) => unavailableWeekdays.includes(weekday) && !weekdays.includes(weekday));
@@ -91,6 +99,28 @@ function getScheduleStart(
 	return hobby.scheduleStartDate === today
 		? startToday
 		: { date: getNextMonday(today), shouldFitWeek: false };
+}
+
+/**
+ * A scheduled date is empty while a session of an earlier schedule counts for it. planWeek applies
+ * that only to a week's last entry, so after a new entry it would generate a missed session there.
+ */
+function removeEmptyPastDates(hobby: Hobby, { sessions, timeOff, today }: WeekContext): Hobby {
+	const originalDates = sessions
+		.filter(({ hobbyId }) => hobbyId === hobby.id)
+		.filter((session) => isNotDeleted(session) || isCustomized(session))
+		.map(({ originalDate }) => originalDate);
+	const [usedDates, [firstEmptyDate]] = partition(
+		listCurrentWeekDates(hobby, today).filter((date) => date < today),
+		(date) => originalDates.includes(date) || isExcusedDate(hobby, timeOff, date),
+	);
+	return firstEmptyDate
+		? appendScheduleEntry(hobby, firstEmptyDate, usedDates.map(getWeekday))
+		: hobby;
+}
+
+function listCurrentWeekDates(hobby: Hobby, today: CalendarDate): CalendarDate[] {
+	return listScheduledDates(hobby, listWeekDates(getWeekStartDate(today)));
 }
 
 function getNextMonday(today: CalendarDate): CalendarDate {
