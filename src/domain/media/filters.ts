@@ -4,7 +4,12 @@ export type Tint = { color: string; opacity: number };
 /** Defines a filter for the live preview, for saved photos and for video playback. */
 export type Filter = { isMonochrome: boolean; tint: Tint | null };
 
-export const FILTERS = {
+/** In the order of the camera's carousel. */
+export const FILTER_IDS = ["original", "warm", "cool", "mono", "fade", "sepia", "dusk"] as const;
+
+export type FilterId = (typeof FILTER_IDS)[number];
+
+export const FILTERS: Record<FilterId, Filter> = {
 	original: { isMonochrome: false, tint: null },
 	warm: { isMonochrome: false, tint: { color: "#FF9A2E", opacity: 0.18 } },
 	cool: { isMonochrome: false, tint: { color: "#2E86FF", opacity: 0.17 } },
@@ -12,11 +17,7 @@ export const FILTERS = {
 	fade: { isMonochrome: false, tint: { color: "#E8E2D8", opacity: 0.26 } },
 	sepia: { isMonochrome: true, tint: { color: "#B0702A", opacity: 0.28 } },
 	dusk: { isMonochrome: false, tint: { color: "#5B1E78", opacity: 0.24 } },
-} satisfies Record<string, Filter>;
-
-export type FilterId = keyof typeof FILTERS;
-
-export const FILTER_IDS = Object.keys(FILTERS) as FilterId[];
+};
 
 /** A null `filterId`, or one from a newer release, is the original. */
 export function getFilter(filterId: string | null): Filter {

@@ -1,5 +1,6 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Hobby, Session } from "@whittle/contract/records";
+import difference from "lodash/difference";
 import sortBy from "lodash/sortBy";
 import { buildIndex } from "@/utils/recordIndex";
 import { getWeekStartDate } from "../calendar/calendarDate";
@@ -28,6 +29,8 @@ export type ClassifyInput = {
 	timeOff?: readonly DateRange[];
 	runningSessionId?: string;
 };
+
+type Replacement = { entry: PlanEntry; replacedBy: Session };
 
 /** Returns the state of each session that is not deleted. States depend on a hobby's whole week. */
 export function classifySessions(input: ClassifyInput): PlanEntry[] {
@@ -108,42 +111,57 @@ function excuseSurplusMisses(entries: PlanEntry[], hobby: Hobby | undefined): Pl
 
 /** Each done unscheduled session replaces one undone session: first one of its own date. */
 function applyReplacements(entries: PlanEntry[], hobby: Hobby | undefined): PlanEntry[] {
-	const extraEntries = entries.filter((entry) => entry.state === "done" && !isScheduled(entry));
-	if (extraEntries.length === 0) {
+	const extraSessions = entries
+		.filter((entry) => entry.state === "done" && !isScheduled(entry))
+		.map(({ session }) => session);
+	if (extraSessions.length === 0) {
 		return entries;
 	}
-	const unusedExtras = new Set(
-		sortBy(
-			extraEntries.map(({ session }) => session),
-			"practiceDate",
-			"id",
-		),
+	const replacements = listReplacements(
+		entries,
+		sortBy(extraSessions, "practiceDate", "id"),
+		hobby,
 	);
-	const replacements = new Map<PlanEntry, Session>();
-	function replaceEntry(entry: PlanEntry, extra: Session | undefined): void {
-		if (extra && !replacements.has(entry)) {
-			replacements.set(entry, extra);
-			unusedExtras.delete(extra);
-		}
-	}
+	return entries.map((entry) => {
+		const replacedBy = replacements.find((replacement) => replacement.entry === entry)?.replacedBy;
+		return replacedBy ? { ...entry, state: "replaced", replacedBy } : entry;
+	});
+}
 
+/** Pairs `extraSessions` with the entries of their dates, and then the rest of both in order. */
+function listReplacements(
+	entries: PlanEntry[],
+	extraSessions: Session[],
+	hobby: Hobby | undefined,
+): Replacement[] {
 	const lapsedEntries = [...listInState(entries, "missed"), ...listInState(entries, "skipped")];
 	const plannedEntries = listInState(entries, "planned");
-	for (const entry of [...lapsedEntries, ...plannedEntries]) {
-		replaceEntry(
-			entry,
-			[...unusedExtras].find(({ practiceDate }) => practiceDate === entry.session.plannedDate),
-		);
-	}
+	const undoneEntries = [...lapsedEntries, ...plannedEntries];
+	const extrasByDate = buildIndex(extraSessions, ({ practiceDate }) => practiceDate);
+	const sameDatePairs = [...extrasByDate].flatMap(([date, sessions]) =>
+		pairInOrder(
+			undoneEntries.filter(({ session }) => session.plannedDate === date),
+			sessions,
+		),
+	);
+
 	// A pinned session, such as a class, still takes place after practice on another day.
 	const movableEntries = hobby?.scheduleMode === "count" ? plannedEntries : [];
-	for (const entry of [...lapsedEntries, ...movableEntries]) {
-		const [earliestExtra] = unusedExtras;
-		replaceEntry(entry, earliestExtra);
-	}
+	const otherEntries = difference(
+		[...lapsedEntries, ...movableEntries],
+		sameDatePairs.map(({ entry }) => entry),
+	);
+	const otherSessions = difference(
+		extraSessions,
+		sameDatePairs.map(({ replacedBy }) => replacedBy),
+	);
+	return [...sameDatePairs, ...pairInOrder(otherEntries, otherSessions)];
+}
 
-	return entries.map((entry) => {
-		const replacedBy = replacements.get(entry);
-		return replacedBy ? { ...entry, state: "replaced", replacedBy } : entry;
+/** The result has the length of the shorter list. */
+function pairInOrder(entries: PlanEntry[], sessions: readonly Session[]): Replacement[] {
+	return entries.flatMap((entry, index) => {
+		const replacedBy = sessions[index];
+		return replacedBy ? { entry, replacedBy } : [];
 	});
 }

@@ -1,7 +1,7 @@
 import { MAX_HISTORY_ENTRY_COUNT } from "@whittle/contract/limits";
-import type { CalendarDate } from "@whittle/contract/primitives";
+import type { CalendarDate, Weekday } from "@whittle/contract/primitives";
 import type { Hobby, Pause } from "@whittle/contract/records";
-import { addDays } from "../calendar/calendarDate";
+import { addDays, getWeekday } from "../calendar/calendarDate";
 import { type DateRange, isInRange } from "./planWindow";
 
 /** An archived hobby without pauses has been paused since its scheduleStartDate. */
@@ -13,6 +13,15 @@ export function listPauses({ archived, pauses = [], scheduleStartDate }: Hobby):
 
 export function isTimeOffDate(timeOff: readonly DateRange[], date: CalendarDate): boolean {
 	return timeOff.some((range) => isInRange(date, range));
+}
+
+/** Reports whether the planner may choose `date` for a session that it moves. */
+export function isAvailableDate(
+	timeOff: readonly DateRange[],
+	unavailableWeekdays: readonly Weekday[],
+	date: CalendarDate,
+): boolean {
+	return !unavailableWeekdays.includes(getWeekday(date)) && !isTimeOffDate(timeOff, date);
 }
 
 export function isExcusedDate(

@@ -7,11 +7,11 @@ import sortBy from "lodash/sortBy";
 import takeRight from "lodash/takeRight";
 import zipWith from "lodash/zipWith";
 import { buildIndex } from "@/utils/recordIndex";
-import { addWeeks, getWeekday, listWeekDates } from "../calendar/calendarDate";
+import { addWeeks, listWeekDates } from "../calendar/calendarDate";
 import { getDisplayDate } from "../records";
 import { chooseDates, type DateRequest } from "./chooseDates";
 import type { PlanEntry } from "./classifySessions";
-import { isTimeOffDate } from "./pauses";
+import { isAvailableDate } from "./pauses";
 import { type DateRange, getWeekRange, isInRange } from "./planWindow";
 
 export type Move = { session: Session; date: CalendarDate };
@@ -35,10 +35,7 @@ export function proposeMoves(input: Input): Move[] {
 	const { sessions, entries, weekStartDate, today, timeOff, unavailableWeekdays } = input;
 	const week = getWeekRange(weekStartDate);
 	const availableDates = listWeekDates(weekStartDate).filter(
-		(date) =>
-			date >= today &&
-			!unavailableWeekdays.includes(getWeekday(date)) &&
-			!isTimeOffDate(timeOff, date),
+		(date) => date >= today && isAvailableDate(timeOff, unavailableWeekdays, date),
 	);
 	const fixedSessions = entries
 		.filter(({ state }) => state === "done" || state === "planned")

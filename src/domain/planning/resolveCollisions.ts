@@ -2,9 +2,9 @@ import type { CalendarDate, Weekday } from "@whittle/contract/primitives";
 import type { Session } from "@whittle/contract/records";
 import sortBy from "lodash/sortBy";
 import { buildIndex } from "@/utils/recordIndex";
-import { countDaysBetween, getWeekday } from "../calendar/calendarDate";
+import { countDaysBetween } from "../calendar/calendarDate";
 import { hasContent } from "../records";
-import { isTimeOffDate } from "./pauses";
+import { isAvailableDate } from "./pauses";
 import type { DateRange } from "./planWindow";
 
 type Input = {
@@ -39,8 +39,6 @@ function resolveHobbyCollisions({
 	const vacantDates = new Set(
 		dates.filter((date) => !sessions.some(({ plannedDate }) => plannedDate === date)),
 	);
-	const isAvailable = (date: CalendarDate): boolean =>
-		!unavailableWeekdays.includes(getWeekday(date)) && !isTimeOffDate(timeOff, date);
 
 	function findNewDate(originalDate: CalendarDate, date: CalendarDate): CalendarDate {
 		// The pass over another week resolves any collision there.
@@ -50,7 +48,7 @@ function resolveHobbyCollisions({
 		const [vacantDate] = sortBy(
 			[...vacantDates],
 			(other) => other !== originalDate,
-			(other) => !isAvailable(other),
+			(other) => !isAvailableDate(timeOff, unavailableWeekdays, other),
 			(other) => Math.abs(countDaysBetween(date, other)),
 		);
 		return vacantDate ?? originalDate;

@@ -1,5 +1,6 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import { type CalendarMonth, listMonthCells } from "../calendar/calendarDate";
+import { isTimeOffDate } from "../planning/pauses";
 import { type DateRange, isInRange } from "../planning/planWindow";
 import type { PracticeLevel, PracticeLevels } from "./calculatePracticeLevels";
 
@@ -25,7 +26,7 @@ function classifyDate(
 	if (level) {
 		return level;
 	}
-	if (timeOff.some((range) => isInRange(date, range))) {
+	if (isTimeOffDate(timeOff, date)) {
 		return "timeOff";
 	}
 	return isInRange(date, trackedRange) ? "empty" : "untracked";
