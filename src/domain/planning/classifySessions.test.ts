@@ -41,3 +41,21 @@ test("an excused session is not replaced", () => {
 		"planned",
 	]);
 });
+
+describe("after the count is lowered to 2 on Friday", () => {
+	const scheduleHistory = [
+		{ startDate: "2027-03-01", weekdays: [1, 2, 3, 7], perWeek: 4 },
+		{ startDate: "2027-03-05", weekdays: [7], perWeek: 2 },
+	];
+	const hobbies = [buildHobby({ perWeek: 2, scheduleHistory })];
+
+	test("the missed sessions beyond it are excused", () => {
+		expect(listStates([], { hobbies })).toEqual(["skipped", "excused", "excused", "planned"]);
+	});
+
+	test("they stay excused when time off covers the remaining session", () => {
+		const timeOff = [{ startDate: "2027-03-06", endDate: "2027-03-07" }];
+
+		expect(listStates([], { hobbies, timeOff })).not.toContain("missed");
+	});
+});

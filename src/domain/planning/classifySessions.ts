@@ -96,11 +96,19 @@ function excuseSurplusMisses(entries: PlanEntry[], hobby: Hobby | undefined): Pl
 		return entries;
 	}
 	const week = getWeekRange(missedDate);
-	const perWeek = findScheduleEntry(hobby, week.endDate)?.perWeek;
-	const sessionCount = entries.filter(
-		({ session, state }) => state !== "excused" && isInRange(session.originalDate, week),
-	).length;
-	if (!perWeek || sessionCount <= perWeek) {
+	const schedule = findScheduleEntry(hobby, week.endDate);
+	if (!schedule?.perWeek) {
+		return entries;
+	}
+	const { perWeek, startDate } = schedule;
+	const changedRange = { ...week, startDate };
+	const sessionCount = entries
+		.filter(({ session }) => isInRange(session.originalDate, week))
+		// Time off or a pause after the change must not turn a surplus session into a missed one.
+		.filter(
+			({ session, state }) => state !== "excused" || isInRange(session.plannedDate, changedRange),
+		).length;
+	if (sessionCount <= perWeek) {
 		return entries;
 	}
 	const surplusEntries = listInState(entries, "missed").slice(0, sessionCount - perWeek);
