@@ -1,14 +1,14 @@
 import type { Hobby } from "@whittle/contract/records";
 import unionBy from "lodash/unionBy";
 import { getWeekStartDate } from "@/domain/calendar/calendarDate";
-import { spreadHobbies, type SpreadInput } from "@/domain/planning/spreadHobbies";
+import { rescheduleHobbies, type RescheduleInput } from "@/domain/planning/rescheduleHobbies";
 import { getGroup } from "@/utils/recordIndex";
 import { selectTimeOff } from "../selectors/weekSelectors";
 import type { UserStore } from "../userStore";
 import { reconcilePlan } from "./reconcilePlan";
 import { commitChanges, type LocalChanges } from "./recordChanges";
 
-type Options = Pick<SpreadInput, "editedHobbyId" | "hasFreedWeekday" | "moveCondition">;
+type Options = Pick<RescheduleInput, "editedHobbyId" | "hasFreedWeekday" | "moveCondition">;
 
 /**
  * Commits `changes` together with the schedules that spreading again gives, and returns the hobbies
@@ -24,7 +24,7 @@ export function spreadPlan(
 	const state = store.getState();
 	const { user = state.user, hobbies = [], sessions = [] } = changes;
 	const weekStartDate = getWeekStartDate(state.today);
-	const rescheduledHobbies = spreadHobbies({
+	const rescheduledHobbies = rescheduleHobbies({
 		...options,
 		hobbies: unionBy(hobbies, state.hobbies, "id"),
 		sessions: unionBy(

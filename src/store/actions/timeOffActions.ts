@@ -8,7 +8,7 @@ import {
 	listWeekStartDates,
 	overlapsRange,
 } from "@/domain/planning/planWindow";
-import { isRegenerableMove } from "@/domain/planning/spreadHobbies";
+import { isRegenerableMove } from "@/domain/planning/rescheduleHobbies";
 import { createTombstone } from "@/domain/records";
 import { getGroup } from "@/utils/recordIndex";
 import { selectTimeOffMoves } from "../selectors/replanSelectors";

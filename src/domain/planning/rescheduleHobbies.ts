@@ -18,7 +18,7 @@ import {
 	startSchedule,
 } from "./schedule";
 
-export type SpreadInput = WeekContext &
+export type RescheduleInput = WeekContext &
 	Pick<AssignInput, "moveCondition"> & {
 		/** The hobby whose schedule the user has just saved. */
 		editedHobbyId?: string;
@@ -27,7 +27,7 @@ export type SpreadInput = WeekContext &
 	};
 
 /** Assigns the weekdays of all active hobbies, and returns those whose schedule that changes. */
-export function spreadHobbies(input: SpreadInput): Hobby[] {
+export function rescheduleHobbies(input: RescheduleInput): Hobby[] {
 	const weekdaysByHobbyId = assignWeekdays(input);
 	const changes = input.hobbies.filter(isActiveHobby).flatMap((hobby) => {
 		const weekdays = weekdaysByHobbyId[hobby.id] ?? hobby.weekdays;
@@ -70,7 +70,7 @@ export function isRegenerableMove(session: Session, today: CalendarDate): boolea
 function getScheduleStart(
 	hobby: Hobby,
 	weekdays: Weekday[],
-	{ editedHobbyId, hasFreedWeekday, unavailableWeekdays, today }: SpreadInput,
+	{ editedHobbyId, hasFreedWeekday, unavailableWeekdays, today }: RescheduleInput,
 ): { date: CalendarDate; shouldFitWeek: boolean } | null {
 	// A new hobby gets only the remaining days of its pattern.
 	const isNew = hobby.scheduleUpdatedAt === hobby.createdAt && getHistoryStartDate(hobby) >= today;

@@ -6,12 +6,12 @@ import {
 } from "@dev/testing/builders";
 import { applyWeekPlan } from "./applyWeekPlan";
 import { classifySessions } from "./classifySessions";
-import { spreadHobbies } from "./spreadHobbies";
+import { rescheduleHobbies } from "./rescheduleHobbies";
 
 /** Reschedules `hobby` on Friday 5 March, and returns the state of each planned date of that week. */
 function getStatesAfterChange(hobby, change) {
 	const input = { timeOff: [], unavailableWeekdays: [], today: "2027-03-05", ...change };
-	const hobbies = spreadHobbies({ ...input, hobbies: [hobby] });
+	const hobbies = rescheduleHobbies({ ...input, hobbies: [hobby] });
 	const week = applyWeekPlan({ ...input, hobbies, weekStartDate: "2027-03-01" });
 	return Object.fromEntries(
 		classifySessions({ ...week, today: input.today })
