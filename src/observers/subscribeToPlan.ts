@@ -1,12 +1,11 @@
 import type { Session } from "@whittle/contract/records";
-import difference from "lodash/difference";
 import isEqual from "lodash/isEqual";
 import pick from "lodash/pick";
 import { hasContent } from "@/domain/records";
 import type { Unsubscribe } from "@/services/system";
 import type { SessionTable } from "@/store/tables/sessionTable";
 import type { UserStore } from "@/store/userStore";
-import { getGroup } from "@/utils/recordIndex";
+import { subtractIndex } from "@/utils/recordIndex";
 
 const STATE_FIELDS = ["today", "openDate", "user", "hobbies", "timeOff", "timers"] as const;
 
@@ -35,17 +34,13 @@ export function subscribeToPlan(store: UserStore, listener: () => void): Unsubsc
 	});
 }
 
-/** An update replaces only the shards and the sessions that it changes, so few are compared. */
 function haveSessionsChanged({ byShard }: SessionTable, previous: SessionTable): boolean {
 	if (byShard === previous.byShard) {
 		return false;
 	}
-	const keys = [...byShard.keys()].filter((key) => byShard.get(key) !== previous.byShard.get(key));
-	const sessions = keys.flatMap((key) => getGroup(byShard, key));
-	const previousSessions = keys.flatMap((key) => getGroup(previous.byShard, key));
 	return !isEqual(
-		difference(sessions, previousSessions).map(getPlanFields),
-		difference(previousSessions, sessions).map(getPlanFields),
+		subtractIndex(byShard, previous.byShard).map(getPlanFields),
+		subtractIndex(previous.byShard, byShard).map(getPlanFields),
 	);
 }
 

@@ -1,3 +1,5 @@
+import difference from "lodash/difference";
+
 /** Records grouped by a key. An update copies only the groups that it changes. */
 export type RecordIndex<T> = ReadonlyMap<string, readonly T[]>;
 
@@ -50,4 +52,11 @@ export function updateIndex<T>(
 		nextIndex.set(key, getGroup(nextIndex, key).concat(records));
 	}
 	return nextIndex;
+}
+
+/** Lists the records of `index` that `otherIndex` lacks. It reads only the groups that differ. */
+export function subtractIndex<T>(index: RecordIndex<T>, otherIndex: RecordIndex<T>): T[] {
+	return [...index.keys()]
+		.filter((key) => index.get(key) !== otherIndex.get(key))
+		.flatMap((key) => difference(getGroup(index, key), getGroup(otherIndex, key)));
 }

@@ -5,8 +5,8 @@ import omit from "lodash/omit";
 import { applyUserEdit, isNotDeleted } from "@/domain/records";
 import { markSessionDone, markSessionReopened } from "@/domain/timing/completion";
 import { selectHobby } from "../selectors/hobbySelectors";
+import { selectStoredRecord } from "../selectors/recordSelectors";
 import { selectSession, selectTimer, selectUsualLengthSec } from "../selectors/sessionSelectors";
-import { findRecord } from "../tables/shards";
 import type { UserState, UserStore } from "../userStore";
 import { commitChanges } from "./recordChanges";
 
@@ -35,7 +35,7 @@ export function completeSession(
 
 /** A stale widget can complete a session that the planner has deleted since, which restores it. */
 function selectCompletableSession(state: UserState, sessionId: string): Session | undefined {
-	const session = findRecord(state.sessions.byShard, sessionId);
+	const session = selectStoredRecord(state, "sessions", sessionId);
 	if (!session || isNotDeleted(session)) {
 		return session;
 	}

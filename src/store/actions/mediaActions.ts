@@ -3,9 +3,9 @@ import union from "lodash/union";
 import type { MediaIdentity } from "@/domain/media/mediaPaths";
 import { applyUserEdit, createTombstone } from "@/domain/records";
 import { selectMedia } from "../selectors/mediaSelectors";
+import { selectStoredRecord } from "../selectors/recordSelectors";
 import { selectSession } from "../selectors/sessionSelectors";
 import type { StoredMedia } from "../storedRecords";
-import { findRecord } from "../tables/shards";
 import type { UserStore } from "../userStore";
 import { commitChanges, upsertRecords } from "./recordChanges";
 
@@ -13,7 +13,7 @@ type NewMedia = MediaIdentity & Pick<Media, "durationSec" | "filterId"> & { loca
 
 /** Attaches a file that is already at `localPath`. Like any edit, it restores a deleted session. */
 export function addMedia(store: UserStore, media: NewMedia): void {
-	const session = findRecord(store.getState().sessions.byShard, media.sessionId);
+	const session = selectStoredRecord(store.getState(), "sessions", media.sessionId);
 	if (!session) {
 		throw new RangeError(`sessionId must identify a stored session, received ${media.sessionId}`);
 	}
@@ -43,7 +43,7 @@ export function deleteMedia(store: UserStore, mediaId: string): void {
 	const session = selectSession(store.getState(), media.sessionId);
 	// A merge can have left the id of media that another phone deleted.
 	const isRemaining = (id: string): boolean =>
-		id !== mediaId && !findRecord(store.getState().media.byShard, id)?.deletedAt;
+		id !== mediaId && !selectStoredRecord(store.getState(), "media", id)?.deletedAt;
 	commitChanges(store, {
 		sessions: session && [
 			applyUserEdit(session, { mediaIds: session.mediaIds.filter(isRemaining) }),
@@ -58,7 +58,7 @@ export function updateFileState(
 	mediaId: string,
 	changes: Partial<Pick<StoredMedia, "localPath" | "remoteKey" | "uploadState" | "syncError">>,
 ): void {
-	const media = findRecord(store.getState().media.byShard, mediaId);
+	const media = selectStoredRecord(store.getState(), "media", mediaId);
 	if (media) {
 		upsertRecords(store, { media: [{ ...media, ...changes }] });
 	}

@@ -10,7 +10,7 @@ import isEqual from "lodash/isEqual";
 import omit from "lodash/omit";
 import pick from "lodash/pick";
 import { createTombstone, hasContent, isNotDeleted } from "@/domain/records";
-import { getGroup } from "@/utils/recordIndex";
+import { subtractIndex } from "@/utils/recordIndex";
 import { selectStoredRecord } from "../selectors/recordSelectors";
 import type { UserState, UserStore } from "../userStore";
 import { cascadeDeletions } from "./cascadeDeletions";
@@ -52,7 +52,7 @@ export function runWithUndo(store: UserStore, action: () => void): () => void {
 			user: before.user === after.user ? undefined : revertFields(USER_GROUPS, users),
 			hobbies: revertRecords(HOBBY_GROUPS, states, ({ hobbies }) => hobbies, store.getNow()),
 			timeOff: revertRecords(TIME_OFF_GROUPS, states, ({ timeOff }) => timeOff, store.getNow()),
-			sessions: listChangedSessions(states).map((session) =>
+			sessions: subtractIndex(after.sessions.byShard, before.sessions.byShard).map((session) =>
 				revertSession(session, states, store.getNow()),
 			),
 			timers: before.timers === after.timers ? undefined : revertTimers(states),
@@ -81,13 +81,6 @@ function revertRecords<T extends SyncedRecord>(
 		return before
 			? revertFields(groups, { before, after, current })
 			: createTombstone(current, now);
-	});
-}
-
-function listChangedSessions({ before, after }: Versions<UserState>): Session[] {
-	return [...after.sessions.byShard].flatMap(([shardKey, sessions]) => {
-		const previousSessions = getGroup(before.sessions.byShard, shardKey);
-		return sessions === previousSessions ? [] : difference(sessions, previousSessions);
 	});
 }
 

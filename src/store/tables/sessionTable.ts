@@ -22,7 +22,7 @@ export type SessionTable = {
 	undoneByHobbyId: RecordIndex<StoredSession>;
 };
 
-function getMonthKey(session: StoredSession): CalendarMonth | null {
+export function getMonthKey(session: Session): CalendarMonth | null {
 	const date = getDisplayDate(session);
 	return date && getMonth(date);
 }

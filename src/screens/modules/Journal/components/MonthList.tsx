@@ -4,7 +4,7 @@ import SectionTitle from "@/components/SectionTitle";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useScrollDivider } from "@/hooks/useScrollDivider";
 import { formatDate } from "@/i18n/formatDate";
-import type { MonthSection } from "@/store/selectors/journalSelectors";
+import type { MonthSection } from "@/store/selectors/monthSelectors";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { SPACING } from "@/theme/metrics";
 

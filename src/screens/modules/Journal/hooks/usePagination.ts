@@ -1,6 +1,6 @@
 import sumBy from "lodash/sumBy";
 import { useState } from "react";
-import type { MonthSection } from "@/store/selectors/journalSelectors";
+import type { MonthSection } from "@/store/selectors/monthSelectors";
 
 const PAGE_SIZE = 30;
 

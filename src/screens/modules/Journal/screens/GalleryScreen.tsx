@@ -7,7 +7,7 @@ import NavigationHeader from "@/components/NavigationHeader";
 import Screen from "@/components/Screen";
 import { useFocusedUserState } from "@/hooks/useFocusedUserState";
 import { getText } from "@/i18n/getText";
-import { selectGallery } from "@/store/selectors/journalSelectors";
+import { selectGallery } from "@/store/selectors/gallerySelectors";
 import { SPACING } from "@/theme/metrics";
 import type { ScreenProps } from "@/types/navigation";
 import MonthList from "../components/MonthList";

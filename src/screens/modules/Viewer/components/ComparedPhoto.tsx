@@ -4,7 +4,7 @@ import { ResumableZoom } from "react-native-zoom-toolkit";
 import AppText from "@/components/AppText";
 import { formatDate } from "@/i18n/formatDate";
 import { getText } from "@/i18n/getText";
-import type { DatedMedia } from "@/store/selectors/mediaSelectors";
+import type { DatedMedia } from "@/store/selectors/gallerySelectors";
 import { MAX_ZOOM_SCALE, SPACING } from "@/theme/metrics";
 import FittedImage from "./FittedImage";
 

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/components/AppText";
 import { getText } from "@/i18n/getText";
-import type { DatedMedia } from "@/store/selectors/mediaSelectors";
+import type { DatedMedia } from "@/store/selectors/gallerySelectors";
 import { SPACING } from "@/theme/metrics";
 import { formatInterval } from "../utils/formatInterval";
 import ComparedPhoto from "./ComparedPhoto";

@@ -4,7 +4,7 @@ import AppText from "@/components/AppText";
 import MediaPreview from "@/components/media/MediaPreview";
 import Touchable from "@/components/Touchable";
 import { formatDate } from "@/i18n/formatDate";
-import type { DatedMedia } from "@/store/selectors/mediaSelectors";
+import type { DatedMedia } from "@/store/selectors/gallerySelectors";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { RADIUS, SPACING } from "@/theme/metrics";
 

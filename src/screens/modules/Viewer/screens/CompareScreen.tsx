@@ -4,7 +4,7 @@ import EmptyState from "@/components/EmptyState";
 import { useFocusedUserState } from "@/hooks/useFocusedUserState";
 import { getText } from "@/i18n/getText";
 import { selectHobby } from "@/store/selectors/hobbySelectors";
-import { selectDatedHobbyMedia } from "@/store/selectors/mediaSelectors";
+import { selectDatedHobbyMedia } from "@/store/selectors/gallerySelectors";
 import type { ScreenProps } from "@/types/navigation";
 import PhotoComparison from "../components/PhotoComparison";
 import ViewerHeader from "../components/ViewerHeader";

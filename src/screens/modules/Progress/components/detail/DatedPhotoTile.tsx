@@ -3,14 +3,14 @@ import { StyleSheet, View } from "react-native";
 import MediaPreview from "@/components/media/MediaPreview";
 import OverlayLabel from "@/components/media/OverlayLabel";
 import { formatDate } from "@/i18n/formatDate";
-import type { DatedPhoto } from "@/store/selectors/journalSelectors";
+import type { DatedMedia } from "@/store/selectors/gallerySelectors";
 import { SPACING } from "@/theme/metrics";
 
-type Props = DatedPhoto;
+type Props = DatedMedia;
 
-export default function DatedPhotoTile({ photo, date }: Props): ReactNode {
+export default function DatedPhotoTile({ media, date }: Props): ReactNode {
 	return (
-		<MediaPreview media={photo} style={styles.tile}>
+		<MediaPreview media={media} style={styles.tile}>
 			<View style={styles.label}>
 				<OverlayLabel text={formatDate(date, "dayMonthAndYear")} />
 			</View>

@@ -4,7 +4,7 @@ import MediaGrid from "@/components/media/MediaGrid";
 import SectionTitle from "@/components/SectionTitle";
 import { useFocusedUserState } from "@/hooks/useFocusedUserState";
 import { getText } from "@/i18n/getText";
-import { selectGallery } from "@/store/selectors/journalSelectors";
+import { selectGallery } from "@/store/selectors/gallerySelectors";
 import HintCard from "./HintCard";
 import LinkedSectionTitle from "./LinkedSectionTitle";
 

@@ -5,7 +5,7 @@ import Touchable from "@/components/Touchable";
 import { useFocusedUserState } from "@/hooks/useFocusedUserState";
 import { formatDate } from "@/i18n/formatDate";
 import { getText } from "@/i18n/getText";
-import { selectFirstPhoto, selectLatestPhoto } from "@/store/selectors/journalSelectors";
+import { selectFirstPhoto, selectLatestPhoto } from "@/store/selectors/gallerySelectors";
 import { SPACING } from "@/theme/metrics";
 import DatedPhotoTile from "./DatedPhotoTile";
 import HintCard from "./HintCard";
@@ -22,7 +22,7 @@ function PhotoComparison({ hobbyId }: Props): ReactNode {
 	if (!first || !latest) {
 		return <HintCard icon="camera-outline" message={getText("progress.noPhotos")} />;
 	}
-	if (first.photo.id === latest.photo.id) {
+	if (first.media.id === latest.media.id) {
 		return (
 			<View style={styles.row}>
 				<DatedPhotoTile {...first} />
