@@ -2,10 +2,18 @@ import { act, screen } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { buildSessionUrl } from "@/domain/links";
+import { InjectedError } from "@dev/fakes/InjectedError";
 import { buildHobby, buildSession } from "@dev/testing/builders";
 import { createTestServices } from "@dev/testing/createTestServices";
 import { getSession } from "@dev/testing/openTestStore";
-import { openTab, pressButton, pressControl, renderApp, typeText } from "@dev/testing/renderApp";
+import {
+	advanceTime,
+	openTab,
+	pressButton,
+	pressControl,
+	renderApp,
+	typeText,
+} from "@dev/testing/renderApp";
 import { setTimeZone } from "@dev/testing/setTimeZone";
 import { createNotificationService } from "./createNotificationService";
 
@@ -151,4 +159,18 @@ test("signing out cancels every reminder", async () => {
 	await pressButton("Sign out");
 
 	expect(system.listRequests()).toEqual([]);
+});
+
+test("reminders are scheduled on the retry after a channel or category fails to register", async () => {
+	const methodName = Platform.select({
+		ios: "setNotificationCategoryAsync",
+		android: "setNotificationChannelAsync",
+	});
+	await Notifications.requestPermissionsAsync();
+	jest.spyOn(Notifications, methodName).mockRejectedValueOnce(new InjectedError("native error"));
+	await renderWithAdapter();
+
+	await advanceTime(10_000);
+
+	expect(system.listRequests()).toHaveLength(2);
 });

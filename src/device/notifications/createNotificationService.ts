@@ -1,5 +1,4 @@
 import * as Notifications from "expo-notifications";
-import once from "lodash/once";
 import { Platform } from "react-native";
 import { getText } from "@/i18n/getText";
 import type { NotificationPayload, NotificationService } from "@/services/notifications";
@@ -11,12 +10,16 @@ import { getPermission, requestPermissionOnce } from "./permission";
 const KINDS = ["reminder", "countdown"] as const;
 
 export function createNotificationService(storage: KeyValueStorage): NotificationService {
-	// One at a time, because on iOS a concurrent registration overwrites the other category.
-	const registerKinds = once(async () => {
-		for (const kind of KINDS) {
-			await registerKind(kind);
-		}
-	});
+	let registration: Promise<void> | null = null;
+
+	/** All calls share one registration, unless it fails. */
+	function registerKindsOnce(): Promise<void> {
+		registration ??= registerKinds().catch((error) => {
+			registration = null;
+			throw error;
+		});
+		return registration;
+	}
 
 	// The app draws its own quiet banner for a reminder, because Android shows none without sound.
 	Notifications.setNotificationHandler({
@@ -35,11 +38,11 @@ export function createNotificationService(storage: KeyValueStorage): Notificatio
 		getPermission: () => getPermission(storage),
 		async requestPermission() {
 			// Android 13 shows its prompt only once a channel exists.
-			await registerKinds();
+			await registerKindsOnce();
 			await requestPermissionOnce(storage);
 		},
 		async scheduleNotification(notification) {
-			await registerKinds();
+			await registerKindsOnce();
 			await Notifications.scheduleNotificationAsync(buildRequest(notification));
 		},
 		cancelNotification: Notifications.cancelScheduledNotificationAsync,
@@ -57,6 +60,13 @@ export function createNotificationService(storage: KeyValueStorage): Notificatio
 			return () => subscription.remove();
 		},
 	};
+}
+
+/** One at a time, because on iOS a concurrent registration overwrites the other category. */
+async function registerKinds(): Promise<void> {
+	for (const kind of KINDS) {
+		await registerKind(kind);
+	}
 }
 
 async function registerKind(kind: NotificationPayload["kind"]): Promise<void> {
