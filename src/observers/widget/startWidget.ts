@@ -1,7 +1,7 @@
 import isEqual from "lodash/isEqual";
 import type { Services } from "@/services/services";
 import type { UserStore } from "@/store/userStore";
-import { createSerialTask } from "@/utils/createSerialTask";
+import { createRetryingTask } from "@/utils/createRetryingTask";
 import { subscribeToPlan } from "../subscribeToPlan";
 import { buildWidgetTimeline } from "./buildWidgetTimeline";
 import { importCompletions } from "./importCompletions";
@@ -10,7 +10,7 @@ import { selectWidgetPlan, type WidgetPlan } from "./selectWidgetPlan";
 export type WidgetController = {
 	/** Imports the widget's completions, then publishes the plan if it changed. Never rejects. */
 	refreshWidget: () => Promise<void>;
-	/** Unsubscribes and waits for the queued refreshes. A later `refreshWidget` does nothing. */
+	/** Unsubscribes and waits for any refresh in progress. A later `refreshWidget` does nothing. */
 	stop: () => Promise<void>;
 };
 
@@ -20,8 +20,6 @@ export function startWidget(
 	{ widget, lifecycle, reportError }: Pick<Services, "widget" | "lifecycle" | "reportError">,
 ): WidgetController {
 	let publishedPlan: WidgetPlan | undefined;
-	let lastRefresh = Promise.resolve();
-	let isStopped = false;
 
 	async function importAndPublish(): Promise<void> {
 		const importResult = await importCompletions(store, widget);
@@ -38,29 +36,20 @@ export function startWidget(
 		}
 	}
 
-	const runRefresh = createSerialTask(importAndPublish);
-
-	function refreshWidget(): Promise<void> {
-		if (!isStopped) {
-			lastRefresh = runRefresh().catch(reportError);
-		}
-		return lastRefresh;
-	}
-
+	const task = createRetryingTask(importAndPublish, reportError);
+	const unsubscribeFromForeground = lifecycle.subscribeToForeground(task.runNow);
 	const unsubscribeFromStore = subscribeToPlan(store, () => {
 		if (!isEqual(selectWidgetPlan(store.getState()), publishedPlan)) {
-			void refreshWidget();
+			void task.runNow();
 		}
 	});
-	const unsubscribeFromForeground = lifecycle.subscribeToForeground(refreshWidget);
 
 	function stop(): Promise<void> {
-		isStopped = true;
-		unsubscribeFromStore();
 		unsubscribeFromForeground();
-		return lastRefresh;
+		unsubscribeFromStore();
+		return task.stop();
 	}
 
-	void refreshWidget();
-	return { refreshWidget, stop };
+	void task.runNow();
+	return { refreshWidget: task.runNow, stop };
 }
