@@ -1,5 +1,5 @@
 import { shareAsync } from "expo-sharing";
-import { getTemporaryFile } from "./media/fileService";
+import { getTemporaryFile } from "./media/temporaryFiles";
 
 export async function shareCsvFile(fileName: string, text: string): Promise<void> {
 	const file = getTemporaryFile(fileName);

@@ -1,30 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths, UploadType } from "expo-file-system";
 import type { FileService } from "@/services/files";
-
-const OWN_DIRECTORY_NAME = "Whittle";
-
-/** The cache directories in which this app and its Expo modules write a user's content. */
-const TEMPORARY_DIRECTORY_NAMES = [
-	OWN_DIRECTORY_NAME,
-	"Camera",
-	"ImagePicker",
-	"ImageManipulator",
-	"Audio",
-	"ExpoAudio",
-	"uploads",
-];
-
-/** Returns a file, not yet written, in a cache directory that `clearTemporaryFiles` deletes. */
-export function getTemporaryFile(fileName: string): File {
-	const directory = new Directory(Paths.cache, OWN_DIRECTORY_NAME);
-	directory.create({ idempotent: true });
-	return new File(directory, fileName);
-}
-
-export function isTemporaryUri(uri: string): boolean {
-	return uri.startsWith(Paths.cache.uri);
-}
+import { getTemporaryFile, isTemporaryUri, TEMPORARY_DIRECTORY_NAMES } from "./temporaryFiles";
 
 function getFile(path: string): File {
 	return new File(Paths.document, path);

@@ -5,7 +5,8 @@ import { FILTERS } from "@/domain/media/filters";
 import { UnreadableMediaError } from "@/domain/media/UnreadableMediaError";
 import { InjectedError } from "@dev/fakes/InjectedError";
 import { applyFilter } from "./applyFilter";
-import { createThumbnail, processPhoto } from "./imageProcessing";
+import { createThumbnail } from "./createThumbnail";
+import { processPhoto } from "./processPhoto";
 
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 jest.mock("expo-video", () => ({ createVideoPlayer: jest.fn() }));
@@ -44,6 +45,7 @@ function mockSourceImage(width, height) {
 
 test.each([
 	[3024, 4032, { width: 1920, height: 2560 }],
+	[4496, 3000, { width: 2560, height: 1709 }],
 	[800, 600, { width: 800, height: 600 }],
 ])("a photo of %i × %i px is saved at %j", async (width, height, expected) => {
 	const context = mockSourceImage(width, height);

@@ -1,7 +1,7 @@
 import { removeVideoMetadata } from "@whittle/contract/video/removeVideoMetadata";
 import { randomUUID } from "expo-crypto";
 import { File, FileMode, Paths } from "expo-file-system";
-import { getTemporaryFile, isTemporaryUri } from "./fileService";
+import { getTemporaryFile, isTemporaryUri } from "./temporaryFiles";
 
 export async function processVideo(uri: string): Promise<string> {
 	// A file outside the cache can be the user's original, which must not change.

@@ -1,6 +1,6 @@
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { getTemporaryFile } from "./fileService";
+import { getTemporaryFile } from "./temporaryFiles";
 
 /** The copy stays until the next launch, because the receiving app can read it after the share. */
 export async function shareFile(uri: string, baseName: string): Promise<void> {
