@@ -1,6 +1,6 @@
 const { AndroidConfig, withGradleProperties } = require("expo/config-plugins");
 
-/** Android's default of 6 MB holds about 13,000 sessions. */
+/** Android's default of 6 MB holds about 8,000 sessions. */
 const DATABASE_SIZE_MB = "256";
 
 /** @type {import("expo/config-plugins").ConfigPlugin} */

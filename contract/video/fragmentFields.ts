@@ -28,7 +28,7 @@ const SAMPLE_FIELDS = [
 
 type Field = { name: string; flag: number; sizeBytes: number };
 
-export type FragmentHeader = {
+type FragmentHeader = {
 	baseOffset: number | null;
 	/** True if the base is the start of the moof box when `baseOffset` is null. */
 	isBaseMoof: boolean;

@@ -1,7 +1,5 @@
-import { createNanoEvents } from "nanoevents";
 import type {
 	LocalNotification,
-	NotificationPayload,
 	NotificationPermission,
 	NotificationService,
 } from "@/services/notifications";
@@ -9,8 +7,6 @@ import type {
 export type FakeNotifications = NotificationService & {
 	permission: NotificationPermission;
 	listScheduled: () => LocalNotification[];
-	emitTap: (payload: NotificationPayload) => void;
-	emitDelivery: (payload: NotificationPayload) => void;
 };
 
 export function createFakeNotifications(): FakeNotifications {
@@ -19,10 +15,6 @@ export function createFakeNotifications(): FakeNotifications {
 		status: "undetermined",
 		isBodyHiddenWhenLocked: false,
 	};
-	const emitter = createNanoEvents<{
-		tap: (payload: NotificationPayload) => void;
-		delivery: (payload: NotificationPayload) => void;
-	}>();
 	return {
 		permission,
 		getPermission: async () => ({ ...permission }),
@@ -40,9 +32,7 @@ export function createFakeNotifications(): FakeNotifications {
 		listScheduledIds: async () => [...scheduled.keys()],
 		listScheduled: () => [...scheduled.values()],
 		clearNotifications: async () => scheduled.clear(),
-		subscribeToTaps: (listener) => emitter.on("tap", listener),
-		emitTap: (payload) => emitter.emit("tap", payload),
-		subscribeToDeliveries: (listener) => emitter.on("delivery", listener),
-		emitDelivery: (payload) => emitter.emit("delivery", payload),
+		subscribeToTaps: () => () => {},
+		subscribeToDeliveries: () => () => {},
 	};
 }

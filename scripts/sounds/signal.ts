@@ -6,7 +6,7 @@ export const SAMPLE_RATE_HZ = 32_000;
 
 export type TimeFunction = (timeSec: number) => number;
 
-export function convertDbToGain(levelDb: number): number {
+function convertDbToGain(levelDb: number): number {
 	return 10 ** (levelDb / 20);
 }
 

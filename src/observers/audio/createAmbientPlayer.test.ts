@@ -21,14 +21,21 @@ test("a track fades in", () => {
 	expect(startRain(FADE_MS / 2).output.volume).toBeCloseTo(0.4);
 });
 
-test("a second track starts only when the first has faded out", () => {
+test("a track fades out when another one is selected", () => {
 	const { output, player } = startRain();
 
 	player.selectTrack("piano");
-
 	jest.advanceTimersByTime(FADE_MS / 2);
+
 	expect(output).toMatchObject({ trackId: "rain", volume: expect.closeTo(0.4) });
+});
+
+test("the selected track plays after the fade", () => {
+	const { output, player } = startRain();
+
+	player.selectTrack("piano");
 	jest.runAllTimers();
+
 	expect(output).toMatchObject({ trackId: "piano", volume: 0.8 });
 });
 
