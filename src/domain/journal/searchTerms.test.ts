@@ -15,6 +15,8 @@ test.each([
 	["a dotted capital I", "iznik", "İznik tiles"],
 	["a final sigma", "ΜΟΥΣ", "μουσική"],
 	["a curly apostrophe", "didn’t", "It didn't crack"],
+	["quotes around the query", "“slow blues”", "Slow blues"],
+	["punctuation between words", "kiln, handle.", "The handle survived the kiln"],
 	["extra spaces", "  slow   blues ", "Slow blues"],
 	["word order and line breaks", "blues slow", "Slow\nblues"],
 ])("a search ignores %s", (_difference, query, note) => {

@@ -1,4 +1,7 @@
 import deburr from "lodash/deburr";
+import trim from "lodash/trim";
+
+const PUNCTUATION = `"'.,;:!?`;
 
 /** Returns `text` without the differences that a search ignores: case, accents and quote style. */
 export function normalizeText(text: string): string {
@@ -13,9 +16,11 @@ export function normalizeText(text: string): string {
 	);
 }
 
-/** Returns the normalized words of `query`. A blank query has none. */
+/** Returns the normalized words of `query`, without quotes and punctuation around them. */
 export function parseSearchTerms(query: string): string[] {
-	return normalizeText(query).match(/\S+/g) ?? [];
+	const words = normalizeText(query).match(/\S+/g) ?? [];
+	// A word of punctuation only, such as "?", is searched for as typed.
+	return words.map((word) => trim(word, PUNCTUATION) || word);
 }
 
 /** Reports whether `normalizedText` contains each of `terms`, in any order. */
