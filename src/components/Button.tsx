@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
 		gap: SPACING.sm,
 		minHeight: 54,
 		paddingHorizontal: SPACING.lg,
+		paddingVertical: SPACING.xs,
 		borderRadius: RADIUS.card,
 	},
 	compact: {

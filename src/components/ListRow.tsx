@@ -1,9 +1,13 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { ROW_GAP, SPACING } from "@/theme/metrics";
 import AppText from "./AppText";
 import Icon, { type IconName } from "./Icon";
 import Touchable from "./Touchable";
+
+const LEADING_WIDTH = 48;
+/** The width of a long word at the default text size. With less, `trailing` wraps below the text. */
+const MIN_TEXT_WIDTH = 96;
 
 type Props = {
 	title: string;
@@ -33,16 +37,15 @@ export default function ListRow({
 	isDestructive,
 	onPress,
 }: Props): ReactNode {
+	const { fontScale } = useWindowDimensions();
+	const leadingWidth = icon || leading ? LEADING_WIDTH : 0;
+	const contentStyle = [styles.content, { flexBasis: leadingWidth + MIN_TEXT_WIDTH * fontScale }];
 	const content = (
 		<>
 			{icon && <Icon name={icon} color={isDestructive ? "error" : "textMuted"} />}
 			{leading}
 			<View style={styles.text}>
-				<AppText
-					variant={leading ? "bodyStrong" : "body"}
-					numberOfLines={leading ? 2 : undefined}
-					color={isDestructive ? "error" : "text"}
-				>
+				<AppText variant={leading ? "bodyStrong" : "body"} color={isDestructive ? "error" : "text"}>
 					{title}
 				</AppText>
 				{caption ? (
@@ -65,21 +68,22 @@ export default function ListRow({
 	return (
 		<View style={styles.row}>
 			{onPress ? (
-				<Touchable aria-expanded={isExpanded} onPress={() => onPress()} style={styles.content}>
+				<Touchable aria-expanded={isExpanded} onPress={() => onPress()} style={contentStyle}>
 					{content}
 				</Touchable>
 			) : (
-				<View style={styles.content}>{content}</View>
+				<View style={contentStyle}>{content}</View>
 			)}
-			{trailing && <View>{trailing}</View>}
+			{trailing && <View style={styles.trailing}>{trailing}</View>}
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+	row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
 	content: {
-		flex: 1,
+		flexGrow: 1,
+		flexShrink: 1,
 		flexDirection: "row",
 		alignItems: "center",
 		gap: ROW_GAP,
@@ -87,5 +91,6 @@ const styles = StyleSheet.create({
 		paddingVertical: SPACING.sm,
 	},
 	text: { flex: 1 },
+	trailing: { marginLeft: "auto", paddingVertical: SPACING.xs },
 	value: { maxWidth: "40%", textAlign: "right" },
 });

@@ -42,7 +42,7 @@ export default function NavigationHeader({
 					variant="bodyStrong"
 					isCompact
 					isCentered
-					numberOfLines={2}
+					numberOfLines={3}
 					style={styles.title}
 				>
 					{title}

@@ -3,6 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/theme/metrics";
 import AppText from "./AppText";
 
+/** "Progress" then fits beside its button on a phone that is 320 pt wide. */
+const MAX_TITLE_FONT_SCALE = 1.15;
+
 type Props = { title: string; overline?: string; trailing?: ReactNode };
 
 export default function ScreenTitle({ title, overline, trailing }: Props): ReactNode {
@@ -14,7 +17,13 @@ export default function ScreenTitle({ title, overline, trailing }: Props): React
 						{overline}
 					</AppText>
 				) : null}
-				<AppText role="heading" variant="screenTitle" isCompact>
+				<AppText
+					role="heading"
+					variant="screenTitle"
+					maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+					numberOfLines={1}
+					adjustsFontSizeToFit
+				>
 					{title}
 				</AppText>
 			</View>

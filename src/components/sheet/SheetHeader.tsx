@@ -1,12 +1,15 @@
 import type { Hobby } from "@whittle/contract/records";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { getText } from "@/i18n/getText";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { RADIUS, ROW_GAP, SPACING } from "@/theme/metrics";
 import AppText from "../AppText";
 import HobbyBadge from "../HobbyBadge";
 import IconButton from "../IconButton";
+
+/** In a narrower window, the badge and two buttons leave too little room for the title. */
+const MIN_BADGE_WINDOW_WIDTH = 360;
 
 export type SheetHeaderProps = {
 	title: string;
@@ -24,13 +27,15 @@ export default function SheetHeader({
 	onClose,
 }: SheetHeaderProps): ReactNode {
 	const styles = useStyles();
+	const { width, fontScale } = useWindowDimensions();
+	const hasBadge = !headerButton || width / fontScale >= MIN_BADGE_WINDOW_WIDTH;
 	return (
 		<View style={styles.header}>
 			<View style={styles.handle} />
 			<View style={styles.row}>
-				{hobby && <HobbyBadge hobby={hobby} />}
+				{hobby && hasBadge && <HobbyBadge hobby={hobby} />}
 				<View style={styles.text}>
-					<AppText role="heading" variant="section" numberOfLines={2}>
+					<AppText role="heading" variant="section" isCompact numberOfLines={3}>
 						{title}
 					</AppText>
 					{typeof caption === "string" ? (

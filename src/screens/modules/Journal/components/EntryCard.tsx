@@ -38,24 +38,26 @@ function EntryCard({ session, date, media, hobby, sessionState, terms }: Props):
 					style={styles.title}
 				>
 					<HobbyBadge hobby={hobby} size={28} />
-					<AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
+					<AppText variant="bodyStrong" style={styles.name}>
 						{hobby.name}
 					</AppText>
-					<AppText variant="caption" color="textMuted" isCompact>
+				</Touchable>
+				<View style={styles.details}>
+					<AppText aria-hidden variant="caption" color="textMuted" isCompact>
 						{`${formatDate(date, "weekdayAndDay")} ·`}
 					</AppText>
-				</Touchable>
-				{session.status === "done" ? (
-					<WeekChartLink hobbyId={hobby.id} date={date} hitSlop={SPACING.md}>
-						<AppText variant="captionStrong" color="primary" isCompact>
-							{formatSessionDuration(session)}
+					{session.status === "done" ? (
+						<WeekChartLink hobbyId={hobby.id} date={date} hitSlop={SPACING.md}>
+							<AppText variant="captionStrong" color="primary" isCompact>
+								{formatSessionDuration(session)}
+							</AppText>
+						</WeekChartLink>
+					) : (
+						<AppText variant="captionStrong" color="textMuted" isCompact>
+							{formatSessionState(sessionState)}
 						</AppText>
-					</WeekChartLink>
-				) : (
-					<AppText variant="captionStrong" color="textMuted" isCompact>
-						{formatSessionState(sessionState)}
-					</AppText>
-				)}
+					)}
+				</View>
 			</View>
 			<View style={styles.body}>
 				{note !== "" && (
@@ -76,15 +78,17 @@ export default memo(EntryCard);
 
 const styles = StyleSheet.create({
 	card: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm, paddingTop: SPACING.sm },
-	header: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+	header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
 	title: {
-		flex: 1,
+		flexGrow: 1,
+		flexShrink: 1,
 		flexDirection: "row",
 		alignItems: "center",
 		gap: SPACING.sm,
 		minHeight: TOUCH_TARGET_SIZE,
 		paddingVertical: SPACING.xs,
 	},
-	name: { flex: 1 },
+	name: { flexShrink: 1 },
+	details: { flexDirection: "row", gap: SPACING.xs, paddingVertical: SPACING.xs },
 	body: { gap: SPACING.sm },
 });

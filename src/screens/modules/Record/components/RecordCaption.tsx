@@ -24,12 +24,12 @@ export default function RecordCaption({ session: { id, hobbyId, status } }: Prop
 
 	return (
 		<View style={styles.row}>
-			<AppText variant="caption" color="textMuted">
+			<AppText variant="caption" color="textMuted" isCompact>
 				{usualLengthSec === null ? text : `${text} ·`}
 			</AppText>
 			{usualLengthSec !== null && (
 				<WeekChartLink hobbyId={hobbyId}>
-					<AppText variant="caption" color="textMuted">
+					<AppText variant="caption" color="textMuted" isCompact>
 						{formatUsualLength(usualLengthSec)}
 					</AppText>
 				</WeekChartLink>
