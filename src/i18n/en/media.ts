@@ -86,7 +86,7 @@ export const media = {
 		unavailableMessage: "Another app may be using it.",
 		attachTo: "Attach to",
 		changeTarget: "Attaching to %{name}. Change",
-		tapToChange: "Tap to change",
+		change: "Change",
 		todaySessions: "Today's sessions",
 		newSession: "A new session",
 	},

@@ -40,7 +40,7 @@ export default function CameraHeader({
 				>
 					{title}
 					<AppText variant="caption" color="primary" numberOfLines={1} isCompact>
-						{getText("camera.tapToChange")}
+						{getText("camera.change")}
 					</AppText>
 				</Touchable>
 			) : (

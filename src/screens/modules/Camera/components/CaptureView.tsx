@@ -39,16 +39,16 @@ export default function CaptureView({
 	return (
 		<>
 			<CameraHeader {...commonProps} hobbyName={hobbyName} onChangeTarget={onChangeTarget} />
-			<View style={styles.viewfinder}>
-				<PermissionGate name="camera">
+			<PermissionGate name="camera">
+				<View style={styles.viewfinder}>
 					{isVideoMode ? (
 						<PermissionGate name="microphone">{viewfinder}</PermissionGate>
 					) : (
 						viewfinder
 					)}
-				</PermissionGate>
-			</View>
-			<CameraControls {...commonProps} sessionId={sessionId} isReady={isReady} />
+				</View>
+				<CameraControls {...commonProps} sessionId={sessionId} isReady={isReady} />
+			</PermissionGate>
 		</>
 	);
 }

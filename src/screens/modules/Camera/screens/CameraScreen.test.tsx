@@ -164,21 +164,37 @@ describe("the self-timer", () => {
 	});
 });
 
-test.each(["camera", "microphone"])(
-	"a denied %s permission gets its reason and a way to the settings",
-	async (deniedName) => {
+describe("a denied permission", () => {
+	function denyPermission(deniedName) {
 		const services = createTestServices();
-		const openSystemSettings = jest.spyOn(services.lifecycle, "openSystemSettings");
+		jest.spyOn(services.lifecycle, "openSystemSettings");
 		services.checkPermission.mockImplementation(async (name) => name !== deniedName);
-		await openCamera({ services });
+		return openCamera({ services });
+	}
+
+	test("for the camera replaces the controls with its reason", async () => {
+		await denyPermission("camera");
+
+		expect(screen.getByText("Whittle needs the camera")).toBeOnTheScreen();
+		expect(screen.queryByRole("button", { name: "Take photo" })).not.toBeOnTheScreen();
+	});
+
+	test("for the microphone shows its reason in video mode", async () => {
+		await denyPermission("microphone");
+
 		await pressControl("radio", "Video");
+
+		expect(screen.getByText("Whittle needs the microphone")).toBeOnTheScreen();
+	});
+
+	test("links to the system settings", async () => {
+		const { services } = await denyPermission("camera");
 
 		await pressButton("Open settings");
 
-		expect(screen.getByText(`Whittle needs the ${deniedName}`)).toBeOnTheScreen();
-		expect(openSystemSettings).toHaveBeenCalled();
-	},
-);
+		expect(services.lifecycle.openSystemSettings).toHaveBeenCalled();
+	});
+});
 
 describe("from the widget", () => {
 	test("a photo attaches to today's next planned session", async () => {
