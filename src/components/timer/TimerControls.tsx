@@ -14,6 +14,7 @@ type Props = {
 	size: number;
 	isRunning: boolean;
 	canAdjust: boolean;
+	canSubtract?: boolean;
 	onAdjust: (deltaSec: number) => void;
 	/** Without it, there is no start button. */
 	onToggle?: () => void;
@@ -23,6 +24,7 @@ export default function TimerControls({
 	size,
 	isRunning,
 	canAdjust,
+	canSubtract = true,
 	onAdjust,
 	onToggle,
 }: Props): ReactNode {
@@ -32,7 +34,7 @@ export default function TimerControls({
 		<View style={styles.row}>
 			<Touchable
 				aria-label={getText("timer.subtractMinutes")}
-				disabled={!canAdjust}
+				disabled={!canAdjust || !canSubtract}
 				isRepeatable
 				onPress={() => onAdjust(-ADJUSTMENT_STEP_SEC)}
 				style={stepStyle}

@@ -6,6 +6,7 @@ import {
 	recordVoiceMemo,
 	swipeToNextPage,
 } from "../mediaSteps";
+import { MONDAY } from "../plannerSteps";
 import { describeVariants, test } from "./harness";
 
 const LONG_NAME = "Botanical watercolour illustration study";
@@ -46,6 +47,18 @@ describeVariants(() => {
 		await saveScreenshot("record-typing");
 		await clickControl(page, "Close");
 		await saveScreenshot("record-typing-closed");
+	});
+
+	test("forgotten stopwatch", async ({ page, saveScreenshot }) => {
+		await page.clock.setSystemTime(new Date(MONDAY));
+		await signUpWithHobby(page);
+		await openTodaySession(page);
+		await clickControl(page, "Start");
+		await page.clock.setSystemTime(new Date("2026-03-07T06:20"));
+		await page.getByText("Over 12 hours").waitFor();
+		await saveScreenshot("record-over-limit");
+		await clickControl(page, "Set real length");
+		await saveScreenshot("record-real-length");
 	});
 
 	test("camera link", async ({ page, context, saveScreenshot }) => {

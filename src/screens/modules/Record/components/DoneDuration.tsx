@@ -34,7 +34,7 @@ export default function DoneDuration({ session, draft }: Props): ReactNode {
 	}
 	return (
 		<>
-			<StopwatchCard session={session} onEdit={() => draft.setText("")} />
+			<StopwatchCard session={session} onEdit={draft.requestDuration} />
 			{session.practiceDate !== null && (
 				<ListCard>
 					<PastDateRow

@@ -57,5 +57,5 @@ export default function DurationEditor({ sessionId, draft }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	card: { flexGrow: 1, justifyContent: "space-between", gap: ROW_GAP },
+	card: { gap: ROW_GAP },
 });

@@ -1,26 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Hobby } from "@whittle/contract/records";
 import { type ReactNode, useEffect } from "react";
-import { StyleSheet, View } from "react-native";
 import IconButton from "@/components/IconButton";
 import LastTimeNote from "@/components/LastTimeNote";
 import Sheet from "@/components/sheet/Sheet";
 import { useUserStore } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
 import { markSessionOpen } from "@/store/actions/sessionActions";
-import { SPACING } from "@/theme/metrics";
 import { useDurationDraft } from "../hooks/useDurationDraft";
 import type { SessionSummary } from "../utils/selectSessionSummary";
 import AttachButtons from "./AttachButtons";
 import DoneButton from "./DoneButton";
 import DoneDuration from "./DoneDuration";
 import DoneMedia from "./DoneMedia";
-import DurationEditor from "./DurationEditor";
 import MediaStrip from "./MediaStrip";
 import NoteField from "./NoteField";
 import RecordCaption from "./RecordCaption";
-import SoundColumn from "./SoundColumn";
-import StopwatchCard from "./StopwatchCard";
+import StopwatchSection from "./StopwatchSection";
 
 type Props = { session: SessionSummary; hobby: Hobby; initialDurationText: string | null };
 
@@ -58,16 +54,7 @@ export default function RecordSheet({ session, hobby, initialDurationText }: Pro
 				</>
 			) : (
 				<>
-					<View style={styles.timerRow}>
-						<View style={styles.timer}>
-							{draft.text === null ? (
-								<StopwatchCard session={session} onEdit={() => draft.setText("")} />
-							) : (
-								<DurationEditor sessionId={sessionId} draft={draft} />
-							)}
-						</View>
-						<SoundColumn />
-					</View>
+					<StopwatchSection session={session} draft={draft} />
 					<LastTimeNote hobby={hobby} sessionId={sessionId} />
 					<MediaStrip sessionId={sessionId} />
 				</>
@@ -77,8 +64,3 @@ export default function RecordSheet({ session, hobby, initialDurationText }: Pro
 		</Sheet>
 	);
 }
-
-const styles = StyleSheet.create({
-	timerRow: { flexDirection: "row", gap: SPACING.sm },
-	timer: { flex: 1 },
-});

@@ -44,3 +44,13 @@ test("closing last time's session does not stop the sound of the sheet beneath i
 
 	expect(app.services.ambientOutput.trackId).toBe("rain");
 });
+
+test("opening the duration editor does not stop the sound", async () => {
+	const { services } = await openMonday();
+	await pressControl("switch", "Rain");
+
+	await pressButton(/Tap the time/);
+	await advanceTime(FADE_OUT_MS);
+
+	expect(services.ambientOutput.trackId).toBe("rain");
+});

@@ -5,10 +5,8 @@ import TrackButton from "@/components/sound/TrackButton";
 import VolumeSlider from "@/components/sound/VolumeSlider";
 import { TRACK_IDS } from "@/services/audio";
 import { SPACING } from "@/theme/metrics";
-import { useStopSoundOnUnmount } from "../hooks/useStopSoundOnUnmount";
 
 function SoundColumn(): ReactNode {
-	useStopSoundOnUnmount();
 	return (
 		<Card style={styles.card}>
 			{TRACK_IDS.map((trackId) => (

@@ -7,7 +7,7 @@ import ClockText from "@/components/timer/ClockText";
 import ElapsedClock from "@/components/timer/ElapsedClock";
 import TimerControls from "@/components/timer/TimerControls";
 import Touchable from "@/components/Touchable";
-import { getTimerStatus, ZERO_TIMER } from "@/domain/timing/timer";
+import { ADJUSTMENT_STEP_SEC, getTimerStatus, ZERO_TIMER } from "@/domain/timing/timer";
 import { useUserState, useUserStore } from "@/hooks/useUserStore";
 import { formatDuration } from "@/i18n/formatDuration";
 import { getText } from "@/i18n/getText";
@@ -70,7 +70,7 @@ export default function StopwatchCard({ session, onEdit }: Props): ReactNode {
 					) : (
 						<ElapsedClock timer={timer} fontSize={fontSize} />
 					)}
-					<AppText variant="caption" color="textMuted" isCentered>
+					<AppText variant="caption" color="textMuted" isCentered isCompact style={styles.hint}>
 						{getText(timer.running ? "record.runningHint" : "record.typeHint")}
 					</AppText>
 				</Touchable>
@@ -79,6 +79,7 @@ export default function StopwatchCard({ session, onEdit }: Props): ReactNode {
 				size={64}
 				isRunning={timer.running}
 				canAdjust={!timer.running}
+				canSubtract={!isDone || timer.accumulatedSec > ADJUSTMENT_STEP_SEC}
 				onAdjust={(deltaSec) => adjustStopwatch(store, session.id, deltaSec)}
 				onToggle={isDone ? undefined : handleToggle}
 			/>
@@ -88,5 +89,6 @@ export default function StopwatchCard({ session, onEdit }: Props): ReactNode {
 
 const styles = StyleSheet.create({
 	card: { flexGrow: 1, justifyContent: "space-evenly", gap: SPACING.sm, paddingHorizontal: 0 },
-	correctButton: { marginHorizontal: SPACING.md, paddingVertical: SPACING.xs },
+	hint: { paddingHorizontal: SPACING.sm },
+	correctButton: { marginHorizontal: SPACING.md },
 });

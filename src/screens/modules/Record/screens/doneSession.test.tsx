@@ -71,6 +71,14 @@ describe("Edit", () => {
 		expect(getSession(store, MONDAY)).toMatchObject({ status: "done", durationSec: 2100 });
 	});
 
+	test("cannot subtract the last 5 minutes", async () => {
+		await openMonday({ sessions: [{ ...session, durationSec: 300 }] });
+
+		await pressButton("Edit length and date");
+
+		expect(screen.getByLabelText("Subtract 5 minutes")).toBeDisabled();
+	});
+
 	test("takes a typed length", async () => {
 		await editDoneSession();
 		await pressButton(/Tap the time/);
