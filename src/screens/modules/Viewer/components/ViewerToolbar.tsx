@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import type { CalendarDate } from "@whittle/contract/primitives";
 import isMatch from "lodash/isMatch";
 import type { ReactNode } from "react";
@@ -32,11 +32,14 @@ export default function ViewerToolbar({ media, hobbyId, date, onBeforeDelete }: 
 	}
 
 	function handleSessionPress(): void {
-		const previousRoute = navigation.getState()?.routes.at(-2) ?? {};
-		if (isMatch(previousRoute, { name: "Record", params: { sessionId } })) {
-			navigation.goBack();
-		} else {
+		const routes = navigation.getState()?.routes ?? [];
+		const sheetIndex = routes.findLastIndex((route) =>
+			isMatch(route, { name: "Record", params: { sessionId } }),
+		);
+		if (sheetIndex === -1) {
 			navigation.navigate("Record", { sessionId });
+		} else {
+			navigation.dispatch(StackActions.pop(routes.length - 1 - sheetIndex));
 		}
 	}
 

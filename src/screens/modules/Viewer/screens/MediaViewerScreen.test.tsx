@@ -144,6 +144,19 @@ test("Session returns to the sheet beneath, and opens no second one", async () =
 	]);
 });
 
+test("Session returns to the sheet beneath the camera", async () => {
+	await openMonday();
+	await pressButton("Camera");
+	await pressButton("Take photo");
+	await pressButton(/^Photo/);
+
+	await pressButton("Session");
+
+	expect(screen.getAllByLabelText("Note", { includeHiddenElements: true })).toEqual([
+		screen.getByLabelText("Note"),
+	]);
+});
+
 test("stays on its media when a newer photo is added", async () => {
 	const { store } = await openViewer([video]);
 
