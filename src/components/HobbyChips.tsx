@@ -1,5 +1,5 @@
 import type { Hobby } from "@whittle/contract/records";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useCallback, useEffect, useRef } from "react";
 import type { LayoutChangeEvent, ScrollView } from "react-native";
 import { getText } from "@/i18n/getText";
 import Chip from "./Chip";
@@ -24,12 +24,32 @@ export default function HobbyChips({
 	onSelect,
 }: Props): ReactNode {
 	const scrollRef = useRef<ScrollView>(null);
-	// A chip that the user selects later is already in view, and must not move under the finger.
-	const [initialHobbyId] = useState(selectedHobbyId);
+	const chipOffsets = useRef(new Map<string, number>());
+	const pressedHobbyId = useRef<string>(undefined);
 
-	function scrollToChip({ nativeEvent }: LayoutChangeEvent): void {
-		const x = Math.max(0, nativeEvent.layout.x - SELECTED_CHIP_INSET);
-		scrollRef.current?.scrollTo({ x, animated: false });
+	// A chip that the user has pressed is already in view, and must not move under the finger.
+	const scrollToSelectedChip = useCallback(() => {
+		if (selectedHobbyId !== undefined && selectedHobbyId !== pressedHobbyId.current) {
+			const offset = chipOffsets.current.get(selectedHobbyId) ?? 0;
+			scrollRef.current?.scrollTo({
+				x: Math.max(0, offset - SELECTED_CHIP_INSET),
+				animated: false,
+			});
+		}
+	}, [selectedHobbyId]);
+
+	useEffect(scrollToSelectedChip, [scrollToSelectedChip]);
+
+	function handleChipLayout(hobbyId: string, { nativeEvent }: LayoutChangeEvent): void {
+		chipOffsets.current.set(hobbyId, nativeEvent.layout.x);
+		if (hobbyId === selectedHobbyId) {
+			scrollToSelectedChip();
+		}
+	}
+
+	function handleChipPress(hobbyId: string | undefined): void {
+		pressedHobbyId.current = hobbyId;
+		onSelect(hobbyId);
 	}
 
 	return (
@@ -38,7 +58,7 @@ export default function HobbyChips({
 				<Chip
 					label={getText("hobby.all")}
 					isSelected={selectedHobbyId === undefined}
-					onPress={() => onSelect(undefined)}
+					onPress={() => handleChipPress(undefined)}
 				/>
 			)}
 			{hobbies.map(({ id, name, icon, color }) => (
@@ -47,8 +67,8 @@ export default function HobbyChips({
 					label={name}
 					leading={<HobbyIcon icon={icon} color={color} size={18} />}
 					isSelected={id === selectedHobbyId}
-					onLayout={id === initialHobbyId ? scrollToChip : undefined}
-					onPress={() => onSelect(id)}
+					onLayout={(event) => handleChipLayout(id, event)}
+					onPress={() => handleChipPress(id)}
 				/>
 			))}
 		</OptionScroller>

@@ -49,6 +49,15 @@ test("the fourth hobby's time opens the Week chart with its chip in view", async
 	});
 });
 
+test("the last hobby's time in the Week chart scrolls its chip into view", async ({ page }) => {
+	await clickControl(page, /Total practice/, "link");
+	await clickControl(page, "Previous week");
+
+	await clickControl(page, /^\d+ (h|min)/, "link");
+
+	await expect(page.getByRole("radio", { checked: true }).last()).toBeInViewport({ ratio: 1 });
+});
+
 test("a month opens Hobby Detail with its calendar and sessions in view", async ({ page }) => {
 	await clickControl(page, "Guitar", "radio");
 
