@@ -7,7 +7,7 @@ import IconButton from "./IconButton";
 
 type Props = {
 	title: string;
-	caption?: string;
+	caption?: ReactNode;
 	previousLabel: string;
 	nextLabel: string;
 	hasNext?: boolean;
@@ -40,14 +40,16 @@ export default function PeriodPager({
 				onPress={() => handlePage(-1)}
 			/>
 			<View style={styles.text}>
-				<AppText role="heading" variant="bodyStrong" isCentered>
+				<AppText role="heading" variant="bodyStrong" isCentered isCompact>
 					{title}
 				</AppText>
-				{caption ? (
-					<AppText variant="caption" color="textMuted" isCentered>
+				{typeof caption === "string" ? (
+					<AppText variant="caption" color="textMuted" isCentered isCompact>
 						{caption}
 					</AppText>
-				) : null}
+				) : (
+					caption
+				)}
 			</View>
 			<IconButton
 				icon="chevron-forward"

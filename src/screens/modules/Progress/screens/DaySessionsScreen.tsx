@@ -5,10 +5,15 @@ import Sheet from "@/components/sheet/Sheet";
 import { useFocusedUserState } from "@/hooks/useFocusedUserState";
 import { formatDate } from "@/i18n/formatDate";
 import { joinCaption } from "@/i18n/formatList";
-import { formatCompletionTime, formatSessionDuration } from "@/i18n/formatSession";
+import {
+	formatCompletionTime,
+	formatSessionDuration,
+	formatSessionState,
+} from "@/i18n/formatSession";
 import { getText } from "@/i18n/getText";
 import { selectHobby } from "@/store/selectors/hobbySelectors";
 import { selectSession } from "@/store/selectors/sessionSelectors";
+import { selectSessionState } from "@/store/selectors/weekSelectors";
 import type { ScreenProps } from "@/types/navigation";
 
 export default function DaySessionsScreen({
@@ -26,10 +31,10 @@ export default function DaySessionsScreen({
 			<ListCard>
 				{sessions.map((session) => {
 					const hobby = selectHobby(state, session.hobbyId);
-					const caption = joinCaption(
-						formatCompletionTime(session),
-						formatSessionDuration(session),
-					);
+					const caption =
+						session.status === "done"
+							? joinCaption(formatCompletionTime(session), formatSessionDuration(session))
+							: formatSessionState(selectSessionState(state, session));
 					return (
 						hobby && (
 							<HobbyRow

@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { deleteHobby } from "@/store/actions/hobbyActions";
+import { addUnscheduledSession } from "@/store/actions/sessionActions";
 import {
 	buildDoneSession,
 	buildExtraSession,
@@ -86,6 +87,25 @@ describe("the calendar", () => {
 		await pressButton("Monday 1 March, Missed");
 
 		expect(screen.getByLabelText("Note")).toBeOnTheScreen();
+	});
+
+	test("opens the chart from its total, on the week of the month's latest session", async () => {
+		await openGuitar();
+		await pressButton("Previous month");
+
+		await pressControl("link", "1 session · 30 min");
+
+		expect(screen.getByText("22 – 28 Feb")).toBeOnTheScreen();
+	});
+
+	test("lists a day's undone sessions by their state", async () => {
+		const skippedSession = buildSession("2027-03-01", { status: "skipped" });
+		const { store } = await openGuitar({ sessions: [skippedSession] });
+		await act(async () => addUnscheduledSession(store, buildId("Guitar"), "2027-03-01"));
+
+		await pressButton("Monday 1 March, Planned");
+
+		expect(screen.getByRole("button", { name: "Skipped" })).toBeOnTheScreen();
 	});
 
 	test("opens a day's session", async () => {
