@@ -3,7 +3,7 @@ import { isExpectedLoadError } from "@/observers/media/createMediaLoader";
 import { getBackoffMs } from "@/utils/createRetryingTask";
 import { useServices } from "./useRuntime";
 
-export type MediaUri = { uri: string | null; hasFailed: boolean; retryLoad: () => void };
+type MediaUri = { uri: string | null; hasFailed: boolean; retryLoad: () => void };
 
 /** A null `uri` is a failure. */
 type LoadResult = { mediaId: string; uri: string | null; attemptNumber: number };

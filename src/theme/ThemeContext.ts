@@ -1,7 +1,7 @@
 import { createContext, use } from "react";
 import { DARK_COLORS, LIGHT_COLORS, type Palette } from "./colors";
 
-export type ColorScheme = "light" | "dark";
+type ColorScheme = "light" | "dark";
 export type Theme = { scheme: ColorScheme; colors: Palette };
 
 export const THEMES: Record<ColorScheme, Theme> = {

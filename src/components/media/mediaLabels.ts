@@ -3,7 +3,7 @@ import { getText } from "@/i18n/getText";
 import type { StoredMedia } from "@/store/storedRecords";
 import type { IconName } from "../Icon";
 
-export type UploadBadge = { icon: IconName; text: string };
+type UploadBadge = { icon: IconName; text: string };
 
 /** Returns null once the server has the file. */
 export function getUploadBadge({ uploadState, syncError }: StoredMedia): UploadBadge | null {

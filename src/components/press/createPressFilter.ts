@@ -5,8 +5,8 @@ const MAX_OFFSET_X = 32;
 /** iOS measures a touch in a modal from that modal's top, which is up to 72 pt below the screen's. */
 const MAX_OFFSET_Y = Platform.OS === "ios" ? MAX_OFFSET_X + 72 : MAX_OFFSET_X;
 
-export type TouchStart = { pageX: number; pageY: number; timestamp: number };
-export type PressOptions = { isRepeatable: boolean };
+type TouchStart = { pageX: number; pageY: number; timestamp: number };
+type PressOptions = { isRepeatable: boolean };
 
 type Press = TouchStart & PressOptions;
 

@@ -1,13 +1,12 @@
-import compact from "lodash/compact";
 import type { ReactNode } from "react";
 import ListRow from "@/components/ListRow";
 import { toCalendarDate } from "@/domain/calendar/calendarDate";
 import { useUserState } from "@/hooks/useUserStore";
 import { formatDate, formatTime } from "@/i18n/formatDate";
 import { getText } from "@/i18n/getText";
-import { selectRefusedRecords, selectUnsyncedCounts } from "@/store/selectors/syncSelectors";
 import type { UserState } from "@/store/userStore";
-import { type BackupFailures, useBackupFailures } from "../hooks/useBackupFailures";
+import { useBackupFailures } from "../hooks/useBackupFailures";
+import { selectBackupStatus } from "../utils/selectBackupStatus";
 
 const STATUS_ICONS = {
 	synced: "cloud-done-outline",
@@ -33,24 +32,6 @@ export default function BackupStatusRow({ onPress }: Props): ReactNode {
 			onPress={onPress}
 		/>
 	);
-}
-
-function selectBackupStatus(
-	state: UserState,
-	{ syncFailure, uploadFailure }: BackupFailures,
-): keyof typeof STATUS_ICONS {
-	const failureKinds = compact([syncFailure, uploadFailure]);
-	if (failureKinds.includes("incompatibleResponse")) {
-		return "outdated";
-	}
-	if (failureKinds.some((kind) => kind !== "network") || selectRefusedRecords(state).length > 0) {
-		return "failed";
-	}
-	const { changeCount, mediaCount } = selectUnsyncedCounts(state);
-	if (changeCount + mediaCount === 0 && state.syncCheckpoint.lastSyncedAt !== null) {
-		return "synced";
-	}
-	return failureKinds.includes("network") ? "waiting" : "syncing";
 }
 
 function formatLastSync({ syncCheckpoint, today }: UserState): string {

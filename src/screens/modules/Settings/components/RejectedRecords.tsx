@@ -3,7 +3,7 @@ import ListCard from "@/components/ListCard";
 import ListRow from "@/components/ListRow";
 import SectionTitle from "@/components/SectionTitle";
 import { getDisplayDate } from "@/domain/records";
-import { useUserState } from "@/hooks/useUserStore";
+import { useFocusedUserState } from "@/hooks/useFocusedUserState";
 import { formatDateRange, formatRelativeDate } from "@/i18n/formatDate";
 import { joinCaption } from "@/i18n/formatList";
 import { getText } from "@/i18n/getText";
@@ -17,7 +17,7 @@ const MAX_ROW_COUNT = 50;
 type RejectedRecord = ReturnType<typeof selectRefusedRecords>[number];
 
 export default function RejectedRecords(): ReactNode {
-	const state = useUserState((currentState) => currentState);
+	const state = useFocusedUserState();
 	const records = selectRefusedRecords(state);
 	if (records.length === 0) {
 		return null;

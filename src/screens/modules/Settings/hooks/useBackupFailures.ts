@@ -1,10 +1,7 @@
 import { useStore } from "zustand";
 import { useUserRuntime, useUserState } from "@/hooks/useUserStore";
-import type { FailureKind } from "@/services/api/ApiError";
 import { selectUnsyncedCounts } from "@/store/selectors/syncSelectors";
-
-/** Why the last sync of records, and the last upload, failed. Each is null after a success. */
-export type BackupFailures = { syncFailure: FailureKind | null; uploadFailure: FailureKind | null };
+import type { BackupFailures } from "../utils/selectBackupStatus";
 
 export function useBackupFailures(): BackupFailures {
 	const { sync, mediaTransfer } = useUserRuntime();

@@ -10,13 +10,13 @@ import { useToday } from "@/hooks/useUserStore";
 import { formatDate } from "@/i18n/formatDate";
 import { getText } from "@/i18n/getText";
 import { SPACING } from "@/theme/metrics";
+import ComparePreview from "./ComparePreview";
 import GalleryPreview from "./GalleryPreview";
 import HobbyMetrics from "./HobbyMetrics";
 import LinkedSectionTitle from "./LinkedSectionTitle";
 import MonthCalendar from "./MonthCalendar";
 import MonthlyChart from "./MonthlyChart";
 import MonthSessionList from "./MonthSessionList";
-import PhotoComparison from "./PhotoComparison";
 
 /** Of the window's height. A shorter section would shift the pager's arrows when its list shrinks. */
 const MIN_MONTH_SECTION_RATIO = 0.88;
@@ -57,7 +57,7 @@ export default function HobbyDetailContent({ hobby, initialMonth }: Props): Reac
 				linkLabel={getText("journal.title")}
 				onLinkPress={() => navigation.navigate("Journal", { hobbyId: hobby.id })}
 			/>
-			<PhotoComparison hobbyId={hobby.id} />
+			<ComparePreview hobbyId={hobby.id} />
 			<View
 				onLayout={handleCalendarLayout}
 				style={[styles.monthSection, { minHeight: monthSectionHeight }]}

@@ -13,7 +13,7 @@ import HintCard from "./HintCard";
 type Props = { hobbyId: string };
 
 /** The hobby's first and latest photo, which open Compare. */
-function PhotoComparison({ hobbyId }: Props): ReactNode {
+function ComparePreview({ hobbyId }: Props): ReactNode {
 	const navigation = useNavigation();
 	const state = useFocusedUserState();
 	const first = selectFirstPhoto(state, hobbyId);
@@ -47,7 +47,7 @@ function PhotoComparison({ hobbyId }: Props): ReactNode {
 	);
 }
 
-export default memo(PhotoComparison);
+export default memo(ComparePreview);
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", gap: SPACING.sm },
