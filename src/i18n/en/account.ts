@@ -1,7 +1,6 @@
 export const account = {
 	welcome: {
 		message: "Say how often. Whittle finds the days, and finds new ones when life gets in the way.",
-		illustration: "A week with four hobbies spread over its days",
 		signUp: "Get started",
 		signIn: "I already have an account",
 	},

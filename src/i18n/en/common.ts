@@ -23,6 +23,8 @@ export const common = {
 		pastWeek: { one: "Last week", other: "%{count} weeks ago" },
 		previousWeek: "Previous week",
 		nextWeek: "Next week",
+		previousMonth: "Previous month",
+		nextMonth: "Next month",
 	},
 	duration: {
 		unknown: "—",

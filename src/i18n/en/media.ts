@@ -89,6 +89,8 @@ export const media = {
 		change: "Change",
 		todaySessions: "Today's sessions",
 		newSession: "A new session",
+		noHobbiesTitle: "Add a hobby first",
+		noHobbiesMessage: "Photos and videos are kept with a hobby's sessions.",
 	},
 	voiceMemo: {
 		hint: "Up to 60 minutes. Leaving Whittle saves it.",

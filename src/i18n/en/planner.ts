@@ -79,8 +79,6 @@ export const planner = {
 	timeOff: {
 		title: "Time off",
 		caption: "No sessions or reminders. Your streak waits.",
-		previousMonth: "Previous month",
-		nextMonth: "Next month",
 		startHint: "Tap your first day",
 		endHint: "Tap your last day",
 		dayCount: { one: "1 day", other: "%{count} days" },

@@ -24,8 +24,6 @@ export const progress = {
 		goToToday: "Go to today",
 		chooseHobby: "Which hobby?",
 		edit: "Edit",
-		previousMonth: "Previous month",
-		nextMonth: "Next month",
 		showMonthHint: "Shows this month in the calendar",
 		thenAndNow: "Then and now",
 		comparePhotos: "Compare your photos from %{firstDate} and %{latestDate}",

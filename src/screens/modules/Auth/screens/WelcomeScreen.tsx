@@ -4,14 +4,26 @@ import AppText from "@/components/AppText";
 import Button from "@/components/Button";
 import Screen from "@/components/Screen";
 import ScrollContent from "@/components/ScrollContent";
+import WeekIllustration, { type IllustratedHobby } from "@/components/WeekIllustration";
 import { getText } from "@/i18n/getText";
+import { HOBBY_COLORS } from "@/theme/colors";
 import { SPACING } from "@/theme/metrics";
 import type { SignedOutScreenProps } from "@/types/navigation";
 import Logo from "../components/Logo";
-import WeekIllustration from "../components/WeekIllustration";
 
 /** In a narrower window, the large headline would take three lines. */
 const MIN_LARGE_HEADLINE_WIDTH = 360;
+
+const ILLUSTRATED_HOBBIES: IllustratedHobby[] = [
+	{
+		icon: "guitar-acoustic",
+		color: HOBBY_COLORS.orange,
+		states: { 1: "done", 3: "done", 5: "planned" },
+	},
+	{ icon: "draw", color: HOBBY_COLORS.blue, states: { 2: "done", 6: "planned" } },
+	{ icon: "pot-mix", color: HOBBY_COLORS.green, states: { 4: "done" } },
+	{ icon: "fountain-pen-tip", color: HOBBY_COLORS.purple, states: { 7: "planned" } },
+];
 
 export default function WelcomeScreen({ navigation }: SignedOutScreenProps<"Welcome">): ReactNode {
 	const { width, fontScale } = useWindowDimensions();
@@ -32,7 +44,7 @@ export default function WelcomeScreen({ navigation }: SignedOutScreenProps<"Welc
 					</AppText>
 					<AppText color="textMuted">{getText("welcome.message")}</AppText>
 				</View>
-				<WeekIllustration />
+				<WeekIllustration hobbies={ILLUSTRATED_HOBBIES} />
 			</ScrollContent>
 			<View style={styles.footer}>
 				<Button label={getText("welcome.signUp")} onPress={() => navigation.navigate("SignUp")} />

@@ -44,7 +44,11 @@ export default function TargetPicker({ onSelect, onCancel }: Props): ReactNode {
 				onExit={onCancel}
 			/>
 			{hobbies.length === 0 ? (
-				<NoHobbiesState />
+				<NoHobbiesState
+					icon="camera-outline"
+					title={getText("camera.noHobbiesTitle")}
+					message={getText("camera.noHobbiesMessage")}
+				/>
 			) : (
 				<ScrollContent>
 					{sessions.length > 0 && <SectionTitle title={getText("camera.todaySessions")} />}

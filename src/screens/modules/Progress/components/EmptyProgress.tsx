@@ -1,8 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Card from "@/components/Card";
-import EmptyState from "@/components/EmptyState";
+import NoHobbiesState from "@/components/NoHobbiesState";
 import type { HeatmapCell } from "@/domain/progress/listHeatmapCells";
 import { getText } from "@/i18n/getText";
 import Heatmap from "./year/Heatmap";
@@ -15,9 +14,8 @@ const ILLUSTRATION_WEEKS: HeatmapCell[][] = [
 ];
 
 export default function EmptyProgress(): ReactNode {
-	const navigation = useNavigation();
 	return (
-		<EmptyState
+		<NoHobbiesState
 			illustration={
 				<Card style={styles.illustration}>
 					<Heatmap cells={ILLUSTRATION_WEEKS.flat()} />
@@ -25,11 +23,6 @@ export default function EmptyProgress(): ReactNode {
 			}
 			title={getText("progress.emptyTitle")}
 			message={getText("progress.emptyMessage")}
-			action={{
-				icon: "add",
-				label: getText("hobby.add"),
-				onPress: () => navigation.navigate("HobbyEditor"),
-			}}
 		/>
 	);
 }

@@ -2,9 +2,9 @@ import type { CalendarDate } from "@whittle/contract/primitives";
 import times from "lodash/times";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import AppText from "@/components/AppText";
 import Card from "@/components/Card";
 import PeriodPager from "@/components/PeriodPager";
+import WeekdayInitials from "@/components/WeekdayInitials";
 import {
 	addMonths,
 	addWeeks,
@@ -12,12 +12,11 @@ import {
 	getMonth,
 	getWeekStartDate,
 	listWeekDates,
-	WEEKDAYS,
 } from "@/domain/calendar/calendarDate";
 import { isTimeOffDate } from "@/domain/planning/pauses";
 import type { DateRange } from "@/domain/planning/planWindow";
 import { useToday } from "@/hooks/useUserStore";
-import { formatDate, formatWeekday } from "@/i18n/formatDate";
+import { formatDate } from "@/i18n/formatDate";
 import { getText } from "@/i18n/getText";
 import { ROW_GAP, SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import RangeDate from "./RangeDate";
@@ -53,24 +52,11 @@ export default function RangeCalendar({
 			<PeriodPager
 				title={formatDate(firstDate, "monthAndYear")}
 				caption={caption}
-				previousLabel={getText("timeOff.previousMonth")}
-				nextLabel={getText("timeOff.nextMonth")}
+				previousLabel={getText("calendar.previousMonth")}
+				nextLabel={getText("calendar.nextMonth")}
 				onPage={(offset) => setMonth(addMonths(month, offset))}
 			/>
-			<View aria-hidden style={styles.weekdays}>
-				{WEEKDAYS.map((weekday) => (
-					<AppText
-						key={weekday}
-						variant="caption"
-						color="textMuted"
-						isCentered
-						isCompact
-						style={styles.weekday}
-					>
-						{formatWeekday(weekday, "weekdayInitial")}
-					</AppText>
-				))}
-			</View>
+			<WeekdayInitials />
 			{weeks.map((dates, weekIndex) => (
 				<View key={weekIndex} style={styles.week}>
 					{dates.map((date) => (
@@ -92,7 +78,5 @@ export default function RangeCalendar({
 
 const styles = StyleSheet.create({
 	card: { padding: ROW_GAP, paddingBottom: SPACING.sm },
-	weekdays: { flexDirection: "row", paddingTop: SPACING.sm },
-	weekday: { flex: 1 },
 	week: { flexDirection: "row", height: TOUCH_TARGET_SIZE },
 });

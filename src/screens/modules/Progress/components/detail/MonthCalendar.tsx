@@ -41,8 +41,8 @@ export default function MonthCalendar({ hobby, month, onMonthChange }: Props): R
 						</WeekChartLink>
 					)
 				}
-				previousLabel={getText("progress.previousMonth")}
-				nextLabel={getText("progress.nextMonth")}
+				previousLabel={getText("calendar.previousMonth")}
+				nextLabel={getText("calendar.nextMonth")}
 				hasNext={month < getMonth(state.today)}
 				onPage={(offset) => onMonthChange(addMonths(month, offset))}
 			/>
