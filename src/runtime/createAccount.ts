@@ -9,10 +9,10 @@ import {
 import type { Services } from "@/services/services";
 import { updateSyncCheckpoint } from "@/store/actions/syncActions";
 import { selectHasUnsyncedData } from "@/store/selectors/syncSelectors";
-import type { UserState, UserStore } from "@/store/userStore";
+import type { UserStore } from "@/store/userStore";
 import { clearSignedInState } from "./clearSignedInState";
 import { createLocalCopies, type LocalCopy } from "./createLocalCopies";
-import { eraseCopyIfBackedUp } from "./eraseCopyIfBackedUp";
+import { createRetainedCopies } from "./createRetainedCopies";
 import { startTokenRevoker } from "./startTokenRevoker";
 import type { UserRuntime } from "./startUserRuntime";
 import {
@@ -62,15 +62,15 @@ export function createAccount(services: Services, startUserRuntime: StartUserRun
 	}));
 	const enqueueTransition = pLimit(1);
 	const localCopies = createLocalCopies(services);
+	const retainedCopies = createRetainedCopies(localCopies, {
+		api,
+		enqueueTransition,
+		isSignedIn,
+		onErased: loadRetainedCopies,
+	});
 	const tokenRevoker = startTokenRevoker(services, {
-		onBeforeRevoke: (userToken) =>
-			eraseCopyIfBackedUp(userToken, {
-				api,
-				enqueueTransition,
-				readRetainedState,
-				eraseRetainedCopy,
-			}),
-		hasRetainedCopy: (userId) => enqueueTransition(hasRetainedCopy, userId),
+		onBeforeRevoke: retainedCopies.eraseCopyIfBackedUp,
+		hasRetainedCopy: (userId) => enqueueTransition(retainedCopies.hasCopy, userId),
 		onAccountDeleted: (userId) => enqueueTransition(eraseDeletedAccount, userId),
 	});
 
@@ -148,39 +148,22 @@ export function createAccount(services: Services, startUserRuntime: StartUserRun
 	async function signUp(credentials: LoginRequest): Promise<void> {
 		// This erases the copy of an account that was deleted instead.
 		await tokenRevoker.processQueue();
-		const copy = (await listRetainedCopies()).find(({ email }) => email === credentials.email);
+		const copy = (await retainedCopies.listCopies()).find(
+			({ email }) => email === credentials.email,
+		);
 		const response = await api.signUp({ ...credentials, userId: copy?.userId });
 		await enqueueTransition(signIn, response, { isNewAccount: true });
 	}
 
-	async function listRetainedCopies(): Promise<LocalCopy[]> {
-		return (await localCopies.listCopies()).filter(({ userId }) => !isSignedIn(userId));
-	}
-
 	async function loadRetainedCopies(): Promise<void> {
-		account.setState({ retainedCopies: await listRetainedCopies() });
-	}
-
-	async function hasRetainedCopy(userId: string): Promise<boolean> {
-		return (await listRetainedCopies()).some((copy) => copy.userId === userId);
-	}
-
-	async function readRetainedState(userId: string): Promise<UserState | null> {
-		return isSignedIn(userId) ? null : localCopies.readState(userId);
-	}
-
-	async function eraseRetainedCopy(userId: string): Promise<void> {
-		if (!isSignedIn(userId)) {
-			await localCopies.eraseCopy(userId);
-			await loadRetainedCopies();
-		}
+		account.setState({ retainedCopies: await retainedCopies.listCopies() });
 	}
 
 	async function eraseDeletedAccount(userId: string): Promise<void> {
 		if (isSignedIn(userId)) {
 			await signOut("account_deleted");
 		} else {
-			await eraseRetainedCopy(userId);
+			await retainedCopies.eraseCopy(userId);
 			account.setState({ authFailure: "account_deleted" });
 		}
 	}
@@ -191,9 +174,9 @@ export function createAccount(services: Services, startUserRuntime: StartUserRun
 			activateStore(await localCopies.openCopy(user));
 		} else {
 			await clearSignedInState(services);
-			const retainedCopies = await listRetainedCopies();
-			const hasHadAccount = retainedCopies.length > 0 || (await readHasHadAccount(services));
-			account.setState({ retainedCopies, hasHadAccount });
+			const copies = await retainedCopies.listCopies();
+			const hasHadAccount = copies.length > 0 || (await readHasHadAccount(services));
+			account.setState({ retainedCopies: copies, hasHadAccount });
 		}
 		account.setState({ status: "ready" });
 	}
@@ -215,6 +198,6 @@ export function createAccount(services: Services, startUserRuntime: StartUserRun
 		signIn: (response) => enqueueTransition(signIn, response, { isNewAccount: false }),
 		signOut: () => enqueueTransition(signOut, null),
 		eraseDeletedAccount: (userId) => enqueueTransition(eraseDeletedAccount, userId),
-		eraseRetainedCopy: (userId) => enqueueTransition(eraseRetainedCopy, userId),
+		eraseRetainedCopy: (userId) => enqueueTransition(retainedCopies.eraseCopy, userId),
 	};
 }
