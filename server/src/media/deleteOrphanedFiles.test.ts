@@ -38,6 +38,28 @@ test.each([
 	expect(await server.listFileKeys()).toContain(key);
 });
 
+test("continues after a listed file has been moved, as by a finished upload", async () => {
+	const key = createTemporaryKey();
+	await writeAgedFile(key, 25);
+	jest.spyOn(server.app.storage, "listKeys").mockResolvedValueOnce([createTemporaryKey(), key]);
+
+	await deleteOrphanedFiles(server.app);
+
+	expect(await server.listFileKeys()).not.toContain(key);
+});
+
+test("continues after a listed directory has been removed with its account", async () => {
+	const key = createTemporaryKey();
+	await writeAgedFile(key, 25);
+	jest
+		.spyOn(server.app.storage, "listPrefixes")
+		.mockResolvedValueOnce([buildId(), path.dirname(key)]);
+
+	await deleteOrphanedFiles(server.app);
+
+	expect(await server.listFileKeys()).not.toContain(key);
+});
+
 test("keeps a referenced file that is older than a day", async () => {
 	const { remoteKey } = await signUpWithPhoto(server.api);
 	await writeAgedFile(remoteKey, 25);

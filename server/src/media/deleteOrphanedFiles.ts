@@ -1,4 +1,3 @@
-import { stat } from "node:fs/promises";
 import type { FastifyInstance } from "fastify";
 import { createBackgroundRunner } from "../http/backgroundRunner";
 import { filterUnreferencedKeys } from "./repository";
@@ -10,7 +9,7 @@ const MIN_FILE_AGE_MS = 24 * HOUR_MS;
 export function scheduleOrphanedFileDeletion(app: FastifyInstance): void {
 	const runInBackground = createBackgroundRunner(app);
 	const timer = setInterval(
-		() => runInBackground("file collection", () => deleteOrphanedFiles(app)),
+		() => runInBackground("orphaned file deletion", () => deleteOrphanedFiles(app)),
 		HOUR_MS,
 	);
 	app.addHook("onClose", async () => clearInterval(timer));
@@ -20,8 +19,8 @@ export function scheduleOrphanedFileDeletion(app: FastifyInstance): void {
 export async function deleteOrphanedFiles({ database, storage }: FastifyInstance): Promise<void> {
 	for (const prefix of await storage.listPrefixes()) {
 		for (const key of await filterUnreferencedKeys(database, await storage.listKeys(prefix))) {
-			const { mtimeMs } = await stat(storage.getPath(key));
-			if (Date.now() - mtimeMs > MIN_FILE_AGE_MS) {
+			const modifiedAt = await storage.getModifiedAt(key);
+			if (modifiedAt && Date.now() - modifiedAt.getTime() > MIN_FILE_AGE_MS) {
 				await storage.removeFiles([key]);
 			}
 		}

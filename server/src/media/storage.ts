@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { createWriteStream, existsSync } from "node:fs";
-import { mkdir, open, readdir, rename, rm } from "node:fs/promises";
+import { mkdir, open, readdir, rename, rm, stat } from "node:fs/promises";
 import path from "node:path";
 import type { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
@@ -13,6 +13,8 @@ export type MediaStorage = {
 	initialize: () => Promise<void>;
 	getPath: (key: string) => string;
 	hasFile: (key: string) => boolean;
+	/** Resolves to undefined if `key` has no file. */
+	getModifiedAt: (key: string) => Promise<Date | undefined>;
 	/** Returns the size in bytes, after the content is synced to disk. */
 	writeFile: (key: string, content: Readable) => Promise<number>;
 	/** Resolves after the new directory entries are synced to disk. */
@@ -39,6 +41,9 @@ export function createMediaStorage(rootDirectory: string): MediaStorage {
 	return {
 		getPath,
 		hasFile: (key) => existsSync(getPath(key)),
+		async getModifiedAt(key) {
+			return (await stat(getPath(key)).catch(ignoreMissingPath))?.mtime;
+		},
 		async initialize() {
 			await mkdir(getPath(TEMPORARY_PREFIX), { recursive: true });
 		},
@@ -64,10 +69,17 @@ export function createMediaStorage(rootDirectory: string): MediaStorage {
 			return names.filter((name) => name === TEMPORARY_PREFIX || idSchema.safeParse(name).success);
 		},
 		async listKeys(prefix) {
-			const names = await readdir(getPath(prefix));
+			const names = (await readdir(getPath(prefix)).catch(ignoreMissingPath)) ?? [];
 			return names.map((name) => `${prefix}/${name}`);
 		},
 	};
+}
+
+/** A concurrent request can move or remove a path after it was listed. */
+function ignoreMissingPath(error: NodeJS.ErrnoException): undefined {
+	if (error.code !== "ENOENT") {
+		throw error;
+	}
 }
 
 async function syncDirectory(directory: string): Promise<void> {
