@@ -3,15 +3,15 @@ import { MAX_EMAIL_LENGTH, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from "./li
 import { countCharacters, idSchema } from "./primitives";
 import { userSchema } from "./records";
 
-export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
+const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
 
-export const newPasswordSchema = z.string().refine((password) => {
+const newPasswordSchema = z.string().refine((password) => {
 	const length = countCharacters(password);
 	return length >= MIN_PASSWORD_LENGTH && length <= MAX_PASSWORD_LENGTH;
 }, `must have ${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters`);
 
 /** A password that is too short is reported as wrong, like any other mistyped one. */
-export const currentPasswordSchema = z
+const currentPasswordSchema = z
 	.string()
 	.min(1)
 	.refine(

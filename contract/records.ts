@@ -28,10 +28,7 @@ const durationSecSchema = z.int().min(1).max(MAX_DURATION_SEC);
 /** By author id, the time of the last edit that a value includes. */
 const versionVectorSchema = z.record(idSchema, instantSchema);
 /** The version vector of each field group that has been edited. See `merge/`. */
-export const fieldVersionsSchema = z.record(
-	z.string().regex(/^[a-zA-Z]{1,30}$/),
-	versionVectorSchema,
-);
+const fieldVersionsSchema = z.record(z.string().regex(/^[a-zA-Z]{1,30}$/), versionVectorSchema);
 
 const syncedRecordSchema = z.object({
 	id: idSchema,
@@ -90,7 +87,7 @@ const hobbyFieldsSchema = z
 		message: 'must not be null when reminderMode is "custom"',
 	});
 
-export const hobbyNameSchema = hobbyFieldsSchema.shape.name.min(1);
+const hobbyNameSchema = hobbyFieldsSchema.shape.name.min(1);
 
 /** The fields of a hobby that the user edits. */
 export const hobbyDraftSchema = hobbyFieldsSchema.safeExtend({ name: hobbyNameSchema });

@@ -10,7 +10,7 @@ import {
 } from "./versionVector";
 
 /** Fields that merge as one value. */
-export type FieldGroup<T> = {
+type FieldGroup<T> = {
 	fields: (keyof T)[];
 	/** Returns the record whose `fields` win when edits are concurrent. The default is `latest`. */
 	resolveConflict?: (latest: T, earliest: T) => T;

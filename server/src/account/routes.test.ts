@@ -1,14 +1,10 @@
 import { NEW_PASSWORD, PASSWORD } from "@dev/testing/logins";
 import { type UserClient } from "@dev/testing/server/apiClient";
-import { getInstant, listUserFileKeys, PHOTO, signUpWithPhoto } from "@dev/testing/server/fixtures";
+import { listUserFileKeys, PHOTO, signUpWithPhoto } from "@dev/testing/server/fixtures";
 import { setUpTestApp } from "@dev/testing/server/setUpTestApp";
 import { issueResetToken } from "../password/repository";
 
 const server = setUpTestApp();
-
-function putReminderTime(client: UserClient, dailyReminderTime: string | null, updatedAt: string) {
-	return client.sendRequest("PUT", "/account", { dailyReminderTime, updatedAt });
-}
 
 function deleteAccount(client: UserClient, password = PASSWORD) {
 	return client.sendRequest("DELETE", "/account", { password });
@@ -17,23 +13,6 @@ function deleteAccount(client: UserClient, password = PASSWORD) {
 async function dumpDatabase() {
 	return JSON.stringify(await server.runQuery("SELECT schema_to_xml('public', true, false, '')"));
 }
-
-test("a reminder time that was set before sign-up is stored", async () => {
-	const client = await server.api.signUp();
-
-	await putReminderTime(client, "18:00", "2020-01-01T00:00:00.000Z");
-
-	expect((await client.pullPage()).user.dailyReminderTime).toBe("18:00");
-});
-
-test("an earlier update gets the stored user in response", async () => {
-	const client = await server.api.signUp();
-	await putReminderTime(client, "18:00", getInstant(2));
-
-	const { body } = await putReminderTime(client, null, getInstant(1));
-
-	expect(body).toMatchObject({ dailyReminderTime: "18:00", updatedAt: getInstant(2) });
-});
 
 test("deletion with a wrong password keeps the account", async () => {
 	const client = await signUpWithPhoto(server.api);

@@ -30,7 +30,7 @@ beforeEach(async () => {
 
 afterEach(() => jest.restoreAllMocks());
 
-async function expectRefusal(response: { body: unknown }, code: string, field = "") {
+async function expectRejection(response: { body: unknown }, code: string, field = "") {
 	expect(response.body).toEqual({ code, message: expect.stringContaining(field) });
 	expect(await listUserFileKeys(server, client)).toEqual([]);
 }
@@ -93,7 +93,7 @@ describe("formats", () => {
 		["a video", buildIsoFile("mp42")],
 		["an empty file", new Blob([])],
 	])("rejects %s as a photo", async (_name, file) => {
-		await expectRefusal(await client.uploadFile(PHOTO, file), "unsupported_media_type", "file");
+		await expectRejection(await client.uploadFile(PHOTO, file), "unsupported_media_type", "file");
 	});
 
 	test("no corrupt file makes the upload fail", async () => {
@@ -124,7 +124,7 @@ describe("limits", () => {
 	test("rejects a file that exceeds the size limit by one byte", async () => {
 		const response = await client.uploadFile(PHOTO, buildJpegFile(MAX_MEDIA_FILE_BYTES + 1));
 
-		await expectRefusal(response, "payload_too_large", "file");
+		await expectRejection(response, "payload_too_large", "file");
 	});
 
 	test("rejects one of two concurrent uploads that together exceed the quota", async () => {
@@ -150,7 +150,7 @@ describe("limits", () => {
 			jest.spyOn(fs, method).mockImplementation((...parameters) => parameters.at(-1)(error));
 		}
 
-		await expectRefusal(await client.uploadFile(PHOTO, LARGEST_FILE), "internal_error");
+		await expectRejection(await client.uploadFile(PHOTO, LARGEST_FILE), "internal_error");
 		expect((await client.pullPage()).media).toEqual([]);
 	});
 });
@@ -159,7 +159,7 @@ describe("parents", () => {
 	test("rejects an unknown session", async () => {
 		const response = await client.uploadFile({ ...PHOTO, sessionId: buildId() }, PHOTO_FILE);
 
-		await expectRefusal(response, "parent_not_found", "sessionId");
+		await expectRejection(response, "parent_not_found", "sessionId");
 	});
 
 	test.each([
@@ -169,7 +169,7 @@ describe("parents", () => {
 	] as const)("rejects an upload after a deletion in %s", async (resource, record) => {
 		await client.deleteRecord(resource, record);
 
-		await expectRefusal(await client.uploadFile(PHOTO, PHOTO_FILE), "media_deleted");
+		await expectRejection(await client.uploadFile(PHOTO, PHOTO_FILE), "media_deleted");
 	});
 
 	test("accepts a session that only the planner deleted", async () => {
@@ -188,14 +188,14 @@ describe("malformed forms", () => {
 
 		const response = await client.sendRequest("POST", "/media", form);
 
-		await expectRefusal(response, "invalid_request", `body.${field}:`);
+		await expectRejection(response, "invalid_request", `body.${field}:`);
 	});
 
 	test("rejects a second file", async () => {
 		const form = buildUploadForm(PHOTO, PHOTO_FILE);
 		form.append("file", PHOTO_FILE);
 
-		await expectRefusal(
+		await expectRejection(
 			await client.sendRequest("POST", "/media", form),
 			"invalid_request",
 			"files",
@@ -203,7 +203,7 @@ describe("malformed forms", () => {
 	});
 
 	test("rejects a JSON body", async () => {
-		await expectRefusal(
+		await expectRejection(
 			await client.sendRequest("POST", "/media", PHOTO),
 			"unsupported_media_type",
 		);
@@ -217,7 +217,7 @@ describe("malformed forms", () => {
 			fc.asyncProperty(fc.nat(body.lastIndexOf("--") - 1), async (length) => {
 				const response = await client.sendRequest("POST", "/media", body.slice(0, length), headers);
 
-				await expectRefusal(response, "invalid_request", "body");
+				await expectRejection(response, "invalid_request", "body");
 			}),
 		);
 	});

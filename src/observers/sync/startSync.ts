@@ -13,7 +13,7 @@ const PUSH_DELAY_MS = 1000;
 const POLL_INTERVAL_MS = 5 * 60_000;
 const EDITABLE_KEYS = ["user", "hobbies", "timeOff", "sessions"] as const;
 
-export type SyncStatus = "idle" | "syncing" | "failed";
+type SyncStatus = "idle" | "syncing" | "failed";
 
 /** `failureKind` describes the last finished attempt, and is null if that succeeded. */
 type SyncState = { status: SyncStatus; failureKind: FailureKind | null };
