@@ -27,27 +27,24 @@ const indexByWeek = weakMapMemoize((sessions: readonly Session[]) =>
 	buildIndex(sessions, getWeekKey),
 );
 
-const createHistory = weakMapMemoize(
-	(
-		hobbies: readonly Hobby[],
-		timeOff: readonly TimeOff[],
-		sessionsByWeek: RecordIndex<Session>,
-	): History => ({
-		hobbies,
-		sessionsByWeek,
-		getCompletedDayCount: memoizeByKey((weekStartDate) => {
-			const sessions = getGroup(sessionsByWeek, weekStartDate);
-			return countCompletedDays({ hobbies, timeOff, weekStartDate, sessions });
-		}),
-	}),
+const createDayCounter = weakMapMemoize((hobbies: readonly Hobby[], timeOff: readonly TimeOff[]) =>
+	weakMapMemoize((sessions: readonly Session[], weekStartDate: CalendarDate) =>
+		countCompletedDays({ hobbies, timeOff, weekStartDate, sessions }),
+	),
 );
 
 export function selectHistory(state: UserState, hobbyId?: string): History {
+	const hobbies = selectMatchingHobbies(state, hobbyId);
+	const countDays = createDayCounter(hobbies, selectTimeOff(state));
 	const sessionsByWeek =
 		hobbyId === undefined
 			? state.sessions.byWeek
 			: indexByWeek(selectHobbySessions(state, hobbyId));
-	return createHistory(selectMatchingHobbies(state, hobbyId), selectTimeOff(state), sessionsByWeek);
+	return {
+		hobbies,
+		sessionsByWeek,
+		getCompletedDayCount: (week) => countDays(getGroup(sessionsByWeek, week), week),
+	};
 }
 
 /** Yields the Monday of each week that can hold a session, from the week of `today` backwards. */
