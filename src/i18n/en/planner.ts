@@ -126,6 +126,8 @@ export const planner = {
 		title: "Days I'm not free",
 		caption: "Whittle plans around them, every week.",
 		none: "None",
+		weekday: "Not free on %{weekday}",
+		limit: "One day has to stay free.",
 		note: "Set days stay as they are. Other hobbies use these days only if too few are free.",
 		saved: "Your plan now works around %{weekdays}.",
 		cleared: "Your plan can use every day again.",

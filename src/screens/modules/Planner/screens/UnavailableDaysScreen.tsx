@@ -16,8 +16,8 @@ import { runWithUndo } from "@/store/actions/runWithUndo";
 import { setUnavailableWeekdays } from "@/store/actions/userActions";
 import { selectActiveHobbies } from "@/store/selectors/hobbySelectors";
 import { SPACING } from "@/theme/metrics";
-import UnavailableWeekdayPicker from "../components/editor/UnavailableWeekdayPicker";
 import ScheduleRow from "../components/plan/ScheduleRow";
+import UnavailableWeekdayPicker from "../components/UnavailableWeekdayPicker";
 
 export default function UnavailableDaysScreen(): ReactNode {
 	const closeScreen = useCloseScreen();

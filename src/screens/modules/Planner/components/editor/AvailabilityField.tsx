@@ -8,21 +8,23 @@ import { formatWeekdays } from "@/i18n/formatHobby";
 import { getText } from "@/i18n/getText";
 import { SPACING } from "@/theme/metrics";
 import type { HobbyFormValues } from "../../hooks/useHobbyForm";
-import UnavailableWeekdayPicker from "./UnavailableWeekdayPicker";
+import UnavailableWeekdayPicker from "../UnavailableWeekdayPicker";
 
 export default function AvailabilityField(): ReactNode {
 	const { value, onChange } = useController<HobbyFormValues, "unavailableWeekdays">({
 		name: "unavailableWeekdays",
 	}).field;
 	const [isExpanded, setIsExpanded] = useState(false);
+	const summary = formatWeekdays(value) || getText("unavailableDays.none");
 
 	return (
 		<View>
 			<Separator />
 			<ListRow
 				icon="moon-outline"
-				title={getText("editor.unavailableTitle")}
-				value={value.length > 0 ? formatWeekdays(value) : getText("editor.unavailableNone")}
+				title={getText("unavailableDays.title")}
+				// A summary that wraps would move the toggles.
+				value={isExpanded ? undefined : summary}
 				isExpanded={isExpanded}
 				onPress={() => setIsExpanded(!isExpanded)}
 			/>
@@ -34,6 +36,7 @@ export default function AvailabilityField(): ReactNode {
 					</AppText>
 				</View>
 			)}
+			<Separator />
 		</View>
 	);
 }

@@ -29,7 +29,7 @@ export default function PreviewDay({
 	isUnavailable,
 }: Props): ReactNode {
 	const styles = useStyles();
-	const emptyLabel = getText(isUnavailable ? "editor.unavailableDay" : "editor.restDay");
+	const emptyLabel = getText(isUnavailable ? "plan.availability.unavailable" : "home.restDay");
 	const label = hobbies.length > 0 ? formatList(hobbies.map(({ name }) => name)) : emptyLabel;
 	const hiddenCount = hobbies.length - MAX_BLOCK_COUNT;
 	return (

@@ -7,12 +7,12 @@ import Card from "@/components/Card";
 import FieldError from "@/components/FieldError";
 import SectionTitle from "@/components/SectionTitle";
 import SegmentedControl from "@/components/SegmentedControl";
-import Separator from "@/components/Separator";
 import { WEEKDAYS } from "@/domain/calendar/calendarDate";
 import { formatWeekday } from "@/i18n/formatDate";
 import { getText } from "@/i18n/getText";
 import { ROW_GAP } from "@/theme/metrics";
 import type { HobbyFormValues } from "../../hooks/useHobbyForm";
+import AvailabilityField from "./AvailabilityField";
 import RoundOption from "./RoundOption";
 import SchedulePreview from "./SchedulePreview";
 
@@ -20,6 +20,7 @@ const PER_WEEK_OPTIONS = [1, 2, 3, 4, 5, 6, 7];
 
 type Props = { hobbyId: string };
 
+/** The preview comes last, because its height changes with each of the controls. */
 export default function ScheduleFields({ hobbyId }: Props): ReactNode {
 	const mode = useController<HobbyFormValues, "scheduleMode">({ name: "scheduleMode" }).field;
 	const perWeek = useController<HobbyFormValues, "perWeek">({ name: "perWeek" }).field;
@@ -65,7 +66,7 @@ export default function ScheduleFields({ hobbyId }: Props): ReactNode {
 				{mode.value === "weekdays" && fieldState.invalid && (
 					<FieldError message={getText("editor.weekdaysMissing")} />
 				)}
-				<Separator />
+				<AvailabilityField />
 				<SchedulePreview hobbyId={hobbyId} />
 			</Card>
 		</>
@@ -73,6 +74,6 @@ export default function ScheduleFields({ hobbyId }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	card: { gap: ROW_GAP, paddingBottom: 0 },
+	card: { gap: ROW_GAP },
 	options: { flexDirection: "row" },
 });

@@ -7,41 +7,31 @@ import { DAYS_PER_WEEK } from "@/domain/calendar/calendarDate";
 import { formatWeekdays } from "@/i18n/formatHobby";
 import { getText } from "@/i18n/getText";
 import { selectActiveHobbies } from "@/store/selectors/hobbySelectors";
-import { ROW_GAP, SPACING } from "@/theme/metrics";
+import { ROW_GAP } from "@/theme/metrics";
 import { useSchedulePreview } from "../../hooks/useSchedulePreview";
-import AvailabilityField from "./AvailabilityField";
 import PreviewNote from "./PreviewNote";
 import WeekPreview from "./WeekPreview";
 
 type Props = { hobbyId: string };
 
-/** The notes come last, so that one that appears does not move the toggles under the finger. */
 export default function SchedulePreview({ hobbyId }: Props): ReactNode {
 	const { previewState, movesMessage } = useSchedulePreview(hobbyId);
 	const hobby = selectActiveHobbies(previewState).find(({ id }) => id === hobbyId);
 	const overflowMessage = hobby
 		? formatOverflow(hobby, previewState.user.unavailableWeekdays)
 		: null;
-	const hasNotes = overflowMessage !== null || movesMessage !== null;
 
 	return (
-		<View>
-			<View style={styles.week}>
-				{hobby ? (
-					<WeekPreview hobby={hobby} previewState={previewState} />
-				) : (
-					<PreviewNote icon="pause-circle-outline" message={getText("editor.pausedNote")} />
-				)}
-			</View>
-			<AvailabilityField />
-			{hasNotes && (
-				<View style={styles.notes}>
-					{overflowMessage !== null && (
-						<PreviewNote icon="information-circle-outline" message={overflowMessage} />
-					)}
-					{movesMessage !== null && <PreviewNote icon="swap-horizontal" message={movesMessage} />}
-				</View>
+		<View style={styles.preview}>
+			{hobby ? (
+				<WeekPreview hobby={hobby} previewState={previewState} />
+			) : (
+				<PreviewNote icon="pause-circle-outline" message={getText("editor.pausedNote")} />
 			)}
+			{overflowMessage !== null && (
+				<PreviewNote icon="information-circle-outline" message={overflowMessage} />
+			)}
+			{movesMessage !== null && <PreviewNote icon="swap-horizontal" message={movesMessage} />}
 		</View>
 	);
 }
@@ -63,6 +53,5 @@ function formatOverflow(
 }
 
 const styles = StyleSheet.create({
-	week: { paddingBottom: ROW_GAP },
-	notes: { gap: SPACING.sm, paddingBottom: SPACING.md },
+	preview: { gap: ROW_GAP },
 });

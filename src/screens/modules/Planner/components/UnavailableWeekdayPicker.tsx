@@ -28,7 +28,7 @@ export default function UnavailableWeekdayPicker({ value, onChange }: Props): Re
 						<Touchable
 							key={weekday}
 							role="checkbox"
-							aria-label={getText("editor.unavailableOn", {
+							aria-label={getText("unavailableDays.weekday", {
 								weekday: formatWeekday(weekday, "weekday"),
 							})}
 							aria-checked={isUnavailable}
@@ -48,7 +48,7 @@ export default function UnavailableWeekdayPicker({ value, onChange }: Props): Re
 			</View>
 			{isAtLimit && (
 				<AppText variant="caption" color="textMuted">
-					{getText("editor.unavailableLimit")}
+					{getText("unavailableDays.limit")}
 				</AppText>
 			)}
 		</View>
