@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Button from "@/components/Button";
 import ListCard from "@/components/ListCard";
@@ -6,24 +6,31 @@ import ListRow from "@/components/ListRow";
 import Sheet from "@/components/sheet/Sheet";
 import SwitchRow from "@/components/SwitchRow";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
+import { useFocusedUserState } from "@/hooks/useFocusedUserState";
 import { formatDate } from "@/i18n/formatDate";
 import { getText } from "@/i18n/getText";
+import { selectOpenEntries } from "@/store/selectors/entrySelectors";
+import { selectTimeOffMoves } from "@/store/selectors/replanSelectors";
 import { ROW_GAP, SPACING } from "@/theme/metrics";
 import type { ScreenProps } from "@/types/navigation";
 import MoveRow from "../components/MoveRow";
 import { useTimeOffActions } from "../hooks/useTimeOffActions";
-import { useTimeOffDraft } from "../hooks/useTimeOffDraft";
 
 /** Takes one date off, and shows beforehand what happens to each of its sessions. */
 export default function BusyDayScreen({ navigation, route }: ScreenProps<"BusyDay">): ReactNode {
 	const { date } = route.params;
 	const closeScreen = useCloseScreen();
 	const { saveRange } = useTimeOffActions();
-	const { entries, moves, shouldMoveSessions, setShouldMoveSessions } = useTimeOffDraft(date);
+	const state = useFocusedUserState();
+	const [shouldMoveSessions, setShouldMoveSessions] = useState(true);
+	const range = { startDate: date, endDate: date };
+	const entries = selectOpenEntries(state, range);
+	const possibleMoves = selectTimeOffMoves(state, range);
+	const moves = shouldMoveSessions ? possibleMoves : [];
 
 	function handleConfirmPress(): void {
 		closeScreen();
-		saveRange({ startDate: date, endDate: date }, { moveCount: moves.length });
+		saveRange(range, { moveCount: moves.length });
 	}
 
 	return (
@@ -44,11 +51,13 @@ export default function BusyDayScreen({ navigation, route }: ScreenProps<"BusyDa
 							/>
 						))}
 					</View>
-					<SwitchRow
-						title={getText("timeOff.moveSessions")}
-						value={shouldMoveSessions}
-						onChange={setShouldMoveSessions}
-					/>
+					{possibleMoves.length > 0 && (
+						<SwitchRow
+							title={getText("timeOff.moveSessions")}
+							value={shouldMoveSessions}
+							onChange={setShouldMoveSessions}
+						/>
+					)}
 				</ListCard>
 			)}
 			<ListCard>

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { buildSession, buildTimeOff } from "@dev/testing/builders";
+import { buildHobby, buildSession, buildTimeOff } from "@dev/testing/builders";
 import { listSessions, openPlan } from "@dev/testing/plannerScreens";
 import { pressButton } from "@dev/testing/renderApp";
 
@@ -153,6 +153,14 @@ describe("a date in Plan", () => {
 		await pressButton("Busy this day");
 
 		expect(listSessions()).toEqual(["Monday 1 March, Planned", "Wednesday 3 March, Planned"]);
+	});
+
+	test("does not offer to move a session that is pinned to it", async () => {
+		await openPlan({ hobbies: [buildHobby({ weekdays: [5] })] });
+
+		await pressButton("Friday 5 March");
+
+		expect(screen.queryByText("Fit them in on other days")).not.toBeOnTheScreen();
 	});
 
 	test("Take more days off starts a range at that date", async () => {
