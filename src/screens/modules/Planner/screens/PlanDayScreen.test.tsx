@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { buildExtraSession, buildTimeOff } from "@dev/testing/builders";
+import { buildExtraSession, buildSession, buildTimeOff } from "@dev/testing/builders";
 import { listSessions, openPlan } from "@dev/testing/plannerScreens";
 import { pressButton } from "@dev/testing/renderApp";
 
@@ -44,6 +44,15 @@ test.each(["Done", "Skip"])("the sheet closes after %s", async (label) => {
 	await pressButton(label);
 
 	expect(screen.queryByRole("button", { name: "Close" })).not.toBeOnTheScreen();
+});
+
+test("a skipped session can be marked done", async () => {
+	await openPlan({ sessions: [buildSession("2027-03-01", { status: "skipped" })] });
+	await pressButton("Guitar, Monday 1 March, Skipped");
+
+	await pressButton("Done");
+
+	expect(listSessions()[0]).toBe("Monday 1 March, Done");
 });
 
 describe("an empty cell", () => {
@@ -127,5 +136,38 @@ describe("a planned extra session", () => {
 		await pressButton("Guitar, Saturday 6 March, Planned");
 
 		expect(screen.getByText("Extra session · Bring the capo")).toBeOnTheScreen();
+	});
+});
+
+describe("a done extra session", () => {
+	async function openExtraSession(overrides = {}) {
+		await openPlan({
+			now: "2027-03-04T10:00",
+			sessions: [buildExtraSession("2027-03-02", overrides)],
+		});
+		await pressButton("Guitar, Tuesday 2 March, Done");
+	}
+
+	test("can be removed", async () => {
+		await openExtraSession();
+
+		await pressButton("Remove");
+
+		expect(screen.getByLabelText("No Guitar on Tuesday 2 March")).toBeOnTheScreen();
+	});
+
+	test("is done again after Undo of its removal", async () => {
+		await openExtraSession();
+		await pressButton("Remove");
+
+		await pressButton("Undo");
+
+		expect(listSessions()).toContain("Tuesday 2 March, Done");
+	});
+
+	test("that was timed can be reopened instead", async () => {
+		await openExtraSession({ durationSec: 1800 });
+
+		expect(screen.getByRole("button", { name: "Not done" })).toBeOnTheScreen();
 	});
 });

@@ -47,7 +47,7 @@ export default function DaySessionCard({ entry }: Props): ReactNode {
 			/>
 			<SessionButtons
 				entry={entry}
-				actionNames={session.status === "planned" ? ["complete", ...planActions] : planActions}
+				actionNames={session.status === "done" ? planActions : ["complete", ...planActions]}
 				onBeforeAction={closeScreen}
 			/>
 		</Card>
