@@ -53,6 +53,14 @@ export function countWeekProgress(entries: readonly PlanEntry[]): WeekProgress {
 	};
 }
 
+export function isGoalMet({ doneCount, goalCount }: WeekProgress): boolean {
+	return goalCount > 0 && doneCount >= goalCount;
+}
+
+export function isEmptyWeek({ doneCount, goalCount }: WeekProgress): boolean {
+	return doneCount === 0 && goalCount === 0;
+}
+
 function getHobbyWeekKey(session: Session): string | null {
 	const date = getGoalDate(session);
 	return date && `${session.hobbyId}/${getWeekStartDate(date)}`;

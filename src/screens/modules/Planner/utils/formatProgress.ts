@@ -1,18 +1,10 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import { getWeekStartDate } from "@/domain/calendar/calendarDate";
-import type { WeekProgress } from "@/domain/planning/classifySessions";
+import { isEmptyWeek, type WeekProgress } from "@/domain/planning/classifySessions";
 import { formatRelativeWeek } from "@/i18n/formatDate";
 import { joinCaption } from "@/i18n/formatList";
 import { getText } from "@/i18n/getText";
 import type { SessionProgress } from "@/store/selectors/entrySelectors";
-
-export function isGoalMet({ doneCount, goalCount }: WeekProgress): boolean {
-	return goalCount > 0 && doneCount >= goalCount;
-}
-
-export function isEmptyWeek({ doneCount, goalCount }: WeekProgress): boolean {
-	return doneCount === 0 && goalCount === 0;
-}
 
 /** Returns "2 of 4", or "2 sessions" for a week without a goal. */
 export function formatProgress({ doneCount, goalCount }: WeekProgress): string {

@@ -1,5 +1,3 @@
-import type { CalendarDate } from "@whittle/contract/primitives";
-import type { Session } from "@whittle/contract/records";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/components/AppText";
@@ -7,21 +5,13 @@ import HobbyBadge from "@/components/HobbyBadge";
 import MediaPreview from "@/components/media/MediaPreview";
 import Touchable from "@/components/Touchable";
 import WeekChartLink from "@/components/WeekChartLink";
-import { getTimerStatus } from "@/domain/timing/timer";
 import { useToday } from "@/hooks/useUserStore";
-import { formatRelativeDate } from "@/i18n/formatDate";
-import { formatDuration } from "@/i18n/formatDuration";
 import { joinCaption } from "@/i18n/formatList";
-import {
-	formatCompletionTime,
-	formatSessionDuration,
-	formatSessionState,
-} from "@/i18n/formatSession";
-import { getText } from "@/i18n/getText";
+import { formatSessionDuration } from "@/i18n/formatSession";
 import type { AgendaEntry } from "@/store/selectors/homeSelectors";
 import { ROW_GAP, SPACING } from "@/theme/metrics";
-import { formatEntryLabel, formatStopwatchStatus } from "../../utils/formatEntry";
-import { formatSessionProgress } from "../../utils/formatProgress";
+import { formatCaption, formatDatedCaption, formatDurationSuffix } from "../../utils/formatCard";
+import { formatEntryLabel } from "../../utils/formatEntry";
 import CardCaption from "./CardCaption";
 
 const BADGE_SIZE = 48;
@@ -34,7 +24,7 @@ export default function CardSummary({ entry, hasDate, onPress }: Props): ReactNo
 	const { session, hobby, date, coverMedia } = entry;
 	const duration = session.status === "done" && formatSessionDuration(session);
 	const durationSuffix = formatDurationSuffix(session);
-	const caption = hasDate ? formatDatedStatus(entry, today) : formatStatus(entry, today);
+	const caption = hasDate ? formatDatedCaption(entry, today) : formatCaption(entry, today);
 
 	return (
 		<Touchable
@@ -75,34 +65,6 @@ export default function CardSummary({ entry, hasDate, onPress }: Props): ReactNo
 				<CardCaption entry={entry} text={caption} />
 			</View>
 		</Touchable>
-	);
-}
-
-/** Returns "at 18:42", or "Not timed · 18:42" to explain the dash of a session without a duration. */
-function formatDurationSuffix(session: Session): string | null {
-	const time = formatCompletionTime(session);
-	if (session.durationSec === null) {
-		return joinCaption(getText("record.source.none"), time);
-	}
-	return time === null ? null : getText("home.doneAt", { time });
-}
-
-/** Beside a date, "Paused at 19:58" reads as a time of day, so this writes "20 min so far". */
-function formatDatedStatus(entry: AgendaEntry, today: CalendarDate): string {
-	const { date, session, timer } = entry;
-	const isPaused = session.status === "planned" && getTimerStatus(timer) === "paused";
-	const status = isPaused
-		? getText("home.elapsed", { duration: formatDuration(Math.floor(timer.accumulatedSec)) })
-		: formatStopwatchStatus(entry);
-	return joinCaption(formatRelativeDate(date, today), status);
-}
-
-function formatStatus(entry: AgendaEntry, today: CalendarDate): string {
-	const { state, progress } = entry;
-	const hasProgress = state === "planned" || state === "done";
-	return (
-		formatStopwatchStatus(entry) ??
-		(hasProgress ? formatSessionProgress(progress, today) : formatSessionState(state))
 	);
 }
 

@@ -1,5 +1,10 @@
 import { screen } from "@testing-library/react-native";
-import { buildDoneSession, buildMedia, buildSession } from "@dev/testing/builders";
+import {
+	buildDoneSession,
+	buildExtraSession,
+	buildMedia,
+	buildSession,
+} from "@dev/testing/builders";
 import { listSessions, openHome } from "@dev/testing/plannerScreens";
 import { advanceTime, pressButton, pressControl } from "@dev/testing/renderApp";
 
@@ -19,6 +24,14 @@ test("shows the hobby's latest note", async () => {
 	await openHome({ now: WEDNESDAY, sessions });
 
 	expect(screen.getByRole("button", { name: /Last time/ })).toHaveTextContent(/80 bpm/);
+});
+
+test("an open extra session is named as one", async () => {
+	const session = buildExtraSession("2027-03-01", { status: "planned", completedAt: null });
+
+	await openHome({ sessions: [session] });
+
+	expect(screen.getByText("Extra session")).toBeOnTheScreen();
 });
 
 test("a planned card has no link to the Week chart", async () => {
@@ -118,21 +131,31 @@ describe("the stopwatch", () => {
 	});
 });
 
+function pressCheckbox() {
+	return pressControl("checkbox", MONDAY_CHECKBOX);
+}
+
+async function pressAction(label) {
+	await pressButton(MONDAY_ACTIONS);
+	await pressButton(label);
+}
+
+const MONDAY_SESSIONS = {
+	Planned: buildSession("2027-03-01"),
+	Skipped: buildSession("2027-03-01", { status: "skipped" }),
+	Done: buildDoneSession("2027-03-01"),
+};
+
 describe.each([
-	["the checkbox", buildSession("2027-03-01"), "Planned", "Done"],
-	["the checkbox", buildSession("2027-03-01", { status: "skipped" }), "Skipped", "Done"],
-	["the checkbox", buildDoneSession("2027-03-01"), "Done", "Planned"],
-	["Skip", buildSession("2027-03-01"), "Planned", "Skipped"],
-	["Put back", buildSession("2027-03-01", { status: "skipped" }), "Skipped", "Planned"],
-])("%s", (controlName, session, initialStatus, expectedStatus) => {
+	["the checkbox", "Planned", "Done", pressCheckbox],
+	["the checkbox", "Skipped", "Done", pressCheckbox],
+	["the checkbox", "Done", "Planned", pressCheckbox],
+	["Skip", "Planned", "Skipped", () => pressAction("Skip")],
+	["Put back", "Skipped", "Planned", () => pressAction("Put back")],
+])("%s", (_controlName, initialStatus, expectedStatus, pressTarget) => {
 	async function performAction() {
-		await openHome({ sessions: [session] });
-		if (controlName === "the checkbox") {
-			await pressControl("checkbox", MONDAY_CHECKBOX);
-		} else {
-			await pressButton(MONDAY_ACTIONS);
-			await pressButton(controlName);
-		}
+		await openHome({ sessions: [MONDAY_SESSIONS[initialStatus]] });
+		await pressTarget();
 	}
 
 	test(`changes ${initialStatus} to ${expectedStatus}`, async () => {

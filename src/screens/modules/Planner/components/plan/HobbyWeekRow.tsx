@@ -8,13 +8,14 @@ import HobbyIcon from "@/components/HobbyIcon";
 import Icon from "@/components/Icon";
 import Touchable from "@/components/Touchable";
 import { getWeekday } from "@/domain/calendar/calendarDate";
+import { isEmptyWeek, isGoalMet } from "@/domain/planning/classifySessions";
 import { formatDate } from "@/i18n/formatDate";
 import { formatSchedule } from "@/i18n/formatHobby";
 import { getText } from "@/i18n/getText";
 import type { GridRow } from "@/store/selectors/planGridSelectors";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import { joinLabel } from "../../utils/formatLabel";
-import { formatProgress, isEmptyWeek, isGoalMet } from "../../utils/formatProgress";
+import { formatProgress } from "../../utils/formatProgress";
 import PlanCell from "./PlanCell";
 
 type Props = { row: GridRow };

@@ -6,6 +6,7 @@ import AppText from "@/components/AppText";
 import ListCard from "@/components/ListCard";
 import PeriodPager from "@/components/PeriodPager";
 import { listWeekDates } from "@/domain/calendar/calendarDate";
+import { isEmptyWeek } from "@/domain/planning/classifySessions";
 import { isTimeOffDate } from "@/domain/planning/pauses";
 import { formatRelativeWeek, formatWeekRange } from "@/i18n/formatDate";
 import { joinCaption } from "@/i18n/formatList";
@@ -14,7 +15,6 @@ import { type GridRow, selectGridRows } from "@/store/selectors/planGridSelector
 import { selectTimeOff } from "@/store/selectors/weekSelectors";
 import type { UserState } from "@/store/userStore";
 import { SPACING } from "@/theme/metrics";
-import { isEmptyWeek } from "../../utils/formatProgress";
 import DateButton from "./DateButton";
 import HobbyWeekRow from "./HobbyWeekRow";
 

@@ -57,5 +57,5 @@ export default function MissedSessionCard({ state, entry, onBeforeAction }: Prop
 
 const styles = StyleSheet.create({
 	card: { paddingTop: SPACING.xs },
-	todayButton: { maxWidth: 110, paddingHorizontal: SPACING.xs },
+	todayButton: { maxWidth: 136, paddingHorizontal: SPACING.xs },
 });
