@@ -1,4 +1,5 @@
 import { MAX_DURATION_SEC } from "@whittle/contract/limits";
+import clamp from "lodash/clamp";
 import { getElapsedSec } from "./getElapsedSec";
 import { adjustTimer, getTimerStatus, startTimer, ZERO_TIMER } from "./timer";
 import type { Timer } from "./timerState";
@@ -76,10 +77,11 @@ export function adjustFocusTimer(
 	if (timer.mode === "stopwatch") {
 		return adjustTimer(timer, deltaSec, now);
 	}
-	if (getRemainingSec(timer, now) + deltaSec <= 0) {
+	const hasStarted = getTimerStatus(timer) !== "ready";
+	if (hasStarted && getRemainingSec(timer, now) + deltaSec <= 0) {
 		return finishCountdown(timer);
 	}
-	return { ...timer, targetSec: Math.min(MAX_DURATION_SEC, timer.targetSec + deltaSec) };
+	return { ...timer, targetSec: clamp(timer.targetSec + deltaSec, 0, MAX_DURATION_SEC) };
 }
 
 function getInitialTargetSec({ mode, initialTargetSec }: FocusTimerState): number {

@@ -37,20 +37,21 @@ export default function FocusRing({ timer }: Props): ReactNode {
 	const size = clamp(safeHeight - RESERVED_HEIGHT, MIN_SIZE, SIZE);
 	const isCountdown = timer.mode === "countdown";
 	const shownSec = isCountdown ? Math.max(0, timer.targetSec - elapsedSec) : elapsedSec;
-	const arcFraction = isCountdown ? shownSec / timer.targetSec : (shownSec % 60) / 60;
+	const arcSec = isCountdown ? shownSec : shownSec % 60;
+	const fullCircleSec = isCountdown ? timer.targetSec : 60;
 
 	return (
 		<View style={[styles.container, { width: size, height: size }]}>
 			<View aria-hidden style={styles.ring}>
 				<Svg width={size} height={size} viewBox={`0 0 ${SIZE} ${SIZE}`}>
 					<Circle {...CIRCLE} fill={colors.surface} stroke={colors.primaryContainer} />
-					{arcFraction > 0 && (
+					{arcSec > 0 && (
 						<Circle
 							{...CIRCLE}
 							fill="none"
 							stroke={colors.primary}
 							strokeLinecap="round"
-							strokeDasharray={[arcFraction * CIRCUMFERENCE, CIRCUMFERENCE]}
+							strokeDasharray={[(arcSec / fullCircleSec) * CIRCUMFERENCE, CIRCUMFERENCE]}
 						/>
 					)}
 				</Svg>

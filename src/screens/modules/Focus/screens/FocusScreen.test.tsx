@@ -78,6 +78,16 @@ test("Reset undoes the adjustments of a countdown that has not started", async (
 	expect(screen.getByRole("timer")).toHaveTextContent("25:00");
 });
 
+test("a countdown that is adjusted to 0 and back before its start is not paused", async () => {
+	await renderApp();
+	await openTab("Focus");
+	await subtractMinutes(25);
+
+	await pressButton("Add 5 minutes");
+
+	expect(screen.getByText("Ready")).toBeOnTheScreen();
+});
+
 test("Reset stops the sound", async () => {
 	await startCountdown();
 	await pressControl("switch", "Rain");
