@@ -7,10 +7,11 @@ import {
 	getWeekStartDate,
 	listWeekDates,
 } from "@/domain/calendar/calendarDate";
+import { isInRange } from "@/domain/calendar/dateRange";
 import { listEvenPatterns } from "@/domain/planning/listEvenPatterns";
 import { isTimeOffDate } from "@/domain/planning/pauses";
 import { isCustomized } from "@/domain/planning/planWeek";
-import { getUpcomingRange, isInRange } from "@/domain/planning/planWindow";
+import { getUpcomingRange } from "@/domain/planning/planWindow";
 import { getDisplayDate, hasContent, isNotDeleted } from "@/domain/records";
 import { buildReminders } from "@/domain/reminders/buildReminders";
 import { buildWidgetPages } from "@/observers/widget/buildWidgetPages";

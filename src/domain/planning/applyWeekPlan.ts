@@ -2,9 +2,9 @@ import type { CalendarDate, Weekday } from "@whittle/contract/primitives";
 import type { Hobby, Session } from "@whittle/contract/records";
 import unionBy from "lodash/unionBy";
 import { listWeekDates } from "../calendar/calendarDate";
+import { type DateRange, getWeekRange, isInRange, overlapsRange } from "../calendar/dateRange";
 import { getGoalDate, isNotDeleted } from "../records";
 import { planWeek, type PlanWeekInput } from "./planWeek";
-import { type DateRange, getWeekRange, isInRange, overlapsRange } from "./planWindow";
 import { resolveCollisions } from "./resolveCollisions";
 
 type Input = Required<PlanWeekInput> & {

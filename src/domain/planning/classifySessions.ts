@@ -4,9 +4,9 @@ import difference from "lodash/difference";
 import sortBy from "lodash/sortBy";
 import { buildIndex } from "@/utils/recordIndex";
 import { getWeekStartDate } from "../calendar/calendarDate";
+import { type DateRange, getWeekRange, isInRange } from "../calendar/dateRange";
 import { getGoalDate, isNotDeleted } from "../records";
 import { isExcusedDate } from "./pauses";
-import { type DateRange, getWeekRange, isInRange } from "./planWindow";
 import { findScheduleEntry } from "./schedule";
 
 export type SessionState = "done" | "planned" | "missed" | "skipped" | "excused" | "replaced";

@@ -1,6 +1,5 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
-import { mergeRanges } from "./mergeRanges";
-import { type DateRange, isInRange } from "./planWindow";
+import { type DateRange, isInRange, mergeRanges } from "../calendar/dateRange";
 
 /**
  * Returns the last date of the time off that includes `date`, or null if none does. Ranges that

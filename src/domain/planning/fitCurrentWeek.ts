@@ -6,12 +6,12 @@ import isEqual from "lodash/isEqual";
 import min from "lodash/min";
 import union from "lodash/union";
 import { addDays, getWeekday, listWeekDates } from "../calendar/calendarDate";
+import { type DateRange, getWeekRange, isInRange } from "../calendar/dateRange";
 import { isActiveHobby, isNotDeleted } from "../records";
 import { chooseDates, type DateRequest } from "./chooseDates";
 import { classifySessions } from "./classifySessions";
 import { isTimeOffDate } from "./pauses";
 import { isCustomized } from "./planWeek";
-import { type DateRange, getWeekRange, isInRange } from "./planWindow";
 import { appendScheduleEntry, listScheduledDates } from "./schedule";
 
 export type WeekContext = {

@@ -2,7 +2,7 @@ import { MAX_HISTORY_ENTRY_COUNT } from "@whittle/contract/limits";
 import type { CalendarDate, Weekday } from "@whittle/contract/primitives";
 import type { Hobby, Pause } from "@whittle/contract/records";
 import { addDays, getWeekday } from "../calendar/calendarDate";
-import { type DateRange, isInRange } from "./planWindow";
+import { type DateRange, isInRange } from "../calendar/dateRange";
 
 /** An archived hobby without pauses has been paused since its scheduleStartDate. */
 export function listPauses({ archived, pauses = [], scheduleStartDate }: Hobby): Pause[] {

@@ -4,10 +4,10 @@ import min from "lodash/min";
 import sortBy from "lodash/sortBy";
 import { buildIndex, getGroup } from "@/utils/recordIndex";
 import { countDaysBetween, listWeekDates } from "../calendar/calendarDate";
+import { type DateRange, getWeekRange, isInRange } from "../calendar/dateRange";
 import { hasContent, isNotDeleted } from "../records";
 import { createGeneratedSession } from "./createSession";
 import { isExcusedDate } from "./pauses";
-import { type DateRange, getWeekRange, isInRange } from "./planWindow";
 import { findScheduleEntry, getHistoryStartDate, listScheduledDates } from "./schedule";
 
 export type PlanWeekInput = {

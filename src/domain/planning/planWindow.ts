@@ -1,28 +1,6 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
-import times from "lodash/times";
-import {
-	addDays,
-	addWeeks,
-	countDaysBetween,
-	DAYS_PER_WEEK,
-	getWeekEndDate,
-	getWeekStartDate,
-} from "../calendar/calendarDate";
-
-/** Both ends are included. */
-export type DateRange = { startDate: CalendarDate; endDate: CalendarDate };
-
-export function isInRange(date: CalendarDate | null, { startDate, endDate }: DateRange): boolean {
-	return date !== null && date >= startDate && date <= endDate;
-}
-
-export function overlapsRange(left: DateRange, right: DateRange): boolean {
-	return left.startDate <= right.endDate && left.endDate >= right.startDate;
-}
-
-export function getWeekRange(date: CalendarDate): DateRange {
-	return { startDate: getWeekStartDate(date), endDate: getWeekEndDate(date) };
-}
+import { addDays, addWeeks, getWeekEndDate } from "../calendar/calendarDate";
+import { type DateRange, getWeekRange } from "../calendar/dateRange";
 
 /** Returns today and the next six days. */
 export function getUpcomingRange(today: CalendarDate): DateRange {
@@ -43,11 +21,4 @@ export function getStoredRange(today: CalendarDate): DateRange {
 export function getMoveRange(plannedDate: CalendarDate, today: CalendarDate): DateRange {
 	const storedRange = getStoredRange(today);
 	return plannedDate > storedRange.endDate ? getWeekRange(plannedDate) : storedRange;
-}
-
-/** Lists the Monday of each week that overlaps the range. */
-export function listWeekStartDates({ startDate, endDate }: DateRange): CalendarDate[] {
-	const firstWeekStartDate = getWeekStartDate(startDate);
-	const weekCount = Math.floor(countDaysBetween(firstWeekStartDate, endDate) / DAYS_PER_WEEK) + 1;
-	return times(weekCount, (index) => addWeeks(firstWeekStartDate, index));
 }

@@ -8,11 +8,11 @@ import takeRight from "lodash/takeRight";
 import zipWith from "lodash/zipWith";
 import { buildIndex } from "@/utils/recordIndex";
 import { addWeeks, listWeekDates } from "../calendar/calendarDate";
+import { type DateRange, getWeekRange, isInRange } from "../calendar/dateRange";
 import { getDisplayDate } from "../records";
 import { chooseDates, type DateRequest } from "./chooseDates";
 import type { PlanEntry } from "./classifySessions";
 import { isAvailableDate } from "./pauses";
-import { type DateRange, getWeekRange, isInRange } from "./planWindow";
 
 export type Move = { session: Session; date: CalendarDate };
 

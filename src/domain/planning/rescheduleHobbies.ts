@@ -4,12 +4,12 @@ import isEqual from "lodash/isEqual";
 import partition from "lodash/partition";
 import unionBy from "lodash/unionBy";
 import { addWeeks, getWeekday, getWeekStartDate, listWeekDates } from "../calendar/calendarDate";
+import { getWeekRange, isInRange } from "../calendar/dateRange";
 import { hasContent, isActiveHobby, isNotDeleted } from "../records";
 import { type AssignInput, assignWeekdays } from "./assignWeekdays";
 import { fitCurrentWeek, type WeekContext } from "./fitCurrentWeek";
 import { isExcusedDate } from "./pauses";
 import { isCustomized } from "./planWeek";
-import { getWeekRange, isInRange } from "./planWindow";
 import {
 	appendScheduleEntry,
 	getHistoryStartDate,

@@ -3,9 +3,9 @@ import type { Session } from "@whittle/contract/records";
 import sortBy from "lodash/sortBy";
 import { buildIndex } from "@/utils/recordIndex";
 import { countDaysBetween } from "../calendar/calendarDate";
+import type { DateRange } from "../calendar/dateRange";
 import { hasContent } from "../records";
 import { isAvailableDate } from "./pauses";
-import type { DateRange } from "./planWindow";
 
 type Input = {
 	/** One week's sessions, without tombstones. */

@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { sumBy } from "lodash";
 import { historyArbitrary } from "@dev/testing/arbitraries";
 import { buildDoneSession } from "@dev/testing/builders";
-import { listWeekStartDates } from "../planning/planWindow";
+import { listWeekStartDates } from "../calendar/dateRange";
 import { buildWeekChart } from "./buildWeekChart";
 import { summarizeProgress } from "./summarizeProgress";
 

@@ -2,7 +2,7 @@ import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Session } from "@whittle/contract/records";
 import sortBy from "lodash/sortBy";
 import { listWeekDates } from "../calendar/calendarDate";
-import { getWeekRange, isInRange } from "../planning/planWindow";
+import { getWeekRange, isInRange } from "../calendar/dateRange";
 import { isDoneSession, sumDurationSec } from "./practice";
 
 export type ChartDay = { date: CalendarDate; totalSec: number | null; sessions: Session[] };

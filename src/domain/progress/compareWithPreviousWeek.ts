@@ -1,7 +1,7 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Session } from "@whittle/contract/records";
 import { addWeeks, getWeekEndDate } from "../calendar/calendarDate";
-import { type DateRange, getWeekRange, isInRange } from "../planning/planWindow";
+import { type DateRange, getWeekRange, isInRange } from "../calendar/dateRange";
 import { isDoneSession, sumDurationSec } from "./practice";
 
 type Difference = {

@@ -1,8 +1,8 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Hobby, Session } from "@whittle/contract/records";
 import { DAYS_PER_WEEK, listWeekDates } from "../calendar/calendarDate";
+import type { DateRange } from "../calendar/dateRange";
 import { isExcusedDate } from "../planning/pauses";
-import type { DateRange } from "../planning/planWindow";
 import { listScheduledDates } from "../planning/schedule";
 import { isNotDeleted } from "../records";
 

@@ -1,7 +1,7 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import { type CalendarMonth, listMonthCells } from "../calendar/calendarDate";
+import { type DateRange, isInRange } from "../calendar/dateRange";
 import { isTimeOffDate } from "../planning/pauses";
-import { type DateRange, isInRange } from "../planning/planWindow";
 import type { PracticeLevel, PracticeLevels } from "./calculatePracticeLevels";
 
 export type HeatmapCell = PracticeLevel | "timeOff" | "empty" | "untracked";

@@ -3,8 +3,9 @@ import type { Hobby, Session } from "@whittle/contract/records";
 import sortBy from "lodash/sortBy";
 import { buildIndex } from "@/utils/recordIndex";
 import { toCalendarDate } from "../calendar/calendarDate";
+import { isInRange } from "../calendar/dateRange";
 import { combineDateAndTime } from "../calendar/timeOfDay";
-import { getUpcomingRange, isInRange } from "../planning/planWindow";
+import { getUpcomingRange } from "../planning/planWindow";
 import { getDisplayDate, isActiveHobby, isNotDeleted } from "../records";
 
 export type Reminder = { fireAt: Instant; sessionIds: string[] };

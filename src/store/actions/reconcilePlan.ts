@@ -1,6 +1,7 @@
 import union from "lodash/union";
 import { toCalendarDate, toOpenDate } from "@/domain/calendar/calendarDate";
-import { getMissedRange, getStoredRange, listWeekStartDates } from "@/domain/planning/planWindow";
+import { listWeekStartDates } from "@/domain/calendar/dateRange";
+import { getMissedRange, getStoredRange } from "@/domain/planning/planWindow";
 import { createTombstone } from "@/domain/records";
 import { selectSession } from "../selectors/sessionSelectors";
 import { selectPlannedWeek } from "../selectors/weekSelectors";

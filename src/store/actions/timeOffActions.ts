@@ -7,7 +7,7 @@ import {
 	isInRange,
 	listWeekStartDates,
 	overlapsRange,
-} from "@/domain/planning/planWindow";
+} from "@/domain/calendar/dateRange";
 import { isRegenerableMove } from "@/domain/planning/rescheduleHobbies";
 import { createTombstone } from "@/domain/records";
 import { getGroup } from "@/utils/recordIndex";

@@ -1,8 +1,8 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Hobby, Session } from "@whittle/contract/records";
 import { getWeekStartDate } from "@/domain/calendar/calendarDate";
+import type { DateRange } from "@/domain/calendar/dateRange";
 import type { PlanEntry, WeekProgress } from "@/domain/planning/classifySessions";
-import type { DateRange } from "@/domain/planning/planWindow";
 import { getDisplayDate, getGoalDate } from "@/domain/records";
 import type { UserState } from "../userStore";
 import { selectHobby } from "./hobbySelectors";

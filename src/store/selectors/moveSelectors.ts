@@ -1,7 +1,7 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Hobby } from "@whittle/contract/records";
 import { listWeekDates } from "@/domain/calendar/calendarDate";
-import { getWeekRange } from "@/domain/planning/planWindow";
+import { getWeekRange } from "@/domain/calendar/dateRange";
 import type { UserState } from "../userStore";
 import { type HobbyEntry, selectHobbyEntries, selectOpenEntries } from "./entrySelectors";
 import { type Availability, selectAvailability } from "./planGridSelectors";

@@ -3,17 +3,15 @@ import type { Session } from "@whittle/contract/records";
 import sortBy from "lodash/sortBy";
 import uniq from "lodash/uniq";
 import { getMonth, listDates } from "@/domain/calendar/calendarDate";
-import type { PlanEntry } from "@/domain/planning/classifySessions";
-import { isTimeOffDate } from "@/domain/planning/pauses";
 import {
 	type DateRange,
-	getMissedRange,
-	getMoveRange,
-	getUpcomingRange,
 	getWeekRange,
 	isInRange,
 	listWeekStartDates,
-} from "@/domain/planning/planWindow";
+} from "@/domain/calendar/dateRange";
+import type { PlanEntry } from "@/domain/planning/classifySessions";
+import { isTimeOffDate } from "@/domain/planning/pauses";
+import { getMissedRange, getMoveRange, getUpcomingRange } from "@/domain/planning/planWindow";
 import { getDisplayDate, hasContent, isNotDeleted } from "@/domain/records";
 import { getGroup } from "@/utils/recordIndex";
 import type { UserState } from "../userStore";

@@ -1,12 +1,8 @@
 import type { CalendarDate, Weekday } from "@whittle/contract/primitives";
 import type { Session } from "@whittle/contract/records";
 import { addWeeks, getWeekday, getWeekStartDate } from "@/domain/calendar/calendarDate";
-import {
-	type DateRange,
-	getMoveRange,
-	isInRange,
-	listWeekStartDates,
-} from "@/domain/planning/planWindow";
+import { type DateRange, isInRange, listWeekStartDates } from "@/domain/calendar/dateRange";
+import { getMoveRange } from "@/domain/planning/planWindow";
 import { type Move, proposeMoves } from "@/domain/planning/proposeMoves";
 import { hasContent } from "@/domain/records";
 import type { UserState } from "../userStore";

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import takeRightWhile from "lodash/takeRightWhile";
 import { addDays, getWeekday, listDates } from "@/domain/calendar/calendarDate";
-import { listWeekStartDates } from "@/domain/planning/planWindow";
+import { listWeekStartDates } from "@/domain/calendar/dateRange";
 import { calculateStreak } from "@/domain/progress/calculateStreak";
 import { pinnedScheduleArbitrary } from "@dev/testing/arbitraries";
 import {

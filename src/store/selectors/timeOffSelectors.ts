@@ -1,6 +1,5 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
-import { mergeRanges } from "@/domain/planning/mergeRanges";
-import { type DateRange, isInRange } from "@/domain/planning/planWindow";
+import { type DateRange, isInRange, mergeRanges } from "@/domain/calendar/dateRange";
 import type { UserState } from "../userStore";
 import { selectTimeOff } from "./weekSelectors";
 

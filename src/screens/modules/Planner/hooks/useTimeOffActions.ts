@@ -1,4 +1,4 @@
-import type { DateRange } from "@/domain/planning/planWindow";
+import type { DateRange } from "@/domain/calendar/dateRange";
 import { useUndoToast } from "@/hooks/useUndoToast";
 import { useUserStore } from "@/hooks/useUserStore";
 import { formatDateRange } from "@/i18n/formatDate";

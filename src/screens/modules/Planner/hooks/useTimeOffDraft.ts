@@ -1,7 +1,7 @@
 import { MAX_TIME_OFF_DAY_COUNT } from "@whittle/contract/limits";
 import type { CalendarDate } from "@whittle/contract/primitives";
 import { useState } from "react";
-import type { DateRange } from "@/domain/planning/planWindow";
+import { countDays, type DateRange } from "@/domain/calendar/dateRange";
 import type { Move } from "@/domain/planning/proposeMoves";
 import { useFocusedUserState } from "@/hooks/useFocusedUserState";
 import { useUserStore } from "@/hooks/useUserStore";
@@ -11,7 +11,7 @@ import { type HobbyEntry, selectOpenEntries } from "@/store/selectors/entrySelec
 import { selectTimeOffMoves } from "@/store/selectors/replanSelectors";
 import { selectTimeOffRange } from "@/store/selectors/timeOffSelectors";
 import { selectTimeOff } from "@/store/selectors/weekSelectors";
-import { countDays, type RangeSelection, updateSelection } from "../utils/rangeSelection";
+import { type RangeSelection, updateSelection } from "../utils/rangeSelection";
 
 /** Time off of up to this length moves its sessions unless the user turns that off. */
 const MAX_DEFAULT_MOVE_DAY_COUNT = 2;

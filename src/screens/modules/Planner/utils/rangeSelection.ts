@@ -1,6 +1,5 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
-import { countDaysBetween } from "@/domain/calendar/calendarDate";
-import type { DateRange } from "@/domain/planning/planWindow";
+import type { DateRange } from "@/domain/calendar/dateRange";
 
 export type RangeSelection = {
 	range: DateRange;
@@ -19,8 +18,4 @@ export function updateSelection(
 	const { startDate, endDate } = selection.range;
 	const range = date < startDate ? { startDate: date, endDate } : { startDate, endDate: date };
 	return { range, isComplete: true };
-}
-
-export function countDays({ startDate, endDate }: DateRange): number {
-	return countDaysBetween(startDate, endDate) + 1;
 }

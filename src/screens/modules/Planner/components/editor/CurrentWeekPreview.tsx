@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import AppText from "@/components/AppText";
 import SessionMark from "@/components/SessionMark";
 import { getWeekday, getWeekStartDate, listWeekDates } from "@/domain/calendar/calendarDate";
-import { getWeekRange } from "@/domain/planning/planWindow";
+import { getWeekRange } from "@/domain/calendar/dateRange";
 import { getDisplayDate } from "@/domain/records";
 import { formatWeekdays } from "@/i18n/formatHobby";
 import { getText } from "@/i18n/getText";

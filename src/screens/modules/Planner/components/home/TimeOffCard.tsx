@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import type { DateRange } from "@/domain/planning/planWindow";
+import type { DateRange } from "@/domain/calendar/dateRange";
 import { useToday } from "@/hooks/useUserStore";
 import { formatNearbyDate } from "@/i18n/formatDate";
 import { getText } from "@/i18n/getText";

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import ButtonRow from "@/components/ButtonRow";
 import ListCard from "@/components/ListCard";
 import ListRow from "@/components/ListRow";
-import { getWeekRange, isInRange } from "@/domain/planning/planWindow";
+import { getWeekRange, isInRange } from "@/domain/calendar/dateRange";
 import { formatDateRange } from "@/i18n/formatDate";
 import { formatWeekdays } from "@/i18n/formatHobby";
 import { getText } from "@/i18n/getText";

@@ -13,8 +13,8 @@ import {
 	getWeekStartDate,
 	listWeekDates,
 } from "@/domain/calendar/calendarDate";
+import type { DateRange } from "@/domain/calendar/dateRange";
 import { isTimeOffDate } from "@/domain/planning/pauses";
-import type { DateRange } from "@/domain/planning/planWindow";
 import { useToday } from "@/hooks/useUserStore";
 import { formatDate } from "@/i18n/formatDate";
 import { getText } from "@/i18n/getText";

@@ -5,7 +5,7 @@ import AppText from "@/components/AppText";
 import HatchPattern from "@/components/HatchPattern";
 import Touchable from "@/components/Touchable";
 import { getWeekEndDate, getWeekStartDate } from "@/domain/calendar/calendarDate";
-import { type DateRange, isInRange } from "@/domain/planning/planWindow";
+import { type DateRange, isInRange } from "@/domain/calendar/dateRange";
 import { formatDate } from "@/i18n/formatDate";
 import { getText } from "@/i18n/getText";
 import type { ColorName } from "@/theme/colors";
