@@ -1,5 +1,5 @@
 /** A translucent layer of one `#RRGGBB` color. */
-export type Tint = { color: string; opacity: number };
+type Tint = { color: string; opacity: number };
 
 /** Defines a filter for the live preview, for saved photos and for video playback. */
 export type Filter = { isMonochrome: boolean; tint: Tint | null };

@@ -1,7 +1,5 @@
 export const planner = {
 	home: {
-		emptyTitle: "What would you like to keep up?",
-		emptyMessage: "Pick a hobby and say how often. Whittle finds the days.",
 		tonight: "Tonight",
 		tonightCaption: "Counts for %{weekday}",
 		unfinished: "Unfinished",
@@ -159,6 +157,7 @@ export const planner = {
 	},
 	extraSession: {
 		subtitle: "It counts toward your week.",
+		noHobby: "Add a hobby first.",
 		day: "Day",
 		log: "Log as done",
 		startTiming: "Start the stopwatch",

@@ -21,7 +21,7 @@ export default function ExtraSessionScreen({ route }: ScreenProps<"ExtraSession"
 	const hobbies = selectHobbies(state);
 	const hobby = hobbies.find(({ id }) => id === hobbyId) ?? hobbies[0];
 	if (!hobby) {
-		return <Sheet title={getText("plan.extraSession")} caption={getText("home.emptyMessage")} />;
+		return <Sheet title={getText("plan.extraSession")} caption={getText("extraSession.noHobby")} />;
 	}
 
 	const canStart = date >= state.openDate;

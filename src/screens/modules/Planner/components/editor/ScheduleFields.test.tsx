@@ -109,14 +109,24 @@ test("Set days with no day gets an inline error", async () => {
 	expect(screen.getByRole("alert")).toHaveTextContent("Pick at least one day.");
 });
 
-test("the preview names a hobby that saving would move", async () => {
-	await openNewHobbyEditor({ hobbies: [buildHobby({ perWeek: 3, weekdays: [1, 3, 5] })] });
-	await pressControl("radio", "Set days");
-
-	for (const weekday of ["Monday", "Wednesday", "Friday"]) {
-		await pressControl("checkbox", weekday);
+describe("when saving would move another hobby", () => {
+	async function selectGuitarWeekdays() {
+		await openNewHobbyEditor({ hobbies: [COUNT_HOBBY] });
+		await pressControl("radio", "Set days");
+		for (const weekday of ["Monday", "Wednesday", "Friday"]) {
+			await pressControl("checkbox", weekday);
+		}
 	}
 
-	expect(screen.getByText(/^Guitar moves to Tue, Thu and Sat from next week/)).toBeOnTheScreen();
-	expect(screen.getByLabelText("Tuesday: Guitar")).toBeOnTheScreen();
+	test("a note names that hobby", async () => {
+		await selectGuitarWeekdays();
+
+		expect(screen.getByText(/^Guitar moves to Tue, Thu and Sat from next week/)).toBeOnTheScreen();
+	});
+
+	test("the preview shows it on its new days", async () => {
+		await selectGuitarWeekdays();
+
+		expect(screen.getByLabelText("Tuesday: Guitar")).toBeOnTheScreen();
+	});
 });
