@@ -1,10 +1,11 @@
+import difference from "lodash/difference";
 import { buildThumbnailPath, getMediaDirectory, parseMediaPath } from "@/domain/media/mediaPaths";
 import type { FileService } from "@/services/files";
 import type { Services } from "@/services/services";
 import { addMedia, updateFileState } from "@/store/actions/mediaActions";
-import { selectDeletedMediaFiles } from "@/store/selectors/mediaSelectors";
+import { selectDeletedMediaFiles, selectLocalPaths } from "@/store/selectors/mediaSelectors";
+import { selectStoredRecord } from "@/store/selectors/recordSelectors";
 import { selectSession } from "@/store/selectors/sessionSelectors";
-import { findRecord } from "@/store/tables/shards";
 import type { UserStore } from "@/store/userStore";
 
 /**
@@ -21,9 +22,10 @@ export function deleteStaleTemporaryFiles({ files, reportError }: Services): voi
 
 /** Restores the record of each file whose record write was lost to a kill or a full disk. */
 export function recoverUnrecordedFiles(store: UserStore, files: FileService): void {
-	for (const localPath of files.listFilePaths(getMediaDirectory(store.getState().user.id))) {
+	const paths = files.listFilePaths(getMediaDirectory(store.getState().user.id));
+	for (const localPath of difference(paths, selectLocalPaths(store.getState()))) {
 		const identity = parseMediaPath(localPath);
-		const media = identity && findRecord(store.getState().media.byShard, identity.id);
+		const media = identity && selectStoredRecord(store.getState(), "media", identity.id);
 		if (media?.localPath === null) {
 			updateFileState(store, media.id, { localPath });
 		} else if (identity && !media && selectSession(store.getState(), identity.sessionId)) {

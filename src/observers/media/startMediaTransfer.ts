@@ -12,6 +12,8 @@ import { uploadQueuedMedia } from "./uploadMedia";
 
 /** Lets a burst of store changes, such as typing a note, read the upload queue once. */
 const QUEUE_CHECK_DELAY_MS = 500;
+/** Listing the media directory is synchronous, so it waits until Home is shown. */
+const RECOVERY_DELAY_MS = 1000;
 
 /** `failureKind` is set from a failed upload until a pass over the queue has no failure. */
 type UploadStatus = { failureKind: FailureKind | null };
@@ -64,7 +66,9 @@ export function startMediaTransfer(context: MediaContext): MediaTransfer {
 		}),
 	];
 	deleteStaleTemporaryFiles(services);
-	tasks.forEach((task) => void task.runNow());
+	recoveryTask.scheduleRun(RECOVERY_DELAY_MS);
+	void deletionTask.runNow();
+	void uploadTask.runNow();
 
 	return {
 		...statusStore,

@@ -1,7 +1,7 @@
 import sortBy from "lodash/sortBy";
 import { weakMapMemoize } from "reselect";
 import { isNotDeleted } from "@/domain/records";
-import { getGroup } from "@/utils/recordIndex";
+import { getGroup, listRecords } from "@/utils/recordIndex";
 import type { StoredMedia } from "../storedRecords";
 import { findRecord } from "../tables/shards";
 import type { UserState } from "../userStore";
@@ -28,6 +28,11 @@ export function selectMedia(state: UserState, mediaId: string): StoredMedia | un
 /** Returns the files of deleted media that are still on this phone. */
 export function selectDeletedMediaFiles(state: UserState): MediaFile[] {
 	return [...state.media.byShard.values()].flatMap((shard) => listDeletedFiles(shard));
+}
+
+/** Returns the path of each file that a media record or its tombstone refers to. */
+export function selectLocalPaths(state: UserState): string[] {
+	return listRecords(state.media.byShard).flatMap(({ localPath }) => localPath ?? []);
 }
 
 /** Returns a session's media, newest first. */
