@@ -17,9 +17,13 @@ const session = buildDoneSession("2027-02-24", { note: "Slow blues" });
 const records = { hobbies: [buildHobby()], sessions: [session], media: [] };
 const launchUrl = buildSessionUrl(session.id);
 
-test("a link opens its session on a cold start, with Home beneath it", async () => {
+test("a link opens its session on a cold start", async () => {
 	await renderApp({ ...records, launchUrl });
 	expect(screen.getByLabelText("Note")).toHaveDisplayValue("Slow blues");
+});
+
+test("closing a session that a link opened on a cold start shows Home", async () => {
+	await renderApp({ ...records, launchUrl });
 
 	await pressButton("Close");
 

@@ -4,6 +4,9 @@ import { buildLogin, type Login } from "@dev/testing/logins";
 import { startTestServer, type TestServer } from "@dev/testing/server/startTestServer";
 import { API_PORT } from "../../playwright.config";
 
+/** A hobby name of the maximum length. */
+export const LONG_NAME = "Botanical watercolour illustration study";
+
 /** Runs the real server for every test, and fails a test whose page warns or throws. */
 export const test = baseTest.extend<object, { server: TestServer }>({
 	server: [

@@ -1,7 +1,5 @@
-import { clickControl, signUpWithHobby } from "../fixtures";
+import { clickControl, LONG_NAME, signUpWithHobby } from "../fixtures";
 import { describeVariants, test } from "./harness";
-
-const LONG_NAME = "Botanical watercolour illustration study";
 
 describeVariants((variant) => {
 	test("a year of progress", async ({ page, saveScreenshot, signInWithHistory }) => {

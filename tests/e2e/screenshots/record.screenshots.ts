@@ -1,4 +1,4 @@
-import { clickControl, openTodaySession, signUpWithHobby } from "../fixtures";
+import { clickControl, LONG_NAME, openTodaySession, signUpWithHobby } from "../fixtures";
 import {
 	DEMO_PHOTOS,
 	DEMO_VIDEO,
@@ -9,7 +9,6 @@ import {
 import { MONDAY } from "../plannerSteps";
 import { describeVariants, test } from "./harness";
 
-const LONG_NAME = "Botanical watercolour illustration study";
 const NOTE = "Centred the clay on the second try. The teal glaze ran less than I feared.";
 
 describeVariants(() => {
