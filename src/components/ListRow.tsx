@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
 		paddingVertical: SPACING.sm,
 	},
 	text: { flex: 1 },
-	trailing: { marginLeft: "auto", paddingVertical: SPACING.xs },
+	trailing: { marginLeft: "auto", paddingVertical: SPACING.sm },
 	value: { maxWidth: "40%", textAlign: "right" },
 });
