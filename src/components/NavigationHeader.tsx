@@ -12,8 +12,6 @@ type Props = {
 	/** Replaces the exit button. */
 	leading?: ReactNode;
 	trailing?: ReactNode;
-	/** Defaults to closing the screen. */
-	onExit?: () => void;
 };
 
 export default function NavigationHeader({
@@ -21,7 +19,6 @@ export default function NavigationHeader({
 	exit = "back",
 	leading,
 	trailing,
-	onExit,
 }: Props): ReactNode {
 	const closeScreen = useCloseScreen();
 	return (
@@ -32,7 +29,7 @@ export default function NavigationHeader({
 						icon={exit === "back" ? "chevron-back" : "close"}
 						variant="plain"
 						label={getText(`common.${exit}`)}
-						onPress={onExit ?? closeScreen}
+						onPress={closeScreen}
 					/>
 				)}
 			</View>

@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { BackHandler, DeviceEventEmitter } from "react-native";
 import Sheet from "@/components/sheet/Sheet";
+import { CAMERA_URL } from "@/domain/links";
 import { buildDoneSession, buildHobby, buildSession } from "@dev/testing/builders";
 import { openNewHobbyEditor } from "@dev/testing/hobbyEditor";
 import { openMonday, openSheet } from "@dev/testing/openRecordSheet";
@@ -102,6 +103,15 @@ test("keeps the editor's edits when the discard prompt is declined", async () =>
 
 	expect(services.requestConfirmation).toHaveBeenCalledTimes(1);
 	expect(screen.getByLabelText("Name")).toHaveDisplayValue("Guitar");
+});
+
+test("returns from the session picker to the camera", async () => {
+	await renderApp({ hobbies: [HOBBY], launchUrl: CAMERA_URL });
+	await pressButton("Attaching to Guitar. Change");
+
+	await pressBack();
+
+	expect(screen.getByRole("button", { name: "Take photo" })).toBeOnTheScreen();
 });
 
 test("leaves the app from Home", async () => {

@@ -1,3 +1,4 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import HobbyRow from "@/components/HobbyRow";
 import ListCard from "@/components/ListCard";
@@ -15,11 +16,20 @@ import type { CaptureTarget } from "../utils/selectInitialTarget";
 
 type Props = {
 	onSelect: (target: CaptureTarget) => void;
-	/** Returns to the camera. Without it, the header's button closes the screen. */
+	/** Handles the header's button and Android's back button. Without it, they close the screen. */
 	onCancel?: () => void;
 };
 
 export default function TargetPicker({ onSelect, onCancel }: Props): ReactNode {
+	const navigation = useNavigation();
+	usePreventRemove(onCancel !== undefined, ({ data: { action } }) => {
+		if (action.type === "GO_BACK") {
+			onCancel?.();
+		} else {
+			navigation.dispatch(action);
+		}
+	});
+
 	const state = useFocusedUserState();
 	const hobbies = selectHobbies(state);
 	const sessions = selectTodaySessions(state);
@@ -38,11 +48,7 @@ export default function TargetPicker({ onSelect, onCancel }: Props): ReactNode {
 
 	return (
 		<>
-			<NavigationHeader
-				title={getText("camera.attachTo")}
-				exit={onCancel ? "back" : "close"}
-				onExit={onCancel}
-			/>
+			<NavigationHeader title={getText("camera.attachTo")} exit={onCancel ? "back" : "close"} />
 			{hobbies.length === 0 ? (
 				<NoHobbiesState
 					icon="camera-outline"
