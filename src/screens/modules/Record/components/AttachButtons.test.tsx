@@ -118,6 +118,7 @@ describe("attaching", () => {
 		await pickCaptures(services, [PHOTO]);
 
 		const { store } = await restartApp();
+		await advanceTime(1000);
 
 		expect(selectSessionMedia(store.getState(), session.id)).toMatchObject([
 			{ kind: "photo", uploadState: "pending" },
