@@ -97,7 +97,7 @@ export const hobbySchema = hobbyFieldsSchema
 		...syncedRecordSchema.shape,
 		userId: idSchema,
 		createdAt: instantSchema,
-		/** The user's last change to the schedule. An automatic spread leaves it as it is. */
+		/** The user's last change to the schedule. An automatic assignment leaves it as it is. */
 		scheduleUpdatedAt: instantSchema,
 		/** The date from which the last schedule change applies. */
 		scheduleStartDate: calendarDateSchema,

@@ -18,7 +18,7 @@ export const HOBBY_GROUPS: FieldGroups<Hobby> = {
 			"scheduleHistory",
 			"scheduleUpdatedAt",
 		],
-		// Only the user's edits advance scheduleUpdatedAt, so one beats any automatic spread.
+		// Only the user's edits advance scheduleUpdatedAt, so one beats any automatic assignment.
 		resolveConflict: (latest, earliest) =>
 			latest.scheduleUpdatedAt > earliest.scheduleUpdatedAt ? latest : earliest,
 	},

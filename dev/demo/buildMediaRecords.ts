@@ -30,7 +30,7 @@ export function createMediaRecord(
 	};
 }
 
-/** Returns `mediaCount` photos and voice memos, spread evenly over the done `sessions`. */
+/** Returns `mediaCount` photos and voice memos, distributed evenly over the done `sessions`. */
 export function distributeMedia(sessions: readonly Session[], mediaCount: number): Media[] {
 	const doneSessions = sessions.filter(({ status }) => status === "done");
 	return range(mediaCount).flatMap((index) => {

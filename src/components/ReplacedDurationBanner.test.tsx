@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { addReplacedDurationNotice } from "@/store/actions/userActions";
+import { addReplacedDurationNotice } from "@/store/actions/noticeActions";
 import { buildDoneSession, buildHobby, buildId } from "@dev/testing/builders";
 import { pressButton, renderApp } from "@dev/testing/renderApp";
 

@@ -3,7 +3,7 @@ import { useToday, useUserState, useUserStore } from "@/hooks/useUserStore";
 import { formatShortDate } from "@/i18n/formatDate";
 import { formatDuration } from "@/i18n/formatDuration";
 import { getText } from "@/i18n/getText";
-import { acknowledgeReplacedDuration } from "@/store/actions/userActions";
+import { acknowledgeReplacedDuration } from "@/store/actions/noticeActions";
 import { selectSession, selectSessionHobby } from "@/store/selectors/sessionSelectors";
 import Banner from "./Banner";
 

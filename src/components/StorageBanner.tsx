@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useUserState, useUserStore } from "@/hooks/useUserStore";
 import { getText } from "@/i18n/getText";
-import { acknowledgeCorruptData } from "@/store/actions/userActions";
+import { acknowledgeCorruptData } from "@/store/actions/noticeActions";
 import Banner from "./Banner";
 
 export default function StorageBanner(): ReactNode {

@@ -6,7 +6,7 @@ import {
 	unavailableWeekdaysArbitrary,
 } from "@dev/testing/arbitraries";
 import { buildHobby } from "@dev/testing/builders";
-import { findOptimalSpread, measureSpread } from "@dev/testing/findOptimalSpread";
+import { findOptimalAssignment, calculateAssignmentCost } from "@dev/testing/findOptimalAssignment";
 import { assignWeekdays } from "./assignWeekdays";
 
 const MONDAY = "2027-03-01";
@@ -87,8 +87,8 @@ describe("adding random hobbies one at a time, in random order", () => {
 					(schedules, today, unavailableWeekdays) => {
 						const hobbies = addHobbies(schedules, today, unavailableWeekdays);
 
-						expect(measureSpread(hobbies.map(({ weekdays }) => weekdays))).toEqual(
-							findOptimalSpread(hobbies, unavailableWeekdays),
+						expect(calculateAssignmentCost(hobbies.map(({ weekdays }) => weekdays))).toEqual(
+							findOptimalAssignment(hobbies, unavailableWeekdays),
 						);
 					},
 				),
@@ -105,14 +105,14 @@ describe("adding random hobbies one at a time, in random order", () => {
 				fc.pre(
 					before.some((hobby, index) => String(hobby.weekdays) !== String(after[index].weekdays)),
 				);
-				const loadWithoutMoves = findOptimalSpread([
+				const loadWithoutMoves = findOptimalAssignment([
 					...before.map((hobby) => ({ ...hobby, perWeek: null })),
 					after.at(-1),
 				]);
 
-				expect(measureSpread(after.map(({ weekdays }) => weekdays)).squaredLoadSum).toBeLessThan(
-					loadWithoutMoves.squaredLoadSum,
-				);
+				expect(
+					calculateAssignmentCost(after.map(({ weekdays }) => weekdays)).squaredLoadSum,
+				).toBeLessThan(loadWithoutMoves.squaredLoadSum);
 			}),
 			{ numRuns: 25 },
 		);

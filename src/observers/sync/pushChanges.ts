@@ -16,7 +16,7 @@ export async function pushChanges(context: SyncContext): Promise<void> {
 	const { store } = context;
 	await pushUser(context);
 	await pushHobbies(context);
-	// Merged schedules are spread again, which queues the hobbies that move.
+	// After a merge the weekdays are assigned again, which queues the hobbies that move.
 	await pushHobbies(context);
 	for (const batch of splitIntoBatches(selectQueuedRecords(store.getState()).timeOff)) {
 		await pushBatch(context, "timeOff", batch);

@@ -2,8 +2,8 @@ import type { Hobby } from "@whittle/contract/records";
 import isEqual from "lodash/isEqual";
 import { applyServerRecords, type ServerRecords } from "@/store/actions/applyServerRecords";
 import { cascadeDeletions } from "@/store/actions/cascadeDeletions";
+import { commitAndReschedule } from "@/store/actions/commitAndReschedule";
 import { reconcilePlan } from "@/store/actions/reconcilePlan";
-import { spreadPlan } from "@/store/actions/spreadPlan";
 import { selectActiveHobbies, selectHobby } from "@/store/selectors/hobbySelectors";
 import type { UserState, UserStore } from "@/store/userStore";
 
@@ -13,13 +13,13 @@ export function receiveRecords(store: UserStore, records: ServerRecords): void {
 	applyServerRecords(store, records);
 	cascadeDeletions(store);
 	reconcilePlan(store);
-	if (needsSpread(previousState, store.getState())) {
-		spreadPlan(store, {}, { moveCondition: "load" });
+	if (needsRescheduling(previousState, store.getState())) {
+		commitAndReschedule(store, {}, { moveCondition: "load" });
 	}
 }
 
-/** Another phone's schedules may have been spread without this phone's. If not, nothing moves. */
-function needsSpread(previousState: UserState, state: UserState): boolean {
+/** Another phone's weekdays may have been assigned without this one's hobbies. If not, nothing moves. */
+function needsRescheduling(previousState: UserState, state: UserState): boolean {
 	const previousHobbies = selectActiveHobbies(previousState);
 	const hadLocalChanges =
 		previousState.user.isPending || previousHobbies.some(({ isPending }) => isPending);

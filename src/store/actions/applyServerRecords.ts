@@ -9,8 +9,8 @@ import { selectStoredRecord } from "../selectors/recordSelectors";
 import { selectSession } from "../selectors/sessionSelectors";
 import { markPending, markSynced, type StoredMedia, type StoredSession } from "../storedRecords";
 import type { UserState, UserStore } from "../userStore";
+import { addReplacedDurationNotice } from "./noticeActions";
 import { upsertRecords } from "./recordChanges";
-import { addReplacedDurationNotice } from "./userActions";
 
 export type ServerRecords = { user?: User } & { [C in Collection]?: RecordsByCollection[C][] };
 

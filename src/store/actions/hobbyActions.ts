@@ -11,10 +11,10 @@ import { selectStoredRecord } from "../selectors/recordSelectors";
 import { selectRunningTimer, selectSession } from "../selectors/sessionSelectors";
 import type { UserState, UserStore } from "../userStore";
 import { cascadeDeletions } from "./cascadeDeletions";
+import { commitAndReschedule } from "./commitAndReschedule";
 import { previewAction } from "./previewAction";
 import { reconcilePlan } from "./reconcilePlan";
 import { commitChanges } from "./recordChanges";
-import { spreadPlan } from "./spreadPlan";
 import { pauseStopwatch } from "./timerActions";
 
 /** `movedHobbies` are the other count hobbies that moved to keep the load lowest. */
@@ -43,7 +43,7 @@ export function saveHobby(store: UserStore, hobbyId: string, draft: HobbyDraft):
 		return getChange(
 			store,
 			hobbyId,
-			spreadPlan(store, { hobbies: [hobby] }, { editedHobbyId: hobbyId }),
+			commitAndReschedule(store, { hobbies: [hobby] }, { editedHobbyId: hobbyId }),
 		);
 	}
 
@@ -62,7 +62,7 @@ export function saveHobby(store: UserStore, hobbyId: string, draft: HobbyDraft):
 	return getChange(
 		store,
 		hobbyId,
-		spreadPlan(store, { hobbies: [hobby], sessions }, { editedHobbyId: hobbyId }),
+		commitAndReschedule(store, { hobbies: [hobby], sessions }, { editedHobbyId: hobbyId }),
 	);
 }
 
@@ -90,13 +90,15 @@ export function resumeHobby(store: UserStore, hobbyId: string): HobbyChange {
 	return getChange(
 		store,
 		hobbyId,
-		spreadPlan(store, { hobbies: [hobby] }, { editedHobbyId, moveCondition: "load" }),
+		commitAndReschedule(store, { hobbies: [hobby] }, { editedHobbyId, moveCondition: "load" }),
 	);
 }
 
 export function deleteHobby(store: UserStore, hobbyId: string): HobbyChange {
 	const hobby = getHobby(store, hobbyId);
-	const movedHobbies = spreadPlan(store, { hobbies: [createTombstone(hobby, store.getNow())] });
+	const movedHobbies = commitAndReschedule(store, {
+		hobbies: [createTombstone(hobby, store.getNow())],
+	});
 	cascadeDeletions(store);
 	return { hobby, movedHobbies };
 }

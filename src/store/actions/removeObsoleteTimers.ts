@@ -6,8 +6,8 @@ import { getMeasuredDuration } from "@/domain/timing/completion";
 import type { TimerState } from "@/domain/timing/timerState";
 import { selectSession } from "../selectors/sessionSelectors";
 import type { UserStore } from "../userStore";
+import { addReplacedDurationNotice } from "./noticeActions";
 import { commitChanges } from "./recordChanges";
-import { addReplacedDurationNotice } from "./userActions";
 
 /** Removes the timers of deleted sessions, and of those that another phone completed. */
 export function removeObsoleteTimers(store: UserStore): void {

@@ -1,7 +1,7 @@
 import { buildDoneSession, buildHobby } from "@dev/testing/builders";
 import { logExtraSession, openTestStore } from "@dev/testing/openTestStore";
+import { dismissAbsence } from "../actions/noticeActions";
 import { addTimeOff } from "../actions/timeOffActions";
-import { dismissAbsence } from "../actions/userActions";
 import { selectAbsence } from "./absenceSelectors";
 import { selectCurrentStreakDays } from "./streakSelectors";
 

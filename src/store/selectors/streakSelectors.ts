@@ -3,7 +3,7 @@ import type { Session } from "@whittle/contract/records";
 import takeRightWhile from "lodash/takeRightWhile";
 import { weakMapMemoize } from "reselect";
 import { getWeekStartDate } from "@/domain/calendar/calendarDate";
-import type { WeekProgress } from "@/domain/planning/classifySessions";
+import { isGoalMet, type WeekProgress } from "@/domain/planning/classifySessions";
 import {
 	countStreakDays,
 	type DayState,
@@ -40,13 +40,16 @@ export function selectWeeksOnGoal(state: UserState, hobbyId: string): number {
 	const history = selectHistory(state, hobbyId);
 	let weekCount = 0;
 	for (const weekStartDate of iteratePastWeeks(history, state.today)) {
-		const { doneCount, goalCount } =
+		const progress =
 			findCompleteProgress(history, weekStartDate) ??
 			selectWeekProgress(state, hobbyId, weekStartDate);
-		if (doneCount < goalCount && weekStartDate < getWeekStartDate(state.openDate)) {
+		if (
+			progress.doneCount < progress.goalCount &&
+			weekStartDate < getWeekStartDate(state.openDate)
+		) {
 			break;
 		}
-		if (goalCount > 0 && doneCount >= goalCount) {
+		if (isGoalMet(progress)) {
 			weekCount += 1;
 		}
 	}

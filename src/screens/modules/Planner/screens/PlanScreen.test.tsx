@@ -104,7 +104,7 @@ describe("Days I'm not free", () => {
 		expect(screen.getByLabelText(/^Guitar, /)).toHaveAccessibleName("Guitar, Mon, Thu and Sat");
 	});
 
-	test("Save spreads the week around them", async () => {
+	test("Save assigns other weekdays", async () => {
 		await selectWednesday();
 
 		await pressButton("Save");

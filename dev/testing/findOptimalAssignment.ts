@@ -23,12 +23,15 @@ function summarizeWeek({ loads, ...spacing }: typeof EMPTY_WEEK) {
 	};
 }
 
-export function measureSpread(weekdaysByHobby: Weekday[][]) {
+export function calculateAssignmentCost(weekdaysByHobby: Weekday[][]) {
 	return summarizeWeek(weekdaysByHobby.reduce(addWeekdays, EMPTY_WEEK));
 }
 
 /** The reference for assignWeekdays: it keeps the best spacing of every reachable set of loads. */
-export function findOptimalSpread(hobbies: readonly Hobby[], unavailableWeekdays: Weekday[] = []) {
+export function findOptimalAssignment(
+	hobbies: readonly Hobby[],
+	unavailableWeekdays: Weekday[] = [],
+) {
 	let weeks = [EMPTY_WEEK];
 	for (const { perWeek, weekdays } of hobbies) {
 		const patterns = perWeek === null ? [weekdays] : listEvenPatterns(perWeek, unavailableWeekdays);

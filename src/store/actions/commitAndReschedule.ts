@@ -11,10 +11,10 @@ import { commitChanges, type LocalChanges } from "./recordChanges";
 type Options = Pick<RescheduleInput, "editedHobbyId" | "hasFreedWeekday" | "moveCondition">;
 
 /**
- * Commits `changes` together with the schedules that spreading again gives, and returns the hobbies
+ * Commits `changes` together with the schedules that rescheduleHobbies gives, and returns the hobbies
  * that it rescheduled.
  */
-export function spreadPlan(
+export function commitAndReschedule(
 	store: UserStore,
 	changes: LocalChanges,
 	options: Options = {},
