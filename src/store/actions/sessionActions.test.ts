@@ -82,6 +82,17 @@ test("an open session that only its note retained survives erasing that note", a
 	expect(getSession(store, "2027-03-12")).toBeDefined();
 });
 
+test("a session stays open until the last of its sheets closes", async () => {
+	const store = await openSaturdayStore();
+	const { id } = getSession(store, "2027-03-12");
+	markSessionOpen(store, id);
+	const closeSecondSheet = markSessionOpen(store, id);
+
+	closeSecondSheet();
+
+	expect(store.getState().openSessionIds).toEqual([id]);
+});
+
 test("skipping a stale copy of a done session leaves it done", async () => {
 	const store = await openSaturdayStore();
 	const staleSession = getSession(store, "2027-03-08");

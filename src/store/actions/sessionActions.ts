@@ -1,6 +1,5 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import type { Session } from "@whittle/contract/records";
-import without from "lodash/without";
 import { createUnscheduledSession } from "@/domain/planning/createSession";
 import { applyUserEdit, createTombstone, isNotDeleted } from "@/domain/records";
 import { listRecords } from "@/utils/recordIndex";
@@ -25,9 +24,12 @@ export function storeComputedSession(store: UserStore, session: Session): void {
 export function markSessionOpen(store: UserStore, sessionId: string): () => void {
 	store.setState(({ openSessionIds }) => ({ openSessionIds: [...openSessionIds, sessionId] }));
 	return () => {
-		store.setState(({ openSessionIds }) => ({
-			openSessionIds: without(openSessionIds, sessionId),
-		}));
+		// Two sheets can show one session, so this removes only one occurrence.
+		const { openSessionIds } = store.getState();
+		const closedIndex = openSessionIds.indexOf(sessionId);
+		store.setState({
+			openSessionIds: openSessionIds.filter((_id, index) => index !== closedIndex),
+		});
 	};
 }
 
