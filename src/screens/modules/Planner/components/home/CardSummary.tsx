@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
 	cover: { width: BADGE_SIZE, height: BADGE_SIZE },
 	text: { flex: 1, gap: 3 },
 	title: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACING.sm },
-	duration: { flexDirection: "row", gap: SPACING.xs },
+	duration: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1, columnGap: SPACING.xs },
 });
