@@ -8,7 +8,7 @@ const APP_ID = "app.whittle";
 const BRAND_COLOR = "#BE3D0E";
 
 /** Both stores require a higher number for each upload, also of the same version. */
-const BUILD_NUMBER = 2;
+const BUILD_NUMBER = 3;
 
 const cameraPermission = "Whittle uses the camera to add photos and videos to your sessions.";
 const microphonePermission = "Whittle uses the microphone for your voice memos and videos.";
