@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { noop } from "lodash";
+import { buildMediaPath } from "@/domain/media/mediaPaths";
+import { recoverUnrecordedFiles } from "@/observers/media/fileMaintenance";
 import { uploadQueuedMedia } from "@/observers/media/uploadMedia";
 import { synchronizeRecords } from "@/observers/sync/synchronizeRecords";
 import { ApiError } from "@/services/api/ApiError";
@@ -30,6 +32,7 @@ export async function createManualPhone(
 	const phone = {
 		now: new Date(now),
 		api,
+		blobs,
 		storage,
 		store: null,
 		setNow(time) {
@@ -47,21 +50,21 @@ export async function createManualPhone(
 				reportError,
 			});
 			reconcilePlan(phone.store);
+			recoverUnrecordedFiles(phone.store, files);
 		},
 		/** Returns the id of the new media record. */
 		attachPhoto(sessionId: string, fields = {}) {
-			const id = randomUUID();
-			blobs.set(id, buildJpegFile());
+			const identity = { id: randomUUID(), sessionId, kind: "photo" };
+			const localPath = buildMediaPath(user.id, identity, "");
+			blobs.set(localPath, buildJpegFile());
 			addMedia(phone.store, {
-				id,
-				sessionId,
-				kind: "photo",
-				localPath: id,
+				...identity,
+				localPath,
 				durationSec: null,
 				filterId: null,
 				...fields,
 			});
-			return id;
+			return identity.id;
 		},
 		/** Syncs and then uploads. With `fault`, the request at `fault.index` or its response is lost. */
 		async syncRecords(fault?: { index: number; lostPart: "request" | "response" }) {

@@ -1,7 +1,5 @@
-import { readFile } from "node:fs/promises";
 import path from "node:path";
-import { createFakeStorage } from "@dev/fakes/createFakeStorage";
-import journal from "../../../server/migrations/meta/_journal.json";
+import { createFixtureStorage, loadFixtureDatabase, type RunQuery } from "../versionFixtures";
 import entries from "./store.json";
 
 // The release with format version 1 wrote store.json and database.sql, for one account.
@@ -16,23 +14,10 @@ import entries from "./store.json";
 export const VERSION_1_USER = entries.user;
 
 export function createVersion1Storage() {
-	return createFakeStorage(
-		Object.entries(entries).map(([name, value]) => [
-			`whittle/users/${VERSION_1_USER.id}/${name}`,
-			JSON.stringify(value),
-		]),
-	);
+	return createFixtureStorage(entries);
 }
 
-/** Replaces all content of a database. */
-export async function loadVersion1Database(runQuery: (text: string) => Promise<unknown>) {
-	const [migration] = journal.entries;
-	await runQuery(`
-		DROP SCHEMA IF EXISTS public, drizzle CASCADE;
-		CREATE SCHEMA public;
-		CREATE SCHEMA drizzle;
-		CREATE TABLE drizzle.__drizzle_migrations (id serial PRIMARY KEY, hash text NOT NULL, created_at bigint);
-		INSERT INTO drizzle.__drizzle_migrations (hash, created_at) VALUES ('', ${migration.when});
-		${await readFile(`server/migrations/${migration.tag}.sql`, "utf8")}
-		${await readFile(path.join(__dirname, "database.sql"), "utf8")}`);
+export function loadVersion1Database(runQuery: RunQuery) {
+	const dumpPath = path.join(__dirname, "database.sql");
+	return loadFixtureDatabase(runQuery, { migrationCount: 1, dumpPath });
 }
