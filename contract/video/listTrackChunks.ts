@@ -1,3 +1,5 @@
+import isEqual from "lodash/isEqual";
+import sortBy from "lodash/sortBy";
 import sum from "lodash/sum";
 import { type Box, findBoxes, getBox, getUint64, readContent } from "./boxes";
 import { getSoundSampleBytes } from "./getSoundSampleBytes";
@@ -54,6 +56,10 @@ function readChunks(file: RandomAccessFile, tables: Box): Chunk[] {
 		firstIndex: table.getUint32(byteOffset) - 1,
 		sampleCount: table.getUint32(byteOffset + 4),
 	}));
+	// Unordered groups overlap, so `chunks` could get groups.length × offsets.length items.
+	if (!isEqual(groups, sortBy(groups, "firstIndex"))) {
+		throw new UnsupportedVideoError("the entries of the stsc box must be ordered by first chunk");
+	}
 	const chunks = groups.flatMap(({ firstIndex, sampleCount }, groupIndex) =>
 		offsets
 			.slice(firstIndex, groups[groupIndex + 1]?.firstIndex)

@@ -311,6 +311,13 @@ describe("unsupported files", () => {
 		});
 	});
 
+	test("unordered chunk groups are rejected before they are expanded", () => {
+		const entries = [1, 2, 1].flatMap((firstChunk) => [firstChunk, 1, 1]);
+		const content = buildFileWithTables({ stsc: buildBox("stsc", 0, 3, ...entries) });
+
+		expect(() => removeMetadata(content)).toThrow("must be ordered");
+	});
+
 	test("a video that is truncated at any length is rejected", () => {
 		const content = buildVideoWithLocation();
 		fc.assert(
