@@ -6,6 +6,7 @@ import {
 	createAuthorizedSender,
 	type SendAuthorized,
 } from "@/observers/sync/createAuthorizedSender";
+import { hasErrorCode } from "@/services/api/ApiError";
 import type { Services } from "@/services/services";
 import { updateSyncCheckpoint } from "@/store/actions/syncActions";
 import { selectHasUnsyncedData } from "@/store/selectors/syncSelectors";
@@ -145,13 +146,25 @@ export function createAccount(services: Services, startUserRuntime: StartUserRun
 	 * A restore drops the accounts that are newer than its backup. Under its previous id, such an
 	 * account opens its retained copy again.
 	 */
-	async function signUp(credentials: LoginRequest): Promise<void> {
-		// This erases the copy of an account that was deleted instead.
-		await tokenRevoker.processQueue();
+	async function requestSignUp(credentials: LoginRequest): Promise<AuthResponse> {
 		const copy = (await retainedCopies.listCopies()).find(
 			({ email }) => email === credentials.email,
 		);
-		const response = await api.signUp({ ...credentials, userId: copy?.userId });
+		try {
+			return await api.signUp({ ...credentials, userId: copy?.userId });
+		} catch (error) {
+			if (!copy || !hasErrorCode(error, "account_deleted")) {
+				throw error;
+			}
+			await enqueueTransition(retainedCopies.eraseCopy, copy.userId);
+			return api.signUp(credentials);
+		}
+	}
+
+	async function signUp(credentials: LoginRequest): Promise<void> {
+		// Only its token tells that a server of 2.0.0 or earlier deleted a retained copy's account.
+		await tokenRevoker.processQueue();
+		const response = await requestSignUp(credentials);
 		await enqueueTransition(signIn, response, { isNewAccount: true });
 	}
 

@@ -1,5 +1,6 @@
 import { setImmediate } from "node:timers/promises";
 import { selectHobbies } from "@/store/selectors/hobbySelectors";
+import { createFakeStorage } from "@dev/fakes/createFakeStorage";
 import { InjectedError } from "@dev/fakes/InjectedError";
 import { NEW_PASSWORD, PASSWORD } from "@dev/testing/logins";
 import { saveNamedHobby } from "@dev/testing/openTestStore";
@@ -176,6 +177,20 @@ describe("an account's deletion on another phone", () => {
 		await phone.account.signUp({ email: user.email, password: PASSWORD });
 
 		expect(selectHobbies(phone.getStore().getState())).toEqual([]);
+	});
+
+	test("erases a copy without a token when its address signs up again", async () => {
+		const { phone, user, deleteAccount } = await launchPhoneWithRevokedToken();
+		await syncUntilSignedOut(phone);
+		// The backup of a phone includes its storage but not its keychain.
+		const restoredPhone = await launchPhone({
+			services: { ...phone.services, secureStorage: createFakeStorage() },
+		});
+		await deleteAccount();
+
+		await restoredPhone.account.signUp({ email: user.email, password: PASSWORD });
+
+		expect(listUserKeys(restoredPhone.services, user.id)).toEqual([]);
 	});
 
 	test("erases a retained copy without signing out the phone's next user", async () => {

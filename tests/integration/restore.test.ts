@@ -1,6 +1,8 @@
+import { attachCapture } from "@/observers/media/attachCapture";
 import { completeSession } from "@/store/actions/completionActions";
 import { deleteSession, setSessionNote } from "@/store/actions/sessionActions";
 import { selectHobbies } from "@/store/selectors/hobbySelectors";
+import { selectSessionMedia } from "@/store/selectors/mediaSelectors";
 import { buildSession } from "@dev/testing/builders";
 import { PASSWORD } from "@dev/testing/logins";
 import { getSession, saveNamedHobby } from "@dev/testing/openTestStore";
@@ -59,19 +61,75 @@ describe("after a restore by the documented commands, once the first phone and t
 	});
 });
 
-test("an account that is newer than the backup gets its records back by signing up again", async () => {
-	await backUpServer(server);
-	const { email } = (await signUpUser()).user;
-	const phone = await launchSignedInPhone(email);
-	saveNamedHobby(phone.getStore(), "Guitar", {});
-	await phone.waitUntilSynced();
-	await restoreServer(server);
-	phone.services.emitReconnect();
-	await waitUntil(() => phone.getUserRuntime() === null);
+describe("after a restore that dropped an account", () => {
+	const sessionId = buildSession(MONDAY).id;
+	let credentials;
+	let first;
+	let second;
 
-	await phone.account.signUp({ email, password: PASSWORD });
-	await phone.waitUntilSynced();
+	const listHobbyNames = (phone) =>
+		selectHobbies(phone.getStore().getState())
+			.map(({ name }) => name)
+			.sort();
 
-	const newPhone = await launchSignedInPhone(email);
-	expect(selectHobbies(newPhone.getStore().getState())).toMatchObject([{ name: "Guitar" }]);
+	async function signUpAgain(phone) {
+		await phone.account.signUp(credentials);
+		await phone.waitUntilSynced();
+	}
+
+	// Both phones have Guitar and a photo's record. Only the second has its file, and Pottery.
+	beforeEach(async () => {
+		await backUpServer(server);
+		credentials = { email: (await signUpUser()).user.email, password: PASSWORD };
+		second = await launchSignedInPhone(credentials.email);
+		const context = { store: second.getStore(), services: second.services };
+		saveNamedHobby(context.store, "Guitar", {});
+		const capture = { kind: "photo", uri: "file:///cache/capture.jpg", durationSec: null };
+		await attachCapture(context, { sessionId, capture });
+		await second.waitUntilSynced();
+		first = await launchSignedInPhone(credentials.email);
+		saveNamedHobby(context.store, "Pottery", {});
+		await second.waitUntilSynced();
+
+		await restoreServer(server);
+		for (const phone of [first, second]) {
+			phone.services.emitReconnect();
+			await waitUntil(() => phone.account.getState().retainedCopies.length === 1);
+		}
+	});
+
+	test("signing up again sends that phone's records", async () => {
+		await signUpAgain(first);
+
+		expect(listHobbyNames(await launchSignedInPhone(credentials.email))).toEqual(["Guitar"]);
+	});
+
+	describe("a second phone that then signs in", () => {
+		beforeEach(async () => {
+			await signUpAgain(first);
+			await second.signIn(credentials.email);
+			await second.waitUntilSynced();
+			await first.syncRecords();
+		});
+
+		test("sends the records that the first lacked", () => {
+			expect(listHobbyNames(first)).toEqual(["Guitar", "Pottery"]);
+		});
+
+		test("uploads the file that the first lacked", async () => {
+			const [{ id }] = selectSessionMedia(first.getStore().getState(), sessionId);
+
+			await expect(first.getUserRuntime().mediaTransfer.loadFile(id)).resolves.toContain(id);
+		});
+	});
+
+	test("a second phone's sign-up does not revive it once the first has deleted it", async () => {
+		await signUpAgain(first);
+		const { api } = first.services;
+		await first.getUserRuntime().sendAuthorized((token) => api.deleteAccount(token, PASSWORD));
+
+		await signUpAgain(second);
+
+		expect(listHobbyNames(second)).toEqual([]);
+	});
 });

@@ -1,4 +1,5 @@
 import type { FastifyInstance } from "fastify";
+import { runTransaction } from "../database/connection";
 import { deleteUser } from "../users/repository";
 
 /** The rows go first: the hourly cleanup removes any files that a crash leaves without a record. */
@@ -6,6 +7,6 @@ export async function deleteAccount(
 	{ database, storage }: FastifyInstance,
 	userId: string,
 ): Promise<void> {
-	await deleteUser(database, userId);
+	await runTransaction(database, (transaction) => deleteUser(transaction, userId));
 	await storage.removeUserFiles(userId);
 }

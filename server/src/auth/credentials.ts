@@ -1,7 +1,13 @@
 import type { AuthResponse, LoginRequest, SignUpRequest } from "@whittle/contract/api";
 import { type DatabasePool, runTransaction } from "../database/connection";
 import { ApiError } from "../http/ApiError";
-import { type Account, findAccountByEmail, getAccount, insertUser } from "../users/repository";
+import {
+	type Account,
+	findAccountByEmail,
+	getAccount,
+	insertUser,
+	isUserDeleted,
+} from "../users/repository";
 import { runUserWrite } from "../users/userWrite";
 import { hashPassword, verifyPassword } from "./passwords";
 import { issueBearerToken } from "./repository";
@@ -12,6 +18,9 @@ export async function signUpUser(
 ): Promise<AuthResponse> {
 	const passwordHash = await hashPassword(password);
 	return runTransaction(pool, async (transaction) => {
+		if (userId !== undefined && (await isUserDeleted(transaction, userId))) {
+			throw new ApiError("account_deleted", "body.userId: belongs to a deleted account");
+		}
 		const user = await insertUser(transaction, { id: userId, email, passwordHash });
 		if (!user) {
 			throw new ApiError("email_taken", "body.email: an account has this address, or body.userId");

@@ -41,6 +41,13 @@ describe("sign-up with a userId", () => {
 
 		expect((await sendSignUp(user.id)).status).toBe(409);
 	});
+
+	test("is rejected if a deleted account had that id", async () => {
+		const client = await server.api.signUp();
+		await client.sendRequest("DELETE", "/account", { password: PASSWORD });
+
+		expect((await sendSignUp(client.user.id)).body.code).toBe("account_deleted");
+	});
 });
 
 test("the password is stored as an Argon2id hash", async () => {

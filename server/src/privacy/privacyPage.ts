@@ -33,7 +33,7 @@ export function buildPrivacyPage(serverHost: string, contactLinkHtml: string): P
 	<ul>
 		<li><b>Export</b> your sessions and notes in Settings.</li>
 		<li><b>Delete</b> a session or a hobby, and its notes and media go with it.</li>
-		<li><b>Delete your account</b> in Settings or <a href="${DELETE_ACCOUNT_PATH}">on this site</a>. Your data is kept until then. It is erased from the server at once, from each phone when it next connects, and from the backups as they are replaced.</li>
+		<li><b>Delete your account</b> in Settings or <a href="${DELETE_ACCOUNT_PATH}">on this site</a>. Your data is kept until then. It is erased from the server at once, from each phone when it next connects, and from the backups as they are replaced. Only one-way hashes of its random identifiers stay, so that no phone can bring it back.</li>
 	</ul>
 </section>
 <section>

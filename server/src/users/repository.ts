@@ -1,10 +1,11 @@
+import { createHash } from "node:crypto";
 import { UNEDITED_AT } from "@whittle/contract/merge/versionVector";
 import type { User } from "@whittle/contract/records";
 import { eq, getTableColumns } from "drizzle-orm";
 import { buildRecordJson } from "../database/columns";
 import type { Database } from "../database/connection";
 import { requireAccount } from "./requireAccount";
-import { users } from "./tables";
+import { deletedUsers, users } from "./tables";
 
 export type Account = { user: User; passwordHash: string; revision: number };
 
@@ -46,6 +47,18 @@ export async function updateUser(
 }
 
 /** The foreign keys delete the user's records and detach the bearer tokens. */
-export async function deleteUser(database: Database, userId: string): Promise<void> {
-	await database.delete(users).where(eq(users.id, userId));
+export async function deleteUser(transaction: Database, userId: string): Promise<void> {
+	await transaction
+		.insert(deletedUsers)
+		.values({ idHash: hashUserId(userId) })
+		.onConflictDoNothing();
+	await transaction.delete(users).where(eq(users.id, userId));
+}
+
+export async function isUserDeleted(database: Database, userId: string): Promise<boolean> {
+	return (await database.$count(deletedUsers, eq(deletedUsers.idHash, hashUserId(userId)))) > 0;
+}
+
+function hashUserId(userId: string): string {
+	return createHash("sha256").update(userId).digest("hex");
 }

@@ -15,3 +15,8 @@ export const users = pgTable("users", {
 	/** The counter that the revisions of this user's records are taken from. */
 	revision: bigint({ mode: "number" }).notNull().default(0),
 });
+
+/** Tells a deleted account from one that a restore dropped, whose id a sign-up may use again. */
+export const deletedUsers = pgTable("deleted_users", {
+	idHash: text().primaryKey(),
+});
