@@ -6,7 +6,7 @@ import { deleteMedia } from "@/store/actions/mediaActions";
 import { deleteSession } from "@/store/actions/sessionActions";
 import { selectSessionMedia } from "@/store/selectors/mediaSelectors";
 import { buildId, buildSession } from "@dev/testing/builders";
-import { saveNamedHobby } from "@dev/testing/openTestStore";
+import { getSession, saveNamedHobby } from "@dev/testing/openTestStore";
 import { waitUntil } from "@dev/testing/server/waitUntil";
 import { signUpUser } from "./manualPhone";
 import { launchPhone, launchSignedInPhone, PHOTO } from "./runningPhone";
@@ -107,6 +107,47 @@ test.each([
 		expect([phone, otherPhone].flatMap(({ services }) => [...services.blobs.keys()])).toEqual([]);
 	},
 );
+
+describe("a file whose record was never written, when the next launch's sync precedes its recovery,", () => {
+	/** Returns the restarted phone, after another has run `editStore` and synced. */
+	async function restartAfterRemoteEdit(editStore) {
+		const { phone, user } = await launchPhoneWithSession();
+		await phone.getStore().flushWrites();
+		phone.isOnline = false;
+		phone.services.storage.remainingWriteCount = 0;
+		await attachPhoto(phone);
+		const otherPhone = await launchSignedInPhone(user.email);
+		editStore(otherPhone.getStore());
+		await otherPhone.waitUntilSynced();
+		const restartedPhone = await launchPhone(phone);
+		await restartedPhone.syncRecords();
+		return { phone: restartedPhone, otherPhone };
+	}
+
+	test.each([
+		["user", (store) => deleteSession(store, sessionId)],
+		["planner", (store) => saveNamedHobby(store, "Guitar", { weekdays: [2] })],
+	])("restores a session that another phone's %s deleted", async (_name, editStore) => {
+		const { phone, otherPhone } = await restartAfterRemoteEdit(editStore);
+
+		await waitUntil(() => listMedia(phone).length > 0);
+		await phone.waitUntilSynced();
+		await otherPhone.syncRecords();
+
+		expect(getSession(otherPhone.getStore(), "2027-03-01").mediaIds).toEqual([
+			listMedia(otherPhone)[0].id,
+		]);
+	});
+
+	test("is deleted with a hobby that another phone deleted", async () => {
+		const { phone } = await restartAfterRemoteEdit((store) =>
+			deleteHobby(store, buildId("Guitar")),
+		);
+
+		await waitUntil(() => phone.services.blobs.size === 0);
+		expect(listMedia(phone)).toEqual([]);
+	});
+});
 
 test("all of 250 photos open on a new phone although one download is interrupted", async () => {
 	const { phone, user } = await launchPhoneWithSession();

@@ -1,11 +1,20 @@
 import difference from "lodash/difference";
-import { buildThumbnailPath, getMediaDirectory, parseMediaPath } from "@/domain/media/mediaPaths";
+import {
+	buildThumbnailPath,
+	getMediaDirectory,
+	type MediaIdentity,
+	parseMediaPath,
+} from "@/domain/media/mediaPaths";
 import type { FileService } from "@/services/files";
 import type { Services } from "@/services/services";
+import { isDeletedWithSession } from "@/store/actions/cascadeDeletions";
 import { addMedia, updateFileState } from "@/store/actions/mediaActions";
-import { selectDeletedMediaFiles, selectLocalPaths } from "@/store/selectors/mediaSelectors";
+import {
+	type MediaFile,
+	selectDeletedMediaFiles,
+	selectLocalPaths,
+} from "@/store/selectors/mediaSelectors";
 import { selectStoredRecord } from "@/store/selectors/recordSelectors";
-import { selectSession } from "@/store/selectors/sessionSelectors";
 import type { UserStore } from "@/store/userStore";
 
 /**
@@ -28,9 +37,23 @@ export function recoverUnrecordedFiles(store: UserStore, files: FileService): vo
 		const media = identity && selectStoredRecord(store.getState(), "media", identity.id);
 		if (media?.localPath === null) {
 			updateFileState(store, media.id, { localPath });
-		} else if (identity && !media && selectSession(store.getState(), identity.sessionId)) {
-			addMedia(store, { ...identity, localPath, durationSec: null, filterId: null });
+		} else if (identity && !media) {
+			recoverFile(store, files, { ...identity, localPath });
 		}
+	}
+}
+
+/** The launch's sync can have brought the tombstone of the file's session by now. */
+function recoverFile(store: UserStore, files: FileService, file: MediaIdentity & MediaFile): void {
+	const state = store.getState();
+	const session = selectStoredRecord(state, "sessions", file.sessionId);
+	if (!session) {
+		return;
+	}
+	if (isDeletedWithSession(state, session, file.id)) {
+		deleteMediaFiles(files, state.user.id, file);
+	} else {
+		addMedia(store, { ...file, durationSec: null, filterId: null });
 	}
 }
 
@@ -41,9 +64,13 @@ export async function deleteObsoleteFiles(store: UserStore, files: FileService):
 	if (obsoleteFiles.length === 0 || !(await store.flushWrites())) {
 		return;
 	}
-	for (const { id, localPath } of obsoleteFiles) {
-		files.deleteFile(localPath);
-		files.deleteFile(buildThumbnailPath(state.user.id, id));
-		updateFileState(store, id, { localPath: null });
+	for (const file of obsoleteFiles) {
+		deleteMediaFiles(files, state.user.id, file);
+		updateFileState(store, file.id, { localPath: null });
 	}
+}
+
+function deleteMediaFiles(files: FileService, userId: string, { id, localPath }: MediaFile): void {
+	files.deleteFile(localPath);
+	files.deleteFile(buildThumbnailPath(userId, id));
 }

@@ -45,14 +45,24 @@ function selectOrphanedSessions(state: UserState): StoredSession[] {
 	return [...getDeletedHobbyIds(state)].flatMap((hobbyId) => selectHobbySessions(state, hobbyId));
 }
 
-/** A session's tombstone deletes only the media that it lists: the deleting phone had seen no other. */
 function selectOrphanedMedia(state: UserState): StoredMedia[] {
-	const deletedHobbyIds = getDeletedHobbyIds(state);
 	return [...state.sessions.byShard.values()]
 		.flatMap((sessions) => filterTombstones(sessions))
-		.flatMap(({ id, hobbyId, isUserEdited, mediaIds }) =>
-			getGroup(state.media.bySessionId, id).filter(
-				(media) => deletedHobbyIds.has(hobbyId) || (isUserEdited && mediaIds.includes(media.id)),
+		.flatMap((session) =>
+			getGroup(state.media.bySessionId, session.id).filter(({ id }) =>
+				isDeletedWithSession(state, session, id),
 			),
 		);
+}
+
+/** A session's tombstone deletes only the media that it lists: the deleting phone had seen no other. */
+export function isDeletedWithSession(
+	state: UserState,
+	{ deletedAt, hobbyId, isUserEdited, mediaIds }: StoredSession,
+	mediaId: string,
+): boolean {
+	return (
+		deletedAt !== null &&
+		(getDeletedHobbyIds(state).has(hobbyId) || (isUserEdited && mediaIds.includes(mediaId)))
+	);
 }

@@ -6,7 +6,7 @@ import type { StoredMedia } from "../storedRecords";
 import { findRecord } from "../tables/shards";
 import type { UserState } from "../userStore";
 
-type MediaFile = { id: string; localPath: string };
+export type MediaFile = { id: string; localPath: string };
 
 /** Sorts one session's media, newest first. */
 export const sortSessionMedia = weakMapMemoize((media: readonly StoredMedia[]) =>
