@@ -12,7 +12,7 @@ beforeAll(async () => {
 	}
 }, HISTORY_COUNT * 20_000);
 
-describe("after random histories with lost messages, kills, skewed clocks, travel and restores", () => {
+describe("after random histories with lost messages, kills, full disks, skewed clocks, travel and restores", () => {
 	test("every phone holds the same records", () => {
 		expect(results.filter(({ hasConverged }) => !hasConverged)).toEqual([]);
 	});
