@@ -8,6 +8,8 @@ import Touchable from "./Touchable";
 const LEADING_WIDTH = 48;
 /** The width of a long word at the default text size. With less, `trailing` wraps below the text. */
 const MIN_TEXT_WIDTH = 96;
+/** The same for a row with an `icon`, whose title is one of the app's own labels. */
+const MIN_LABEL_WIDTH = 68;
 
 type Props = {
 	title: string;
@@ -39,7 +41,8 @@ export default function ListRow({
 }: Props): ReactNode {
 	const { fontScale } = useWindowDimensions();
 	const leadingWidth = icon || leading ? LEADING_WIDTH : 0;
-	const contentStyle = [styles.content, { flexBasis: leadingWidth + MIN_TEXT_WIDTH * fontScale }];
+	const minTextWidth = (icon ? MIN_LABEL_WIDTH : MIN_TEXT_WIDTH) * fontScale;
+	const contentStyle = [styles.content, { flexBasis: leadingWidth + minTextWidth }];
 	const content = (
 		<>
 			{icon && <Icon name={icon} color={isDestructive ? "error" : "textMuted"} />}
