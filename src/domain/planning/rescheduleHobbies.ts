@@ -55,15 +55,14 @@ export function startsTooLate({ scheduleStartDate }: Hobby, today: CalendarDate)
 
 /** Reports whether a schedule edit regenerates `session`, although the user moved it. */
 export function isRegenerableMove(session: Session, today: CalendarDate): boolean {
+	return isUpcomingMove(session, today) && !hasContent(session);
+}
+
+/** Reports whether `session` is planned, and was moved between two dates from `today` on. */
+export function isUpcomingMove(session: Session, today: CalendarDate): boolean {
 	const { originalDate, plannedDate, status } = session;
 	const isAhead = [originalDate, plannedDate].every((date) => date !== null && date >= today);
-	return (
-		isAhead &&
-		plannedDate !== originalDate &&
-		status === "planned" &&
-		isNotDeleted(session) &&
-		!hasContent(session)
-	);
+	return isAhead && plannedDate !== originalDate && status === "planned" && isNotDeleted(session);
 }
 
 /** Returns null if the hobby's schedule stays as it is. */

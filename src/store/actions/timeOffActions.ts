@@ -8,7 +8,7 @@ import {
 	listWeekStartDates,
 	overlapsRange,
 } from "@/domain/calendar/dateRange";
-import { isRegenerableMove } from "@/domain/planning/rescheduleHobbies";
+import { isUpcomingMove } from "@/domain/planning/rescheduleHobbies";
 import { createTombstone } from "@/domain/records";
 import { getGroup } from "@/utils/recordIndex";
 import { selectTimeOffMoves } from "../selectors/replanSelectors";
@@ -88,9 +88,13 @@ function selectReturningSessions(state: UserState, range: DateRange): Session[] 
 				!isInRange(session.plannedDate, timeOff) &&
 				getLastEditTime(session, "plannedDate") >= timeOff.updatedAt,
 		);
-	return listWeekStartDates(range)
-		.flatMap((weekStartDate) => getGroup(state.sessions.byWeek, weekStartDate))
-		.filter((session) => isInRange(session.originalDate, range) && wasMovedOut(session))
-		.filter((session) => isRegenerableMove(session, state.today))
-		.map((session) => ({ ...session, plannedDate: session.originalDate }));
+	return (
+		listWeekStartDates(range)
+			.flatMap((weekStartDate) => getGroup(state.sessions.byWeek, weekStartDate))
+			.filter((session) => isInRange(session.originalDate, range) && wasMovedOut(session))
+			.filter((session) => isUpcomingMove(session, state.today))
+			// A session that holds time has been started on its new date.
+			.filter(({ hasStopwatchTime, durationSec }) => !hasStopwatchTime && durationSec === null)
+			.map((session) => ({ ...session, plannedDate: session.originalDate }))
+	);
 }
