@@ -12,13 +12,16 @@ import { listEvenPatterns } from "@/domain/planning/listEvenPatterns";
 import { isTimeOffDate } from "@/domain/planning/pauses";
 import { isCustomized } from "@/domain/planning/planWeek";
 import { getUpcomingRange } from "@/domain/planning/planWindow";
+import { countStreakDays, listDayStates } from "@/domain/progress/calculateStreak";
 import { getDisplayDate, hasContent, isNotDeleted } from "@/domain/records";
 import { buildReminders } from "@/domain/reminders/buildReminders";
+import { markSessionReopened } from "@/domain/timing/completion";
 import { buildWidgetPages } from "@/observers/widget/buildWidgetPages";
 import { selectWidgetPlan } from "@/observers/widget/selectWidgetPlan";
 import { previewAction } from "@/store/actions/previewAction";
 import { reconcilePlan } from "@/store/actions/reconcilePlan";
 import { runWithUndo } from "@/store/actions/runWithUndo";
+import { iteratePastWeeks, selectHistory } from "@/store/selectors/historySelectors";
 import { selectActiveHobbies } from "@/store/selectors/hobbySelectors";
 import {
 	selectMissedSessions,
@@ -224,6 +227,19 @@ describe("after each step of random weeks of actions, absences and travel", () =
 		}
 	});
 
+	test("the streak equals that of planning every week", () => {
+		for (const { state } of transitions) {
+			for (const hobbyId of [undefined, ...listIds(state.hobbies)]) {
+				const weeks = [...iteratePastWeeks(selectHistory(state, hobbyId), state.today)];
+				const entries = weeks.flatMap((week) => selectWeekEntries(state, week, hobbyId));
+
+				expect(selectStreak(state, hobbyId)).toEqual(
+					countStreakDays(listDayStates(entries, state.today)),
+				);
+			}
+		}
+	});
+
 	test("every session that Home offers is stored", () => {
 		for (const { state } of transitions) {
 			const sessions = [...selectMissedSessions(state), ...listHomeSessions(state, ["planned"])];
@@ -243,12 +259,16 @@ describe("after each step of random weeks of actions, absences and travel", () =
 	});
 
 	test("only the user deletes a session that is done or has content", () => {
-		for (const { previousState, state } of transitions.filter(
-			({ step }) => step.name !== "deleteSession",
+		for (const { step, previousState, state } of transitions.filter(
+			(transition) => transition.step.name !== "deleteSession",
 		)) {
-			const sessions = listStoredSessions(previousState).filter(
-				(session) => isNotDeleted(session) && (hasContent(session) || session.status === "done"),
-			);
+			// Reopening can leave a session empty, and the planner may then delete it.
+			const reopenedId = step.name === "reopen" && resolveStep(previousState, step, 10).session?.id;
+			const sessions = listStoredSessions(previousState)
+				.map((session) => (session.id === reopenedId ? markSessionReopened(session) : session))
+				.filter(
+					(session) => isNotDeleted(session) && (hasContent(session) || session.status === "done"),
+				);
 
 			expect(sessions.filter(({ id }) => !selectSession(state, id))).toEqual([]);
 		}
@@ -267,3 +287,42 @@ describe("after each step of random weeks of actions, absences and travel", () =
 		}
 	});
 });
+
+// A second schedule edit on one day replaces the first, so each step has a day of its own.
+test(
+	"no schedule edit, pause, time off or replanning adds a miss",
+	() => {
+		const dailyStepArbitrary = fc.record({
+			...STEP_ARBITRARIES,
+			name: fc.oneof(
+				fc.constant("saveHobby"),
+				fc.constantFrom(
+					"togglePause",
+					"setUnavailableWeekdays",
+					"addTimeOff",
+					"replanWeek",
+					"complete",
+					"skip",
+					"writeNote",
+				),
+			),
+		});
+		const historyArbitrary = fc.array(dailyStepArbitrary, { minLength: 21, maxLength: 21 });
+		return fc.assert(
+			fc.asyncProperty(fc.noBias(historyArbitrary), async (steps) => {
+				const store = await openTestStore("2027-03-01T10:00");
+				HOBBY_STEPS.saveHobby(store, steps[0]);
+				for (const step of steps) {
+					store.setNow(store.getNow().getTime() + 24 * HOUR_MS);
+					const missedCount = selectMissedSessions(store.getState()).length;
+
+					ACTIONS[step.name](store, resolveStep(store.getState(), step, 0));
+
+					expect(selectMissedSessions(store.getState()).length).toBeLessThanOrEqual(missedCount);
+				}
+			}),
+			{ numRuns: HISTORY_COUNT * 3, seed: 1 },
+		);
+	},
+	HISTORY_COUNT * 10_000,
+);

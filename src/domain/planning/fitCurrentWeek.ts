@@ -10,7 +10,7 @@ import { type DateRange, getWeekRange, isInRange } from "../calendar/dateRange";
 import { isActiveHobby, isNotDeleted } from "../records";
 import { chooseDates, type DateRequest } from "./chooseDates";
 import { classifySessions } from "./classifySessions";
-import { isTimeOffDate } from "./pauses";
+import { isExcusedDate, isTimeOffDate } from "./pauses";
 import { isCustomized } from "./planWeek";
 import { appendScheduleEntry, listScheduledDates } from "./schedule";
 
@@ -40,7 +40,9 @@ export function fitCurrentWeek(hobby: Hobby, context: WeekContext): Hobby {
 				isInRange(originalDate, week) || isInRange(plannedDate, week),
 		)
 		.filter((session) => isCustomized(session) || isPast(session, today));
-	const missingCount = Math.max(0, hobby.perWeek - retainedSessions.length);
+	const sessionCount =
+		retainedSessions.length - countSurplusMisses(hobby, retainedSessions, context);
+	const missingCount = Math.max(0, hobby.perWeek - sessionCount);
 	const newDates = chooseNewDates(hobby, missingCount, retainedSessions, context);
 	const scheduledDates = listScheduledDates(hobby, listWeekDates(week.startDate));
 	const pastDates = scheduledDates.filter((date) => date < today);
@@ -53,6 +55,16 @@ export function fitCurrentWeek(hobby: Hobby, context: WeekContext): Hobby {
 	}
 	const fittedHobby = appendScheduleEntry(hobby, startDate, dates.map(getWeekday));
 	return appendScheduleEntry(fittedHobby, addDays(week.endDate, 1), hobby.weekdays);
+}
+
+/** Counts the misses that are excused by a lowered count, and not by their dates. */
+function countSurplusMisses(hobby: Hobby, sessions: Session[], context: WeekContext): number {
+	const excusedSessions = classifySessions({ ...context, sessions })
+		.filter(({ state }) => state === "excused")
+		.map(({ session }) => session);
+	return listSessionDates(excusedSessions, "plannedDate").filter(
+		(date) => !isExcusedDate(hobby, context.timeOff, date),
+	).length;
 }
 
 /** Returns the originalDates of up to `dateCount` new sessions. */
@@ -70,7 +82,7 @@ function chooseNewDates(
 		listWeekDates(week.startDate),
 		listSessionDates(retainedSessions, "originalDate"),
 	);
-	const remainingDates = unusedDates.filter(
+	const remainingDates = difference(unusedDates, listReplacingExtraDates(hobby, context)).filter(
 		(date) =>
 			date >= today && (isPatternDate(date) || !unavailableWeekdays.includes(getWeekday(date))),
 	);
@@ -127,6 +139,17 @@ function listSpareExtraDates(
 		sessions: [...retainedSessions, ...extraSessions],
 	}).flatMap(({ replacedBy }) => replacedBy ?? []);
 	return listSessionDates(difference(extraSessions, usedSessions), "practiceDate");
+}
+
+/**
+ * Lists the dates of the hobby's extra sessions that replace a past session. Such an extra session
+ * would replace a new session of its own date instead, and the past one would be missed again.
+ */
+function listReplacingExtraDates(hobby: Hobby, context: WeekContext): CalendarDate[] {
+	const sessions = context.sessions.filter(({ hobbyId }) => hobbyId === hobby.id);
+	return classifySessions({ ...context, sessions })
+		.filter(({ session }) => isPast(session, context.today))
+		.flatMap(({ replacedBy }) => replacedBy?.practiceDate ?? []);
 }
 
 function isPast(session: Session, today: CalendarDate): boolean {

@@ -7,6 +7,7 @@ import { countDaysBetween, listWeekDates } from "../calendar/calendarDate";
 import { type DateRange, getWeekRange, isInRange } from "../calendar/dateRange";
 import { hasContent, isNotDeleted } from "../records";
 import { createGeneratedSession } from "./createSession";
+import { listEarlierSurpluses } from "./listEarlierSurpluses";
 import { isExcusedDate } from "./pauses";
 import { findScheduleEntry, getHistoryStartDate, listScheduledDates } from "./schedule";
 
@@ -64,7 +65,9 @@ function planHobbyWeek(hobby: Hobby, sessions: readonly Session[], week: Week): 
 	const generatedSessions = weekSessions.filter(
 		(session) => isNotDeleted(session) && !retainedSessions.includes(session),
 	);
-	const expectedDates = listExpectedDates(hobby, sessions, retainedSessions, week);
+	const expectedDates = listExpectedDates(hobby, sessions, retainedSessions, week).filter(
+		(date) => !isExcusedDate(hobby, week.timeOff, date),
+	);
 	return {
 		createdSessions: expectedDates
 			.filter((date) => !generatedSessions.some(({ originalDate }) => originalDate === date))
@@ -75,7 +78,7 @@ function planHobbyWeek(hobby: Hobby, sessions: readonly Session[], week: Week): 
 	};
 }
 
-/** Lists the dates that need a generated session beside the week's `retainedSessions`. */
+/** Lists the dates that need a generated session beside `retainedSessions`, unless they are excused. */
 function listExpectedDates(
 	hobby: Hobby,
 	sessions: readonly Session[],
@@ -90,9 +93,7 @@ function listExpectedDates(
 	const findOccupant = (date: CalendarDate): Session | undefined =>
 		movedSessions.find(({ plannedDate }) => plannedDate === date);
 	const isVacant = (date: CalendarDate): boolean => findOccupant(date) === undefined;
-	const unfilledDates = scheduledDates.filter(
-		(date) => !retainedDates.includes(date) && !isExcusedDate(hobby, week.timeOff, date),
-	);
+	const unfilledDates = scheduledDates.filter((date) => !retainedDates.includes(date));
 
 	const entry = findScheduleEntry(hobby, week.endDate);
 	if (!entry?.perWeek) {
@@ -102,16 +103,27 @@ function listExpectedDates(
 	const dates = unfilledDates.filter(
 		(date) => isVacant(date) || isInRange(findOccupant(date)?.originalDate ?? null, week),
 	);
-	const surplusCount = retainedSessions.length + dates.length - entry.perWeek;
+	const offScheduleDates = retainedDates.filter((date) => !scheduledDates.includes(date));
+	const isUnexcused = (date: CalendarDate): boolean => !isExcusedDate(hobby, week.timeOff, date);
+	const fixedDates = [
+		...retainedDates,
+		...dates.filter((date) => date < entry.startDate && isUnexcused(date)),
+	];
+	// Time off or a pause must not change the date that an off-schedule session counts for.
+	const entryDates = dates.filter(
+		(date) => date >= entry.startDate && (offScheduleDates.length > 0 || isUnexcused(date)),
+	);
+	const earlierSurplusCount = Math.max(
+		0,
+		...listEarlierSurpluses(hobby, week, fixedDates).map(({ sessionCount }) => sessionCount),
+	);
+	const surplusCount = fixedDates.length - earlierSurplusCount + entryDates.length - entry.perWeek;
 	if (surplusCount <= 0) {
 		return dates;
 	}
 	// A session retained from an earlier schedule counts for the scheduled date nearest to it.
-	const offScheduleDates = retainedDates.filter((date) => !scheduledDates.includes(date));
-	const surplusDates = sortBy(
-		dates.filter((date) => date >= entry.startDate),
-		isVacant,
-		(date) => min(offScheduleDates.map((other) => Math.abs(countDaysBetween(date, other)))),
+	const surplusDates = sortBy(entryDates, isVacant, (date) =>
+		min(offScheduleDates.map((other) => Math.abs(countDaysBetween(date, other)))),
 	).slice(0, surplusCount);
 	return dates.filter((date) => !surplusDates.includes(date));
 }

@@ -4,13 +4,18 @@ import { buildDoneSession, buildHobby, buildId, buildMedia } from "@dev/testing/
 import {
 	getSession,
 	formatVisibleDays,
+	logExtraSession,
 	openTestStore,
 	saveNamedHobby,
 } from "@dev/testing/openTestStore";
 import { selectSessionMedia } from "../selectors/mediaSelectors";
-import { selectMissedSessions, selectUpcomingSessions } from "../selectors/planSelectors";
+import {
+	selectMissedSessions,
+	selectMoveDates,
+	selectUpcomingSessions,
+} from "../selectors/planSelectors";
 import { selectHobbySessions } from "../selectors/sessionSelectors";
-import { selectSessionState } from "../selectors/weekSelectors";
+import { selectSessionState, selectWeekProgress } from "../selectors/weekSelectors";
 import { completeSession } from "./completionActions";
 import { deleteHobby, pauseHobby, resumeHobby } from "./hobbyActions";
 import { runWithUndo } from "./runWithUndo";
@@ -219,6 +224,27 @@ describe("editing a hobby", () => {
 		expect(formatVisibleDays(store, "2027-03-01")).toBe("Tue Wed");
 	});
 
+	test("leaves a surplus miss excused when the other miss moves to next week", async () => {
+		const store = await openTestStore("2027-03-04T10:00", { hobbies: [buildHobby()] });
+		saveNamedHobby(store, "Guitar", { perWeek: 1 });
+		const session = getSession(store, "2027-03-03");
+
+		moveSession(store, session, selectMoveDates(store.getState(), session).at(-1));
+
+		expect(selectMissedSessions(store.getState())).toEqual([]);
+	});
+
+	test("leaves a miss replaced by today's extra session when the count rises", async () => {
+		const store = await openTestStore("2027-03-02T10:00", {
+			hobbies: [buildHobby({ perWeek: 3, weekdays: [1, 3, 5] })],
+		});
+		logExtraSession(store, "2027-03-02");
+
+		saveNamedHobby(store, "Guitar", { perWeek: 5 });
+
+		expect(selectMissedSessions(store.getState())).toEqual([]);
+	});
+
 	test.each([3, 4])(
 		"plans every week at %i after a save with the clock a year ahead",
 		async (perWeek) => {
@@ -251,7 +277,59 @@ describe("editing a hobby", () => {
 	});
 });
 
+describe("the day after a lowered count excused Monday's miss", () => {
+	let store;
+	beforeEach(async () => {
+		store = await openTestStore("2027-03-03T10:00", {
+			hobbies: [buildHobby({ perWeek: 4, weekdays: [1, 2, 4, 6] })],
+			sessions: [buildDoneSession("2027-03-02")],
+		});
+		saveNamedHobby(store, "Guitar", { perWeek: 1 });
+		store.setNow("2027-03-04T10:00");
+	});
+
+	test.each([{ weekdays: [6] }, { perWeek: 3 }, { perWeek: 7 }])(
+		"a change to %j leaves it excused",
+		(schedule) => {
+			saveNamedHobby(store, "Guitar", schedule);
+
+			expect(selectSessionState(store.getState(), getSession(store, "2027-03-01"))).toBe("excused");
+		},
+	);
+
+	test("a raised count is the week's goal", () => {
+		saveNamedHobby(store, "Guitar", { perWeek: 3 });
+
+		expect(selectWeekProgress(store.getState(), GUITAR_ID, "2027-03-01").goalCount).toBe(3);
+	});
+});
+
+test("a count that was lowered below the done sessions excuses no miss of a later count", async () => {
+	const store = await openTestStore("2027-03-03T10:00", {
+		hobbies: [buildHobby({ perWeek: 4, weekdays: [1, 2, 4, 6] })],
+		sessions: [buildDoneSession("2027-03-01"), buildDoneSession("2027-03-02")],
+	});
+	saveNamedHobby(store, "Guitar", { perWeek: 1 });
+	store.setNow("2027-03-04T10:00");
+	saveNamedHobby(store, "Guitar", { perWeek: 3 });
+
+	store.setNow("2027-03-08T10:00");
+
+	expect(selectMissedSessions(store.getState())).toHaveLength(1);
+});
+
 describe("pausing a hobby", () => {
+	test("adds no miss on a date that a session of an earlier schedule counts for", async () => {
+		const store = await openTestStore("2027-03-03T10:00", {
+			hobbies: [buildHobby({ perWeek: 3, weekdays: [1, 3, 5] })],
+			sessions: [buildDoneSession("2027-03-02")],
+		});
+
+		pauseHobby(store, GUITAR_ID);
+
+		expect(selectMissedSessions(store.getState())).toEqual([]);
+	});
+
 	test("removes its coming sessions and keeps its done ones", async () => {
 		const store = await openTestStore(MONDAY_MORNING, { hobbies: [buildHobby()] });
 		completeSession(store, getSession(store, "2027-03-01").id);

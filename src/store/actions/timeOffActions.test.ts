@@ -1,4 +1,4 @@
-import { buildHobby, buildId } from "@dev/testing/builders";
+import { buildDoneSession, buildHobby, buildId } from "@dev/testing/builders";
 import {
 	formatVisibleDays,
 	getSession,
@@ -10,6 +10,7 @@ import { selectRemindableSessions } from "../selectors/planSelectors";
 import { selectSessionState, selectTimeOff, selectWeekProgress } from "../selectors/weekSelectors";
 import { moveSession, setSessionNote, skipSessions } from "./sessionActions";
 import { addTimeOff, removeTimeOff } from "./timeOffActions";
+import { startStopwatch } from "./timerActions";
 
 const MONDAY = "2027-03-01";
 const WEDNESDAY = "2027-03-03";
@@ -28,6 +29,17 @@ test("a schedule change does not refill a week off", async () => {
 	saveNamedHobby(store, "Guitar", { perWeek: 5 });
 
 	expect(formatVisibleDays(store, NEXT_WEEK.startDate)).toBe("");
+});
+
+test("time off fills no past date that a session of an earlier schedule counts for", async () => {
+	const store = await openTestStore(`${WEDNESDAY}T10:00`, {
+		hobbies: [buildHobby({ perWeek: 3, weekdays: [1, 3, 5] })],
+		sessions: [buildDoneSession("2027-03-02")],
+	});
+
+	addTimeOff(store, WEDNESDAY_ONLY);
+
+	expect(formatVisibleDays(store, MONDAY)).toBe("Tue Fri");
 });
 
 test("a session with a note has no reminder during time off", async () => {
@@ -99,6 +111,27 @@ describe("removing time off", () => {
 		removeTimeOff(store, WEDNESDAY_ONLY);
 
 		expect(formatVisibleDays(store, MONDAY)).toBe("Mon Wed Fri");
+	});
+
+	test("returns a moved session that has a note", async () => {
+		const store = await openGuitarStore();
+		setSessionNote(store, getSession(store, WEDNESDAY).id, "New strings");
+		addTimeOff(store, WEDNESDAY_ONLY, { shouldMoveSessions: true });
+
+		removeTimeOff(store, WEDNESDAY_ONLY);
+
+		expect(formatVisibleDays(store, MONDAY)).toBe("Mon Wed Fri");
+	});
+
+	test("leaves a session on the date where its stopwatch was started", async () => {
+		const store = await openGuitarStore();
+		addTimeOff(store, WEDNESDAY_ONLY, { shouldMoveSessions: true });
+		store.setNow("2027-03-02T10:00");
+		startStopwatch(store, getSession(store, WEDNESDAY).id);
+
+		removeTimeOff(store, WEDNESDAY_ONLY);
+
+		expect(formatVisibleDays(store, MONDAY)).toBe("Mon Tue Fri");
 	});
 
 	test.each([
