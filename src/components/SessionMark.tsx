@@ -1,7 +1,7 @@
 import type { Hobby } from "@whittle/contract/records";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import type { SessionState } from "@/domain/planning/classifySessions";
+import type { SessionState } from "@/domain/planning/planEntry";
 import { FIXED_COLORS, getTintColor } from "@/theme/colors";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { RADIUS } from "@/theme/metrics";

@@ -2,7 +2,7 @@ import type { Weekday } from "@whittle/contract/primitives";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { WEEKDAYS } from "@/domain/calendar/calendarDate";
-import type { SessionState } from "@/domain/planning/classifySessions";
+import type { SessionState } from "@/domain/planning/planEntry";
 import { formatWeekday } from "@/i18n/formatDate";
 import { ROW_GAP, TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import AppText from "./AppText";

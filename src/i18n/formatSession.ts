@@ -1,6 +1,6 @@
 import type { Session } from "@whittle/contract/records";
 import { toCalendarDate } from "@/domain/calendar/calendarDate";
-import type { SessionState } from "@/domain/planning/classifySessions";
+import type { SessionState } from "@/domain/planning/planEntry";
 import { formatTime } from "./formatDate";
 import { formatDuration } from "./formatDuration";
 import { getText } from "./getText";

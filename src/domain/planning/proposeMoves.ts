@@ -11,8 +11,8 @@ import { addWeeks, listWeekDates } from "../calendar/calendarDate";
 import { type DateRange, getWeekRange, isInRange } from "../calendar/dateRange";
 import { getDisplayDate } from "../records";
 import { chooseDates, type DateRequest } from "./chooseDates";
-import type { PlanEntry } from "./classifySessions";
 import { isAvailableDate } from "./pauses";
+import type { PlanEntry } from "./planEntry";
 
 export type Move = { session: Session; date: CalendarDate };
 

@@ -2,7 +2,7 @@ import type { Hobby } from "@whittle/contract/records";
 import { formatISO } from "date-fns/formatISO";
 import sortBy from "lodash/sortBy";
 import { unparse } from "papaparse";
-import type { PlanEntry } from "../planning/classifySessions";
+import type { PlanEntry } from "../planning/planEntry";
 import { getDisplayDate } from "../records";
 
 const FIELDS = [

@@ -1,6 +1,7 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import { buildIndex, getGroup } from "@/utils/recordIndex";
-import { type ClassifyInput, classifySessions, type PlanEntry } from "../planning/classifySessions";
+import { type ClassifyInput, classifySessions } from "../planning/classifySessions";
+import type { PlanEntry } from "../planning/planEntry";
 import { getGoalDate } from "../records";
 
 export type Streak = { currentStreakDays: number; longestStreakDays: number };

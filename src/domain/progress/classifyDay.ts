@@ -1,4 +1,4 @@
-import type { SessionState } from "../planning/classifySessions";
+import type { SessionState } from "../planning/planEntry";
 
 export type CalendarDayState =
 	"done" | "missed" | "planned" | "timeOff" | "excused" | "skipped" | "free";

@@ -1,7 +1,7 @@
 import type { CalendarDate } from "@whittle/contract/primitives";
 import pick from "lodash/pick";
 import type { DateRange } from "@/domain/calendar/dateRange";
-import type { PlanEntry, SessionState } from "@/domain/planning/classifySessions";
+import type { PlanEntry, SessionState } from "@/domain/planning/planEntry";
 import { getStoredRange } from "@/domain/planning/planWindow";
 import { getDisplayDate } from "@/domain/records";
 import { formatSessionDuration } from "@/i18n/formatSession";

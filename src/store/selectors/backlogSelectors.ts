@@ -3,7 +3,7 @@ import max from "lodash/max";
 import sortBy from "lodash/sortBy";
 import { addDays, getWeekStartDate } from "@/domain/calendar/calendarDate";
 import type { DateRange } from "@/domain/calendar/dateRange";
-import type { PlanEntry } from "@/domain/planning/classifySessions";
+import type { PlanEntry } from "@/domain/planning/planEntry";
 import { getMissedRange } from "@/domain/planning/planWindow";
 import type { Move } from "@/domain/planning/proposeMoves";
 import type { UserState } from "../userStore";

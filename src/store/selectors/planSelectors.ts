@@ -9,8 +9,8 @@ import {
 	isInRange,
 	listWeekStartDates,
 } from "@/domain/calendar/dateRange";
-import type { PlanEntry } from "@/domain/planning/classifySessions";
 import { isTimeOffDate } from "@/domain/planning/pauses";
+import type { PlanEntry } from "@/domain/planning/planEntry";
 import { getMissedRange, getMoveRange, getUpcomingRange } from "@/domain/planning/planWindow";
 import { getDisplayDate, hasContent, isNotDeleted } from "@/domain/records";
 import { getGroup } from "@/utils/recordIndex";

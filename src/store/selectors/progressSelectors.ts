@@ -10,8 +10,8 @@ import {
 	type CalendarMonth,
 	listMonthCells,
 } from "@/domain/calendar/calendarDate";
-import type { PlanEntry } from "@/domain/planning/classifySessions";
 import { isTimeOffDate } from "@/domain/planning/pauses";
+import type { PlanEntry } from "@/domain/planning/planEntry";
 import { buildSessionsCsv } from "@/domain/progress/buildSessionsCsv";
 import { classifyDay, type CalendarDayState } from "@/domain/progress/classifyDay";
 import { sumDurationSec } from "@/domain/progress/practice";

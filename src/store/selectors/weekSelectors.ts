@@ -7,10 +7,9 @@ import {
 	type ClassifyInput,
 	classifySessions,
 	countWeekProgress,
-	type PlanEntry,
-	type SessionState,
 	type WeekProgress,
 } from "@/domain/planning/classifySessions";
+import type { PlanEntry, SessionState } from "@/domain/planning/planEntry";
 import { getGoalDate, isNotDeleted } from "@/domain/records";
 import { getGroup } from "@/utils/recordIndex";
 import type { UserState } from "../userStore";

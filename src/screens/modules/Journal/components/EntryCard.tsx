@@ -9,7 +9,7 @@ import MediaMosaic from "@/components/media/MediaMosaic";
 import VoiceMemoPlayer from "@/components/media/VoiceMemoPlayer";
 import Touchable from "@/components/Touchable";
 import WeekChartLink from "@/components/WeekChartLink";
-import type { SessionState } from "@/domain/planning/classifySessions";
+import type { SessionState } from "@/domain/planning/planEntry";
 import { formatDate } from "@/i18n/formatDate";
 import { formatSessionDuration, formatSessionState } from "@/i18n/formatSession";
 import { getText } from "@/i18n/getText";
