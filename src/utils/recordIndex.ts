@@ -1,5 +1,3 @@
-import difference from "lodash/difference";
-
 /** Records grouped by a key. An update copies only the groups that it changes. */
 export type RecordIndex<T> = ReadonlyMap<string, readonly T[]>;
 
@@ -58,5 +56,8 @@ export function updateIndex<T>(
 export function subtractIndex<T>(index: RecordIndex<T>, otherIndex: RecordIndex<T>): T[] {
 	return [...index.keys()]
 		.filter((key) => index.get(key) !== otherIndex.get(key))
-		.flatMap((key) => difference(getGroup(index, key), getGroup(otherIndex, key)));
+		.flatMap((key) => {
+			const otherRecords = new Set(getGroup(otherIndex, key));
+			return getGroup(index, key).filter((record) => !otherRecords.has(record));
+		});
 }

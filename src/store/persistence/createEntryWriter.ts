@@ -25,12 +25,14 @@ export function createEntryWriter({
 	const writtenEntries = new Map(storedEntries);
 	return createSerialTask(async () => {
 		try {
-			for (const [name, value] of getEntries()) {
-				// State is immutable, so an unchanged entry is the same object.
-				if (writtenEntries.get(name) !== value) {
-					await storage.setItem(getStorageKey(userId, name), JSON.stringify(value));
-					writtenEntries.set(name, value);
-				}
+			const entries = getEntries();
+			// State is immutable, so an unchanged entry is the same object.
+			const changedNames = [...entries.keys()].filter(
+				(name) => entries.get(name) !== writtenEntries.get(name),
+			);
+			for (const name of changedNames) {
+				await storage.setItem(getStorageKey(userId, name), JSON.stringify(entries.get(name)));
+				writtenEntries.set(name, entries.get(name));
 			}
 			return true;
 		} catch (error) {

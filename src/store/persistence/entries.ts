@@ -1,4 +1,5 @@
 import { type User, userSchema } from "@whittle/contract/records";
+import { weakMapMemoize } from "reselect";
 import { INITIAL_FOCUS_STATE } from "@/domain/timing/focusTimer";
 import type { RecordIndex } from "@/utils/recordIndex";
 import { markSynced } from "../storedRecords";
@@ -15,6 +16,11 @@ export const INITIAL_SYNC_CHECKPOINT: SyncCheckpoint = {
 	lastSyncedAt: null,
 	isAwaitingDownload: false,
 };
+
+const toShardEntries = weakMapMemoize(
+	(prefix: string, shards: RecordIndex<unknown>): [string, unknown][] =>
+		[...shards].map(([shardKey, records]) => [prefix + shardKey, records]),
+);
 
 /**
  * Returns the entries in write order. A kill between two writes then loses nothing: a parent
@@ -54,10 +60,6 @@ export function fromEntries(entries: Entries, initialUser: User): UserData {
 		focus: getEntry("focus") ?? INITIAL_FOCUS_STATE,
 		syncCheckpoint: getEntry("syncCheckpoint") ?? INITIAL_SYNC_CHECKPOINT,
 	};
-}
-
-function toShardEntries(prefix: string, shards: RecordIndex<unknown>): [string, unknown][] {
-	return [...shards].map(([shardKey, records]) => [prefix + shardKey, records]);
 }
 
 function fromShardEntries<T>(prefix: string, entries: Entries): RecordIndex<T> {
