@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { checkHistory } from "./checkHistory";
-import { historyArbitrary } from "./simulateHistory";
+import { historyArbitrary } from "./historySteps";
 
 const HISTORY_COUNT = Number(process.env.HISTORY_COUNT ?? 30);
 
