@@ -1,4 +1,5 @@
 import type { Session } from "@whittle/contract/records";
+import { hasNote } from "@/domain/records";
 import { formatList } from "@/i18n/formatList";
 import { getText } from "@/i18n/getText";
 
@@ -6,7 +7,7 @@ import { getText } from "@/i18n/getText";
 export function formatDeleteMessage(sessions: readonly Session[], mediaCount: number): string {
 	const counts = [
 		{ kind: "sessions", count: sessions.filter(({ status }) => status === "done").length },
-		{ kind: "notes", count: sessions.filter(({ note }) => note.trim() !== "").length },
+		{ kind: "notes", count: sessions.filter(hasNote).length },
 		{ kind: "media", count: mediaCount },
 	] as const;
 	const items = counts
